@@ -1,0 +1,16 @@
+import { test as baseTest } from '@playwright/test';
+import { type Account, createAccount } from './account';
+
+export { expect } from '@playwright/test';
+export * from './account';
+export * from './device';
+export * from './environment';
+export * from './files';
+export * from './screenshots';
+export * from './signIn';
+
+/** Gives each test a new `account`. */
+export const test = baseTest.extend<{ account: Account }>({
+  account: async ({ request }, provide) =>
+    provide(await createAccount(request)),
+});
