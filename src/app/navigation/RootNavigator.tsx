@@ -1,0 +1,34 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement, ReactNode } from 'react';
+import type { RootStackParamList } from '../../shared/navigation';
+import { TabNavigator } from './TabNavigator';
+import { useNavigationTheme } from './useNavigationTheme';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+interface RootNavigatorProps {
+  isSignedIn: boolean;
+  /** Components that need the navigation context but belong to no screen. */
+  children?: ReactNode;
+}
+
+// No screen uses `presentation: 'modal'`: on iOS it would cover the sheets and toasts.
+export function RootNavigator({
+  isSignedIn,
+  children,
+}: RootNavigatorProps): ReactElement {
+  const theme = useNavigationTheme();
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {isSignedIn ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+          </>
+        ) : null}
+      </Stack.Navigator>
+      {children}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,3 @@
+export { useBackButton } from './useBackButton';
+export { useDebouncedValue } from './useDebouncedValue';
+export { useDiscardGuard } from './useDiscardGuard';

@@ -1,0 +1,60 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DateRange } from '../utils';
+
+export type TabParamList = {
+  Dashboard: undefined;
+  /** `range` replaces the list's filters with that period. */
+  Invoices: { range?: DateRange } | undefined;
+  /** The raised button. It opens `Upload` and is never focused. */
+  Add: undefined;
+  Review: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  Upload: undefined;
+  Camera: undefined;
+  ShareIntake: undefined;
+  Processing: { uploadIds: string[] };
+  Success: { invoiceId: string };
+
+  /** With `isInReviewQueue`, resolving the invoice moves on to the next one of the queue. */
+  InvoiceDetails: { invoiceId: string; isInReviewQueue?: boolean };
+  InvoiceEdit: { invoiceId: string };
+  InvoiceOriginal: { invoiceId: string; pageIndex: number };
+  RecentlyDeleted: undefined;
+  DuplicateReview: { invoiceId: string; isInReviewQueue?: boolean };
+
+  Members: undefined;
+  Tags: undefined;
+  Plan: undefined;
+  DeleteAccount: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;
+
+export type TabScreenProps<Name extends keyof TabParamList> =
+  CompositeScreenProps<
+    BottomTabScreenProps<TabParamList, Name>,
+    NativeStackScreenProps<RootStackParamList>
+  >;
+
+/** For `useNavigation<RootNavigation>()`, where `replace` or `popTo` is needed. */
+export type RootNavigation = RootScreenProps<
+  keyof RootStackParamList
+>['navigation'];
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
