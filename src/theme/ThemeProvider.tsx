@@ -1,6 +1,10 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import {
+  Appearance as NativeAppearance,
+  Platform,
+  useColorScheme,
+} from 'react-native';
 import { darkColors, lightColors } from './colors';
 import type { Colors } from './colors';
 
@@ -27,6 +31,16 @@ export function ThemeProvider({
 }: ThemeProviderProps): ReactElement {
   const systemScheme = useColorScheme();
   const scheme = appearance === 'system' ? systemScheme : appearance;
+
+  // Native pickers, keyboards and share sheets follow the app's choice too.
+  useEffect(() => {
+    if (Platform.OS === 'ios' || Platform.OS === 'android') {
+      NativeAppearance.setColorScheme(
+        appearance === 'system' ? 'unspecified' : appearance,
+      );
+    }
+  }, [appearance]);
+
   return (
     <ThemeContext.Provider value={scheme === 'dark' ? darkTheme : lightTheme}>
       {children}

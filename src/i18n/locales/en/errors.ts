@@ -1,7 +1,7 @@
 export const errors = {
   api: {
     unknown: 'Something went wrong. Please try again.',
-    network: 'Can’t reach Tallyfold. Check your connection and try again.',
+    network_error: 'Can’t reach Tallyfold. Check your connection and try again.',
     unauthorized: 'Your session has ended. Please sign in again.',
     forbidden: 'Only the workspace owner can do this.',
     not_found: 'This no longer exists, or you no longer have access to it.',

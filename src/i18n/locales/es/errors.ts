@@ -3,7 +3,7 @@ import type { errors as english } from '../en/errors';
 export const errors: typeof english = {
   api: {
     unknown: 'Algo ha salido mal. Vuelve a intentarlo.',
-    network:
+    network_error:
       'No se puede conectar con Tallyfold. Comprueba tu conexión y vuelve a intentarlo.',
     unauthorized: 'Tu sesión ha terminado. Vuelve a iniciar sesión.',
     forbidden: 'Solo el propietario del espacio puede hacerlo.',

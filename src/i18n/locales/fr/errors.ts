@@ -3,7 +3,7 @@ import type { errors as english } from '../en/errors';
 export const errors: typeof english = {
   api: {
     unknown: 'Un problème est survenu. Veuillez réessayer.',
-    network:
+    network_error:
       'Impossible de joindre Tallyfold. Vérifiez votre connexion et réessayez.',
     unauthorized: 'Votre session a expiré. Veuillez vous reconnecter.',
     forbidden: 'Seul le propriétaire de l’espace peut le faire.',
