@@ -1,0 +1,64 @@
+//! Reads words from an image with the PP-OCRv6 models on ONNX Runtime.
+//!
+//! Stages: `detection` finds text regions, `slope_field` estimates the direction of the rows,
+//! `text_box` outlines each line, `recognition` and `decoding` read it, `orientation` detects an
+//! upside-down page, and `rectification` places the words on an upright page.
+
+mod columns;
+mod crop;
+mod decoding;
+mod detection;
+mod orientation;
+mod recognition;
+mod rectification;
+mod region;
+mod runtime;
+mod slope_field;
+mod text_box;
+
+use image::RgbImage;
+
+use self::detection::Detector;
+use self::recognition::Recognizer;
+pub use self::runtime::{OcrError, OcrSettings};
+use self::slope_field::SlopeField;
+use self::text_box::TextBox;
+use crate::raster::get_image_size;
+use crate::{Page, ReadError};
+
+/// A dense table has about 600 text regions.
+const MAX_REGION_COUNT: usize = 2_000;
+
+/// The loaded models. Loading takes about 0.2 s, so an engine serves many pages.
+pub struct OcrEngine {
+    detector: Detector,
+    recognizer: Recognizer,
+}
+
+impl OcrEngine {
+    pub fn load(settings: &OcrSettings) -> Result<Self, OcrError> {
+        let runtime = runtime::Runtime::load(settings)?;
+        Ok(Self {
+            detector: Detector::load(&runtime)?,
+            recognizer: Recognizer::load(&runtime)?,
+        })
+    }
+
+    pub(crate) fn read_page(&mut self, image: &RgbImage) -> Result<Page, ReadError> {
+        let regions = self.detector.detect_regions(image)?;
+        if regions.len() > MAX_REGION_COUNT {
+            return Err(ReadError::TooComplex);
+        }
+        let slope_field = SlopeField::fit(&regions);
+        let text_boxes: Vec<TextBox> = regions
+            .iter()
+            .map(|region| TextBox::enclose_region(region, &slope_field))
+            .collect();
+        let reading = orientation::read_lines(&mut self.recognizer, image, text_boxes)?;
+        Ok(rectification::build_page(
+            &reading,
+            &slope_field,
+            get_image_size(image),
+        ))
+    }
+}
