@@ -1,0 +1,2 @@
+export type { AppConfig } from './appConfig';
+export * from './limits';

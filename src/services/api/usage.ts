@@ -1,0 +1,6 @@
+import type { Usage } from './types';
+
+/** Queued parses count as used, as they do in the server's admission check. */
+export function getRemainingParseCount(usage: Usage): number {
+  return Math.max(0, usage.parseLimit - usage.parsesUsed - usage.parsesQueued);
+}

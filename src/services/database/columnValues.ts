@@ -1,0 +1,22 @@
+import Big from 'big.js';
+
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+
+/** Returns text, which SQLite converts to an integer without passing through a float. */
+export function convertToHundredths(amount: string | null): string | null {
+  return amount === null ? null : new Big(amount).times(100).toFixed(0);
+}
+
+export function convertFromHundredths(hundredths: string): string {
+  return new Big(hundredths).div(100).toFixed(2);
+}
+
+/** Removes case and accents for searching and sorting; SQLite folds only ASCII case. */
+export function foldText(text: string): string {
+  return text.toLowerCase().normalize('NFD').replace(COMBINING_MARKS, '');
+}
+
+/** Returns `?, ?, ?` with one placeholder for each of `values`. */
+export function createPlaceholders(values: readonly unknown[]): string {
+  return values.map(() => '?').join(', ');
+}

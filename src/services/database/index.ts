@@ -1,0 +1,7 @@
+export type { DateRange, InvoiceFilter } from './invoiceFilter';
+export * from './invoiceReads';
+export * from './invoiceSums';
+export * from './invoiceWrites';
+export { migrateDatabase } from './migrations';
+export { createQueryClient, queryKeys, refreshQueries } from './queryCache';
+export * from './workspaceRepository';

@@ -1,0 +1,142 @@
+import Big from 'big.js';
+
+import type { SqlExecutor } from '../device';
+import { convertFromHundredths } from './columnValues';
+import {
+  buildFilterCondition,
+  type DateRange,
+  type InvoiceFilter,
+} from './invoiceFilter';
+import { countInvoices } from './invoiceReads';
+
+export interface CurrencyTotal {
+  currency: string;
+  total: string;
+  tax: string;
+  invoiceCount: number;
+}
+
+export type SumInterval = 'month' | 'day';
+
+export interface IntervalTotals {
+  /** The most used currency comes first. */
+  currencies: CurrencyTotal[];
+  /** Keyed by `yyyy-MM` or `yyyy-MM-dd`. */
+  intervals: Record<string, CurrencyTotal[]>;
+}
+
+export interface InvoiceTotals {
+  /** Counts every matching invoice, also those that add nothing to the sums. */
+  invoiceCount: number;
+  currencies: CurrencyTotal[];
+  months: Record<string, CurrencyTotal[]>;
+}
+
+export interface VendorTotal {
+  vendorKey: string;
+  vendorName: string;
+  currency: string;
+  total: string;
+}
+
+const IS_SUMMED = `status IN ('parsed', 'needs_review') AND currency IS NOT NULL`;
+const INTERVAL_KEY_LENGTHS = {
+  month: 'yyyy-MM'.length,
+  day: 'yyyy-MM-dd'.length,
+};
+
+/** Reads the sum as text, since it may exceed JavaScript's safe integers. */
+function buildSum(column: string): string {
+  return `CAST(COALESCE(SUM(${column}), 0) AS TEXT)`;
+}
+
+function sumByCurrency(totals: CurrencyTotal[]): CurrencyTotal[] {
+  const sums = new Map<string, CurrencyTotal>();
+  for (const { currency, total, tax, invoiceCount } of totals) {
+    const sum = sums.get(currency);
+    sums.set(currency, {
+      currency,
+      total: new Big(total).plus(sum?.total ?? 0).toFixed(2),
+      tax: new Big(tax).plus(sum?.tax ?? 0).toFixed(2),
+      invoiceCount: invoiceCount + (sum?.invoiceCount ?? 0),
+    });
+  }
+  return [...sums.values()].sort(
+    (first, second) =>
+      second.invoiceCount - first.invoiceCount ||
+      first.currency.localeCompare(second.currency),
+  );
+}
+
+export async function sumInvoicesByInterval(
+  executor: SqlExecutor,
+  workspaceId: string,
+  filter: InvoiceFilter,
+  interval: SumInterval,
+): Promise<IntervalTotals> {
+  const condition = buildFilterCondition(workspaceId, filter);
+  const rows = await executor.execute<CurrencyTotal & { intervalKey: string }>(
+    `SELECT substr(effective_date, 1, ${
+      INTERVAL_KEY_LENGTHS[interval]
+    }) AS intervalKey, currency,
+       ${buildSum('total_hundredths')} AS total, ${buildSum(
+      'tax_hundredths',
+    )} AS tax,
+       COUNT(*) AS invoiceCount
+     FROM invoices WHERE ${condition.sql} AND ${IS_SUMMED}
+     GROUP BY intervalKey, currency ORDER BY invoiceCount DESC, currency`,
+    condition.parameters,
+  );
+  const intervals: IntervalTotals['intervals'] = {};
+  for (const { intervalKey, ...row } of rows) {
+    intervals[intervalKey] ??= [];
+    intervals[intervalKey].push({
+      ...row,
+      total: convertFromHundredths(row.total),
+      tax: convertFromHundredths(row.tax),
+    });
+  }
+  return {
+    currencies: sumByCurrency(Object.values(intervals).flat()),
+    intervals,
+  };
+}
+
+export async function getInvoiceTotals(
+  executor: SqlExecutor,
+  workspaceId: string,
+  filter: InvoiceFilter,
+): Promise<InvoiceTotals> {
+  const { currencies, intervals } = await sumInvoicesByInterval(
+    executor,
+    workspaceId,
+    filter,
+    'month',
+  );
+  const invoiceCount = await countInvoices(executor, workspaceId, filter);
+  return { invoiceCount, currencies, months: intervals };
+}
+
+/** Returns each currency's `limit` largest vendors, under the name on their latest invoice. */
+export async function listTopVendors(
+  executor: SqlExecutor,
+  workspaceId: string,
+  period: DateRange,
+  limit: number,
+): Promise<VendorTotal[]> {
+  const condition = buildFilterCondition(workspaceId, { period });
+  // With MAX() in the result, SQLite takes `vendor_name` from the row that holds the maximum.
+  const rows = await executor.execute<VendorTotal>(
+    `SELECT vendorKey, vendorName, currency, total FROM (
+       SELECT vendor_key AS vendorKey, vendor_name AS vendorName, MAX(effective_date), currency,
+         ${buildSum('total_hundredths')} AS total,
+         ROW_NUMBER() OVER (PARTITION BY currency ORDER BY SUM(total_hundredths) DESC) AS rank
+       FROM invoices WHERE ${
+         condition.sql
+       } AND ${IS_SUMMED} AND vendor_name IS NOT NULL
+       GROUP BY currency, vendor_key
+     ) WHERE rank <= ? ORDER BY rank`,
+    [...condition.parameters, limit],
+  );
+  return rows.map(row => ({ ...row, total: convertFromHundredths(row.total) }));
+}

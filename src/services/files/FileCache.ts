@@ -1,0 +1,115 @@
+import type { Api, CsvExportRequest, Invoice, ZipExportRequest } from '../api';
+import type { FileSystem } from '../device';
+import {
+  createSafeFileName,
+  FILE_EXTENSIONS,
+  type InvoiceMimeType,
+} from './fileNames';
+
+export type InvoiceFileSource = Pick<
+  Invoice,
+  'id' | 'workspaceId' | 'fileName' | 'mimeType'
+>;
+
+const ROOT_DIRECTORY = 'workspaces';
+
+/** Downloaded originals, page images and exports. The loading methods return a local URI. */
+export class FileCache {
+  private readonly pendingDownloads = new Map<string, Promise<string>>();
+
+  constructor(
+    private readonly fileSystem: FileSystem,
+    private readonly api: Api,
+  ) {}
+
+  /** The file keeps its own name, which the share sheet shows. */
+  loadOriginal({
+    id,
+    workspaceId,
+    fileName,
+    mimeType,
+  }: InvoiceFileSource): Promise<string> {
+    const safeFileName = createSafeFileName(
+      fileName,
+      FILE_EXTENSIONS[mimeType as InvoiceMimeType],
+    );
+    const uri = this.getUri(workspaceId, id, 'original', safeFileName);
+    return this.loadFile(uri, () => this.api.files.downloadOriginal(id, uri));
+  }
+
+  loadPageImage(
+    { id, workspaceId }: InvoiceFileSource,
+    pageIndex: number,
+  ): Promise<string> {
+    const uri = this.getUri(workspaceId, id, 'pages', `${pageIndex}.jpg`);
+    return this.loadFile(uri, () =>
+      this.api.files.downloadPageImage(id, pageIndex, uri),
+    );
+  }
+
+  async downloadCsv(
+    request: CsvExportRequest,
+    fileName: string,
+  ): Promise<string> {
+    const uri = this.getUri(
+      request.workspaceId,
+      'exports',
+      createSafeFileName(fileName, 'csv'),
+    );
+    await this.api.files.downloadCsvExport(request, uri);
+    return uri;
+  }
+
+  async downloadZip(
+    request: ZipExportRequest,
+    fileName: string,
+  ): Promise<string> {
+    const uri = this.getUri(
+      request.workspaceId,
+      'exports',
+      createSafeFileName(fileName, 'zip'),
+    );
+    await this.api.files.downloadZipExport(request, uri);
+    return uri;
+  }
+
+  async deleteInvoiceFiles(
+    workspaceId: string,
+    invoiceIds: string[],
+  ): Promise<void> {
+    for (const invoiceId of invoiceIds) {
+      await this.fileSystem.deletePath(this.getUri(workspaceId, invoiceId));
+    }
+  }
+
+  deleteWorkspaceFiles(workspaceId: string): Promise<void> {
+    return this.fileSystem.deletePath(this.getUri(workspaceId));
+  }
+
+  deleteAllFiles(): Promise<void> {
+    return this.fileSystem.deletePath(this.getUri());
+  }
+
+  private getUri(...segments: string[]): string {
+    return this.fileSystem.getUri(
+      'cache',
+      [ROOT_DIRECTORY, ...segments].join('/'),
+    );
+  }
+
+  /** Concurrent callers share one download, so that none reads a partial file. */
+  private loadFile(
+    uri: string,
+    download: () => Promise<void>,
+  ): Promise<string> {
+    const pendingDownload =
+      this.pendingDownloads.get(uri) ??
+      this.fileSystem
+        .exists(uri)
+        .then(isCached => (isCached ? undefined : download()))
+        .then(() => uri)
+        .finally(() => this.pendingDownloads.delete(uri));
+    this.pendingDownloads.set(uri, pendingDownload);
+    return pendingDownload;
+  }
+}

@@ -1,0 +1,2 @@
+export { FileCache, type InvoiceFileSource } from './FileCache';
+export * from './fileNames';

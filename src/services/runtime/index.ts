@@ -1,0 +1,3 @@
+export { AccountRuntime, resolveCurrentWorkspace } from './AccountRuntime';
+export { AppRuntime } from './AppRuntime';
+export type { RuntimeServices } from './runtimeServices';

@@ -1,0 +1,3 @@
+export { AccountCache, clearAccountCache } from './AccountCache';
+export { SyncEngine } from './SyncEngine';
+export { SyncScheduler } from './SyncScheduler';

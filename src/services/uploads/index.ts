@@ -1,0 +1,4 @@
+export type { QueuedUpload, UploadSource, UploadState } from './queuedUpload';
+export { UploadQueue } from './UploadQueue';
+export { type UploadProgress, UploadSender } from './UploadSender';
+export { UploadStore } from './UploadStore';
