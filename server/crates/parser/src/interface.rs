@@ -41,6 +41,13 @@ pub trait Parser: Send + Sync {
         options: ExtractionOptions,
     ) -> Result<ParsedDocument, ParseFailure>;
 
+    /// Like `parse`, but returns `None` as soon as the file needs OCR, and never waits for OCR work.
+    async fn parse_without_ocr(
+        &self,
+        file: Bytes,
+        options: ExtractionOptions,
+    ) -> Result<Option<ParsedDocument>, ParseFailure>;
+
     /// Renders one page as the JPEG to which each field's `Location` refers.
     async fn render_page(&self, file: Bytes, page_index: usize) -> Result<Bytes, ParseFailure>;
 }

@@ -5,12 +5,16 @@ use std::path::PathBuf;
 
 use ort::environment::Environment;
 use ort::session::Session;
+use serde::{Deserialize, Serialize};
 
 const DETECTION_MODEL_FILE_NAME: &str = "PP-OCRv6_det_small.onnx";
 const RECOGNITION_MODEL_FILE_NAME: &str = "PP-OCRv6_rec_small.onnx";
 
 /// The shared library's file name is this prefix, a version and a platform's extension.
 const LIBRARY_PREFIX: &str = "libonnxruntime.";
+
+/// Each thread holds a copy of the recognition model, and detection gains little from more.
+const MAX_DEFAULT_THREAD_COUNT: NonZeroUsize = NonZeroUsize::new(4).unwrap();
 
 #[derive(Debug, thiserror::Error)]
 pub enum OcrError {
@@ -26,7 +30,7 @@ pub enum OcrError {
     Inference(#[from] ort::Error),
 }
 
-#[derive(Debug, Clone)]
+#[derive(Debug, Clone, Serialize, Deserialize)]
 pub struct OcrSettings {
     /// Holds the detection and recognition weights.
     pub model_directory: PathBuf,
@@ -36,6 +40,16 @@ pub struct OcrSettings {
 }
 
 impl OcrSettings {
+    /// Uses one thread for each core, up to `MAX_DEFAULT_THREAD_COUNT`.
+    pub fn new(model_directory: PathBuf, runtime_directory: PathBuf) -> Self {
+        let core_count = std::thread::available_parallelism().unwrap_or(NonZeroUsize::MIN);
+        Self {
+            model_directory,
+            runtime_directory,
+            thread_count: core_count.min(MAX_DEFAULT_THREAD_COUNT),
+        }
+    }
+
     /// Fails with `OcrError::MissingFile` unless the library and both models exist.
     pub fn check_files(&self) -> Result<(), OcrError> {
         self.find_model(DETECTION_MODEL_FILE_NAME)?;

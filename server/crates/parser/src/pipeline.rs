@@ -1,0 +1,48 @@
+//! Reads a file and extracts its invoice, in the calling process and without resource limits.
+
+use tallyfold_document::{Document, OcrEngine, ReadError, Source};
+use tallyfold_extraction::{
+    CONFIDENCE_THRESHOLD, ExtractedInvoice, ExtractionOptions, extract_invoice,
+};
+
+pub struct ParsedFile {
+    /// The words from which `invoice` was extracted, including those of the letterhead.
+    pub document: Document,
+    pub invoice: ExtractedInvoice,
+}
+
+/// Without an `engine`, a file that needs OCR fails with `ReadError::OcrRequired`.
+pub fn parse_file(
+    file: &[u8],
+    options: &ExtractionOptions,
+    mut engine: Option<&mut OcrEngine>,
+) -> Result<ParsedFile, ReadError> {
+    let source = Source::open(file)?;
+    let mut document = source.read_document(engine.as_deref_mut())?;
+    let mut invoice = extract_invoice(&document, options);
+    if needs_letterhead(&invoice) {
+        let words = source.read_letterhead(engine)?;
+        if !words.is_empty() {
+            document.pages[0].words.extend(words);
+            adopt_vendor(&mut invoice, extract_invoice(&document, options));
+        }
+    }
+    Ok(ParsedFile { document, invoice })
+}
+
+fn needs_letterhead(invoice: &ExtractedInvoice) -> bool {
+    let vendor = &invoice.vendor_name;
+    invoice.total.value.is_some()
+        && (vendor.value.is_none() || vendor.confidence < CONFIDENCE_THRESHOLD)
+}
+
+/// Takes only the vendor from `candidate`, since the text layer is exact for all other fields.
+fn adopt_vendor(invoice: &mut ExtractedInvoice, candidate: ExtractedInvoice) {
+    let (current, proposed) = (&invoice.vendor_name, &candidate.vendor_name);
+    if proposed.value.is_some()
+        && (current.value.is_none() || proposed.confidence > current.confidence)
+    {
+        invoice.vendor_name = candidate.vendor_name;
+        invoice.vendor_identifiers = candidate.vendor_identifiers;
+    }
+}
