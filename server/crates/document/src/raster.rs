@@ -96,7 +96,8 @@ fn composite_on_white(image: DynamicImage) -> RgbImage {
 /// starts at the scan, because an EXIF thumbnail has an end marker of its own.
 fn is_truncated_jpeg(file: &[u8]) -> bool {
     let mut offset = 2;
-    while let Some(&[0xFF, marker @ ..=0xFE, length_high, length_low]) = file.get(offset..offset + 4)
+    while let Some(&[0xFF, marker @ ..=0xFE, length_high, length_low]) =
+        file.get(offset..offset + 4)
         && marker != JPEG_START_OF_SCAN
     {
         offset += 2 + usize::from(u16::from_be_bytes([length_high, length_low]));

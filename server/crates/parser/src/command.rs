@@ -23,10 +23,18 @@ pub struct ParseArguments {
     #[arg(long)]
     default_currency: Option<String>,
     /// The directory of the OCR weights.
-    #[arg(long, env = "OCR_MODEL_DIRECTORY", default_value = "ocr/rapidocr/models")]
+    #[arg(
+        long,
+        env = "OCR_MODEL_DIRECTORY",
+        default_value = "ocr/rapidocr/models"
+    )]
     ocr_model_directory: PathBuf,
     /// The directory of the ONNX Runtime library.
-    #[arg(long, env = "OCR_RUNTIME_DIRECTORY", default_value = "ocr/onnxruntime/capi")]
+    #[arg(
+        long,
+        env = "OCR_RUNTIME_DIRECTORY",
+        default_value = "ocr/onnxruntime/capi"
+    )]
     ocr_runtime_directory: PathBuf,
 }
 
@@ -64,7 +72,10 @@ struct FileResult {
 pub async fn run_parse_command(arguments: ParseArguments) -> io::Result<()> {
     let settings = ParserSettings {
         program: std::env::current_exe()?,
-        ocr: Some(OcrSettings::new(arguments.ocr_model_directory, arguments.ocr_runtime_directory)),
+        ocr: Some(OcrSettings::new(
+            arguments.ocr_model_directory,
+            arguments.ocr_runtime_directory,
+        )),
         ocr_process_count: NonZeroUsize::MIN,
     };
     let parser = SubprocessParser::new(&settings).map_err(io::Error::other)?;
@@ -89,8 +100,14 @@ pub async fn run_parse_command(arguments: ParseArguments) -> io::Result<()> {
 }
 
 /// Returns the failure reason as the error.
-async fn read_invoice(parser: &impl Parser, path: &Path, options: &ExtractionOptions) -> Result<ExtractedInvoice, String> {
-    let file = tokio::fs::read(path).await.map_err(|error| error.to_string())?;
+async fn read_invoice(
+    parser: &impl Parser,
+    path: &Path,
+    options: &ExtractionOptions,
+) -> Result<ExtractedInvoice, String> {
+    let file = tokio::fs::read(path)
+        .await
+        .map_err(|error| error.to_string())?;
     match parser.parse(file.into(), options.clone()).await {
         Ok(document) if document.invoice.is_invoice() => Ok(document.invoice),
         Ok(_) => Err(ParseFailure::NotAnInvoice.to_string()),

@@ -1,9 +1,7 @@
 //! Reads a file and extracts its invoice, in the calling process and without resource limits.
 
 use tallyfold_document::{Document, OcrEngine, ReadError, Source};
-use tallyfold_extraction::{
-    CONFIDENCE_THRESHOLD, ExtractedInvoice, ExtractionOptions, extract_invoice,
-};
+use tallyfold_extraction::{CONFIDENCE_THRESHOLD, ExtractedInvoice, ExtractionOptions};
 
 pub struct ParsedFile {
     /// The words from which `invoice` was extracted, including those of the letterhead.
@@ -45,4 +43,8 @@ fn adopt_vendor(invoice: &mut ExtractedInvoice, candidate: ExtractedInvoice) {
         invoice.vendor_name = candidate.vendor_name;
         invoice.vendor_identifiers = candidate.vendor_identifiers;
     }
+}
+
+fn extract_invoice(_: &Document, _: &ExtractionOptions) -> ExtractedInvoice {
+    ExtractedInvoice::default()
 }

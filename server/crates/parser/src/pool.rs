@@ -31,7 +31,11 @@ impl Pool {
     }
 
     /// Never returns `Response::Failed` or `Response::Error`: those become a `ParseFailure`.
-    pub async fn execute(&self, request: &Request, file: &[u8]) -> Result<(Response, Vec<u8>), ParseFailure> {
+    pub async fn execute(
+        &self,
+        request: &Request,
+        file: &[u8],
+    ) -> Result<(Response, Vec<u8>), ParseFailure> {
         match self.send_request(request, file).await {
             Ok((Response::Failed(failure), _)) => Err(failure),
             Ok((Response::Error(message), _)) => {
@@ -48,8 +52,16 @@ impl Pool {
 
     /// A process returns to the pool only after a complete reply. An error or a cancellation
     /// drops it, and the next request starts its replacement.
-    async fn send_request(&self, request: &Request, file: &[u8]) -> Result<(Response, Vec<u8>), ProcessError> {
-        let _permit = self.permits.acquire().await.expect("the semaphore is never closed");
+    async fn send_request(
+        &self,
+        request: &Request,
+        file: &[u8],
+    ) -> Result<(Response, Vec<u8>), ProcessError> {
+        let _permit = self
+            .permits
+            .acquire()
+            .await
+            .expect("the semaphore is never closed");
         let mut process = match self.take_idle_process() {
             Some(process) => process,
             None => Process::start(&self.settings).await?,
@@ -68,6 +80,8 @@ impl Pool {
     }
 
     fn lock_idle_processes(&self) -> MutexGuard<'_, Vec<Process>> {
-        self.idle_processes.lock().expect("no holder of the lock panics")
+        self.idle_processes
+            .lock()
+            .expect("no holder of the lock panics")
     }
 }

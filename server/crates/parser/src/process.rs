@@ -65,7 +65,8 @@ pub struct Process {
 
 impl Process {
     pub async fn start(settings: &ProcessSettings) -> Result<Self, ProcessError> {
-        let mut process = Self::spawn(settings).map_err(|error| ProcessError::Start(error.to_string()))?;
+        let mut process =
+            Self::spawn(settings).map_err(|error| ProcessError::Start(error.to_string()))?;
         let request = Request {
             task: Task::Initialize(settings.ocr.clone()),
             cpu_time_limit: BASE_CPU_TIME_LIMIT,
@@ -82,15 +83,25 @@ impl Process {
     }
 
     /// After an error the process is unusable.
-    pub async fn send_request(&mut self, request: &Request, file: &[u8]) -> Result<(Response, Vec<u8>), ProcessError> {
+    pub async fn send_request(
+        &mut self,
+        request: &Request,
+        file: &[u8],
+    ) -> Result<(Response, Vec<u8>), ProcessError> {
         let timeout = request.cpu_time_limit * TIMEOUT_FACTOR;
         tokio::time::timeout(timeout, self.exchange_messages(request, file))
             .await
             .map_err(|_| ProcessError::Timeout(timeout))?
     }
 
-    async fn exchange_messages(&mut self, request: &Request, file: &[u8]) -> Result<(Response, Vec<u8>), ProcessError> {
-        self.input.write_all(&encode_message(request, file)?).await?;
+    async fn exchange_messages(
+        &mut self,
+        request: &Request,
+        file: &[u8],
+    ) -> Result<(Response, Vec<u8>), ProcessError> {
+        self.input
+            .write_all(&encode_message(request, file)?)
+            .await?;
         match read_response(&mut self.output).await {
             Err(error) if error.kind() == io::ErrorKind::UnexpectedEof => {
                 Err(ProcessError::Exit(self.child.wait().await?))
@@ -101,7 +112,11 @@ impl Process {
 
     fn spawn(settings: &ProcessSettings) -> io::Result<Self> {
         let mut child = Command::new(&settings.program)
-            .args([SUBPROCESS_COMMAND, "--niceness", &settings.niceness.to_string()])
+            .args([
+                SUBPROCESS_COMMAND,
+                "--niceness",
+                &settings.niceness.to_string(),
+            ])
             // The environment holds the server's secrets.
             .env_clear()
             // Ctrl-C reaches only the server, which lets running tasks finish.

@@ -35,7 +35,9 @@ pub enum Response {
     /// The task succeeded, and its result, if any, is the payload.
     Done,
     Parsed(Box<ParsedDocument>),
-    OcrRequired { page_count: usize },
+    OcrRequired {
+        page_count: usize,
+    },
     Failed(ParseFailure),
     /// A fault of the server, with its technical cause.
     Error(String),
@@ -62,15 +64,22 @@ pub fn read_request(input: &mut impl Read) -> io::Result<(Request, Vec<u8>)> {
     Ok((serde_json::from_slice(&read_frame()?)?, read_frame()?))
 }
 
-pub async fn read_response(input: &mut (impl AsyncRead + Unpin)) -> io::Result<(Response, Vec<u8>)> {
+pub async fn read_response(
+    input: &mut (impl AsyncRead + Unpin),
+) -> io::Result<(Response, Vec<u8>)> {
     let header = read_response_frame(input).await?;
-    Ok((serde_json::from_slice(&header)?, read_response_frame(input).await?))
+    Ok((
+        serde_json::from_slice(&header)?,
+        read_response_frame(input).await?,
+    ))
 }
 
 async fn read_response_frame(input: &mut (impl AsyncRead + Unpin)) -> io::Result<Vec<u8>> {
     let length = input.read_u32().await?;
     if length > MAX_FRAME_LENGTH {
-        return Err(io::Error::other(format!("frame length {length} exceeds {MAX_FRAME_LENGTH}")));
+        return Err(io::Error::other(format!(
+            "frame length {length} exceeds {MAX_FRAME_LENGTH}"
+        )));
     }
     let mut frame = vec![0; length as usize];
     input.read_exact(&mut frame).await?;

@@ -65,7 +65,9 @@ fn run_task(
             };
             Ok((Response::Parsed(Box::new(document)), Vec::new()))
         }
-        Task::RenderPage(page_index) => Ok((Response::Done, Source::open(file)?.render_page(page_index)?)),
+        Task::RenderPage(page_index) => {
+            Ok((Response::Done, Source::open(file)?.render_page(page_index)?))
+        }
     }
 }
 

@@ -77,7 +77,11 @@ impl SubprocessParser {
             text_pool: create_pool(None, 0, core_count.max(MIN_TEXT_PROCESS_COUNT)),
             render_pool: create_pool(None, 0, RENDER_PROCESS_COUNT),
             short_scan_pool: create_pool(settings.ocr.as_ref(), 0, ocr_process_count),
-            long_scan_pool: create_pool(settings.ocr.as_ref(), LONG_SCAN_NICENESS, ocr_process_count),
+            long_scan_pool: create_pool(
+                settings.ocr.as_ref(),
+                LONG_SCAN_NICENESS,
+                ocr_process_count,
+            ),
         })
     }
 
@@ -94,7 +98,8 @@ impl SubprocessParser {
         };
         let request = Request {
             task: Task::Parse(options.clone()),
-            cpu_time_limit: BASE_CPU_TIME_LIMIT + CPU_TIME_LIMIT_PER_OCR_PAGE * ocr_page_count as u32,
+            cpu_time_limit: BASE_CPU_TIME_LIMIT
+                + CPU_TIME_LIMIT_PER_OCR_PAGE * ocr_page_count as u32,
         };
         Ok(pool.execute(&request, file).await?.0)
     }
@@ -102,7 +107,11 @@ impl SubprocessParser {
 
 #[async_trait]
 impl Parser for SubprocessParser {
-    async fn parse(&self, file: Bytes, options: ExtractionOptions) -> Result<ParsedDocument, ParseFailure> {
+    async fn parse(
+        &self,
+        file: Bytes,
+        options: ExtractionOptions,
+    ) -> Result<ParsedDocument, ParseFailure> {
         let mut response = self.send_parse_request(&file, &options, 0).await?;
         if let Response::OcrRequired { page_count } = response {
             response = self.send_parse_request(&file, &options, page_count).await?;
@@ -115,7 +124,9 @@ impl Parser for SubprocessParser {
         file: Bytes,
         options: ExtractionOptions,
     ) -> Result<Option<ParsedDocument>, ParseFailure> {
-        self.send_parse_request(&file, &options, 0).await.map(take_document)
+        self.send_parse_request(&file, &options, 0)
+            .await
+            .map(take_document)
     }
 
     async fn render_page(&self, file: Bytes, page_index: usize) -> Result<Bytes, ParseFailure> {
