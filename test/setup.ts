@@ -1,3 +1,7 @@
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native/pure';
+import { FakeWebSocket } from './FakeWebSocket';
+
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
@@ -9,3 +13,15 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+globalThis.WebSocket = FakeWebSocket as any;
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// React Query's garbage collection timers would keep Jest running for minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: timer => clearInterval(timer),
+});

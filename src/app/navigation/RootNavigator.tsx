@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
+import { SignInScreen } from '../../features/auth';
 import type { RootStackParamList } from '../../shared/navigation';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -26,7 +27,9 @@ export function RootNavigator({
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
           </>
-        ) : null}
+        ) : (
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+        )}
       </Stack.Navigator>
       {children}
     </NavigationContainer>

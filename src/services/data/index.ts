@@ -1,6 +1,5 @@
 export type {
   CurrencyTotal,
-  DateRange,
   InvoiceFilter,
   InvoiceListItem,
   InvoiceSelection,

@@ -7,10 +7,10 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import type { DateRange } from '../../shared/utils';
 import type { DeletedInvoice, Invoice } from '../api';
 import {
   countInvoices,
-  type DateRange,
   findInvoice,
   getInvoiceSelection,
   getInvoiceTotals,

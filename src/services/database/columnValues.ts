@@ -7,10 +7,6 @@ export function convertToHundredths(amount: string | null): string | null {
   return amount === null ? null : new Big(amount).times(100).toFixed(0);
 }
 
-export function convertFromHundredths(hundredths: string): string {
-  return new Big(hundredths).div(100).toFixed(2);
-}
-
 /** Removes case and accents for searching and sorting; SQLite folds only ASCII case. */
 export function foldText(text: string): string {
   return text.toLowerCase().normalize('NFD').replace(COMBINING_MARKS, '');

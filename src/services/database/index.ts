@@ -1,4 +1,4 @@
-export type { DateRange, InvoiceFilter } from './invoiceFilter';
+export type { InvoiceFilter } from './invoiceFilter';
 export * from './invoiceReads';
 export * from './invoiceSums';
 export * from './invoiceWrites';

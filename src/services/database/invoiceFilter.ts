@@ -1,12 +1,7 @@
+import type { DateRange } from '../../shared/utils/periods';
 import type { InvoiceStatus } from '../api';
 import type { SqlValue } from '../device';
 import { createPlaceholders, foldText } from './columnValues';
-
-/** Calendar dates as `yyyy-MM-dd`; both ends are included. */
-export interface DateRange {
-  from: string;
-  to: string;
-}
 
 /** The criteria combine with AND; the values of `tagIds` and of `statuses` with OR. */
 export interface InvoiceFilter {

@@ -1,12 +1,9 @@
 import Big from 'big.js';
 
+import { fromHundredths } from '../../shared/utils/money';
+import type { DateRange } from '../../shared/utils/periods';
 import type { SqlExecutor } from '../device';
-import { convertFromHundredths } from './columnValues';
-import {
-  buildFilterCondition,
-  type DateRange,
-  type InvoiceFilter,
-} from './invoiceFilter';
+import { buildFilterCondition, type InvoiceFilter } from './invoiceFilter';
 import { countInvoices } from './invoiceReads';
 
 export interface CurrencyTotal {
@@ -92,8 +89,8 @@ export async function sumInvoicesByInterval(
     intervals[intervalKey] ??= [];
     intervals[intervalKey].push({
       ...row,
-      total: convertFromHundredths(row.total),
-      tax: convertFromHundredths(row.tax),
+      total: fromHundredths(row.total),
+      tax: fromHundredths(row.tax),
     });
   }
   return {
@@ -138,5 +135,5 @@ export async function listTopVendors(
      ) WHERE rank <= ? ORDER BY rank`,
     [...condition.parameters, limit],
   );
-  return rows.map(row => ({ ...row, total: convertFromHundredths(row.total) }));
+  return rows.map(row => ({ ...row, total: fromHundredths(row.total) }));
 }

@@ -1,5 +1,6 @@
-import { format, parseISO } from 'date-fns';
+import { parseISO } from 'date-fns';
 
+import { toCalendarDate } from '../../shared/utils/dates';
 import type { Invoice } from '../api';
 import type { SqlExecutor, SqlValue } from '../device';
 import {
@@ -25,7 +26,7 @@ function convertToRow(invoice: Invoice): Record<string, SqlValue> {
     id: invoice.id,
     workspace_id: invoice.workspaceId,
     status: invoice.status,
-    effective_date: invoice.invoiceDate ?? format(createdAt, 'yyyy-MM-dd'),
+    effective_date: invoice.invoiceDate ?? toCalendarDate(createdAt),
     created_at_ms: createdAt.getTime(),
     updated_at_ms: parseISO(invoice.updatedAt).getTime(),
     vendor_key: invoice.vendorId ?? foldedVendorName,

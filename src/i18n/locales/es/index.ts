@@ -1,2 +1,3 @@
+export { auth } from './auth';
 export { common } from './common';
 export { errors } from './errors';

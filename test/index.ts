@@ -1,0 +1,6 @@
+export * from './factories';
+export * from './fakeHttp';
+export * from './FakeServer';
+export * from './FakeWebSocket';
+export * from './renderApp';
+export * from './testRuntime';
