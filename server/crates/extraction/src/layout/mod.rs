@@ -1,0 +1,159 @@
+//! Groups positioned words into rows, segments, blocks and typed tokens.
+
+mod blocks;
+mod rows;
+mod spans;
+#[cfg(test)]
+mod tests;
+mod tokens;
+
+use std::collections::BTreeMap;
+
+use tallyfold_document::{Document, Rect, TextSource};
+
+use crate::values::detect_decimal_separator;
+use crate::vocabulary::{ConceptSet, Language};
+
+pub use tokens::{Token, TokenKind, collect_concepts, join_tokens};
+
+/// The position of a segment in `Layout::rows`. Its order is the reading order.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord, Hash)]
+pub struct SegmentId {
+    pub row_index: usize,
+    pub segment_index: usize,
+}
+
+/// Words of one line with no more than a word space between them: a table cell, a label, a phrase.
+#[derive(Debug, Clone)]
+pub struct Segment {
+    pub text: String,
+    pub bounds: Rect,
+    /// From left to right; never empty.
+    pub tokens: Vec<Token>,
+    pub concepts: ConceptSet,
+    /// The nearest segments on the page that overlap this one horizontally.
+    pub above: Option<SegmentId>,
+    pub below: Option<SegmentId>,
+    /// Index into `Layout::blocks`.
+    pub block_index: usize,
+}
+
+/// The segments that share a vertical position on one page.
+#[derive(Debug, Clone)]
+pub struct Row {
+    pub page_index: usize,
+    pub bounds: Rect,
+    /// From left to right; never empty.
+    pub segments: Vec<Segment>,
+    pub concepts: ConceptSet,
+}
+
+impl Row {
+    pub fn iter_tokens(&self) -> impl DoubleEndedIterator<Item = &Token> {
+        self.segments.iter().flat_map(|segment| &segment.tokens)
+    }
+}
+
+#[derive(Debug, Clone, Copy)]
+pub struct PageLayout {
+    /// The smallest rectangle around the page's text, which excludes margins and background.
+    pub text_bounds: Rect,
+    /// The median word height.
+    pub text_height: f32,
+    pub source: TextSource,
+}
+
+#[derive(Debug, Clone)]
+pub struct Layout {
+    pub pages: Vec<PageLayout>,
+    /// The rows of all pages, in reading order.
+    pub rows: Vec<Row>,
+    /// Aligned segments on consecutive lines, such as an address, from top to bottom.
+    pub blocks: Vec<Vec<SegmentId>>,
+    pub language: Language,
+}
+
+impl Layout {
+    pub fn from_document(document: &Document) -> Self {
+        let words = document.pages.iter().flat_map(|page| &page.words);
+        let separator = detect_decimal_separator(words.map(|word| word.text.as_str()));
+        let mut pages = Vec::new();
+        let mut rows = Vec::new();
+        for (page_index, page) in document.pages.iter().enumerate() {
+            let words = rows::select_valid_words(page);
+            pages.push(PageLayout {
+                text_bounds: unite_bounds(words.iter().map(|word| word.bounds)),
+                text_height: rows::compute_median_height(&words),
+                source: page.source,
+            });
+            rows.extend(rows::build_rows(words, page_index, separator));
+        }
+        blocks::link_vertical_neighbors(&mut rows);
+        let blocks = blocks::build_blocks(&mut rows);
+        let language = detect_language(&rows);
+        Self {
+            pages,
+            rows,
+            blocks,
+            language,
+        }
+    }
+
+    pub fn get_segment(&self, id: SegmentId) -> &Segment {
+        &self.rows[id.row_index].segments[id.segment_index]
+    }
+
+    pub fn get_page(&self, row_index: usize) -> &PageLayout {
+        &self.pages[self.rows[row_index].page_index]
+    }
+
+    /// Iterates over all segments in reading order.
+    pub fn iter_segments(&self) -> impl Iterator<Item = (SegmentId, &Segment)> {
+        self.rows.iter().enumerate().flat_map(|(row_index, row)| {
+            let segments = row.segments.iter().enumerate();
+            segments.map(move |(segment_index, segment)| {
+                (
+                    SegmentId {
+                        row_index,
+                        segment_index,
+                    },
+                    segment,
+                )
+            })
+        })
+    }
+
+    pub fn iter_tokens(&self) -> impl Iterator<Item = &Token> {
+        self.rows.iter().flat_map(Row::iter_tokens)
+    }
+}
+
+/// Returns the smallest rectangle that contains all of `bounds`.
+pub fn unite_bounds(bounds: impl Iterator<Item = Rect>) -> Rect {
+    bounds
+        .reduce(|left, right| left.union(&right))
+        .unwrap_or_default()
+}
+
+/// Returns the width that two rectangles share; a negative result is the gap between them.
+pub fn compute_horizontal_overlap(first: &Rect, second: &Rect) -> f32 {
+    first.right.min(second.right) - first.left.max(second.left)
+}
+
+fn detect_language(rows: &[Row]) -> Language {
+    let mut token_counts = BTreeMap::new();
+    let tokens = rows
+        .iter()
+        .flat_map(Row::iter_tokens)
+        .filter(|token| token.text.len() > 2);
+    for language in tokens.filter_map(|token| token.language) {
+        *token_counts.entry(language).or_insert(0) += 1;
+    }
+    let most_frequent = token_counts
+        .into_iter()
+        .rev()
+        .max_by_key(|&(_, count)| count);
+    most_frequent
+        .map(|(language, _)| language)
+        .unwrap_or_default()
+}

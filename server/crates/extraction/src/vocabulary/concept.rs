@@ -1,0 +1,117 @@
+//! The language-independent meanings of printed labels.
+
+use serde::Deserialize;
+
+/// The meaning of a phrase. Labels are compositional: "Total incl. VAT" is `Total`, `Including`
+/// and `Tax`. The vocabulary files list each concept's phrases under its snake-case name.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash, Deserialize)]
+#[serde(rename_all = "snake_case")]
+pub enum Concept {
+    Invoice,
+    Receipt,
+    CreditNote,
+    Document,
+    OtherDocument,
+    Number,
+    Date,
+    Issue,
+    Due,
+    Order,
+    Customer,
+    Account,
+    Reference,
+    Delivery,
+    Period,
+    Previous,
+    Terms,
+    Days,
+    Page,
+    Time,
+    Total,
+    GrandTotal,
+    AmountDue,
+    Balance,
+    Subtotal,
+    Net,
+    Gross,
+    Amount,
+    Tax,
+    TaxBase,
+    Including,
+    Excluding,
+    Rate,
+    Withholding,
+    Discount,
+    Shipping,
+    Fee,
+    Tip,
+    Rounding,
+    Savings,
+    Payment,
+    PaymentMethod,
+    Change,
+    CarriedForward,
+    Summary,
+    Description,
+    Quantity,
+    UnitPrice,
+    Unit,
+    Position,
+    ItemCode,
+    BillTo,
+    ShipTo,
+    Addressee,
+    Seller,
+    Name,
+    Thanks,
+    Closing,
+    Salutation,
+    Staff,
+    Software,
+    LegalForm,
+    BusinessType,
+    Street,
+    Phone,
+    Web,
+    TaxId,
+    Registration,
+    Bank,
+    FunctionWord,
+}
+
+#[derive(Debug, Clone, Copy, Default, PartialEq, Eq)]
+pub struct ConceptSet(u128);
+
+impl ConceptSet {
+    pub fn contains(self, concept: Concept) -> bool {
+        self.0 & Self::from(concept).0 != 0
+    }
+
+    pub fn contains_any(self, concepts: &[Concept]) -> bool {
+        concepts.iter().any(|&concept| self.contains(concept))
+    }
+
+    pub fn is_empty(self) -> bool {
+        self.0 == 0
+    }
+
+    pub fn union(self, other: Self) -> Self {
+        Self(self.0 | other.0)
+    }
+
+    pub fn without(self, concept: Concept) -> Self {
+        Self(self.0 & !Self::from(concept).0)
+    }
+}
+
+impl From<Concept> for ConceptSet {
+    fn from(concept: Concept) -> Self {
+        Self(1 << concept as u8)
+    }
+}
+
+impl FromIterator<ConceptSet> for ConceptSet {
+    fn from_iter<I: IntoIterator<Item = Self>>(sets: I) -> Self {
+        sets.into_iter().fold(Self::default(), Self::union)
+    }
+}

@@ -1,0 +1,210 @@
+//! Label phrases and month names, loaded from one data file per language.
+
+mod concept;
+
+use std::collections::HashMap;
+use std::sync::LazyLock;
+
+use serde::Deserialize;
+use unicode_normalization::UnicodeNormalization;
+use unicode_normalization::char::is_combining_mark;
+
+pub use concept::{Concept, ConceptSet};
+
+const MAX_PHRASE_WORD_COUNT: usize = 5;
+/// A compound word is split only into parts of at least this many bytes.
+const MIN_COMPOUND_PART_LENGTH: usize = 4;
+const MAX_COMPOUND_LENGTH: usize = 40;
+
+#[derive(Debug, Clone, Copy, Default, PartialEq, Eq, PartialOrd, Ord)]
+pub enum Language {
+    #[default]
+    English,
+    German,
+    French,
+    Spanish,
+    Italian,
+    Dutch,
+    Portuguese,
+}
+
+const LANGUAGE_FILES: [(Language, &str); 7] = [
+    (Language::English, include_str!("../../vocabulary/en.toml")),
+    (Language::German, include_str!("../../vocabulary/de.toml")),
+    (Language::French, include_str!("../../vocabulary/fr.toml")),
+    (Language::Spanish, include_str!("../../vocabulary/es.toml")),
+    (Language::Italian, include_str!("../../vocabulary/it.toml")),
+    (Language::Dutch, include_str!("../../vocabulary/nl.toml")),
+    (
+        Language::Portuguese,
+        include_str!("../../vocabulary/pt.toml"),
+    ),
+];
+
+#[derive(Deserialize)]
+struct LanguageFile {
+    months: Vec<Vec<String>>,
+    concepts: HashMap<Concept, Vec<String>>,
+}
+
+/// What the vocabulary knows about a phrase.
+#[derive(Debug, Clone, Copy, Default)]
+pub struct Meaning {
+    pub concepts: ConceptSet,
+    /// `None` when several languages have the phrase.
+    pub language: Option<Language>,
+}
+
+#[derive(Default)]
+struct Vocabulary {
+    /// Keyed without spaces, so that "sub total", "sub-total" and "subtotal" are one entry.
+    phrases: HashMap<String, Meaning>,
+    months: HashMap<String, u32>,
+}
+
+static VOCABULARY: LazyLock<Vocabulary> = LazyLock::new(|| {
+    let mut vocabulary = Vocabulary::default();
+    for (language, source) in LANGUAGE_FILES {
+        let file = toml::from_str(source).expect("an embedded vocabulary file is valid");
+        vocabulary.add_language(language, file);
+    }
+    vocabulary
+});
+
+impl Vocabulary {
+    fn add_language(&mut self, language: Language, file: LanguageFile) {
+        for (month, names) in (1..).zip(file.months) {
+            self.months
+                .extend(names.iter().map(|name| (fold_text(name), month)));
+        }
+        for (concept, phrases) in file.concepts {
+            for phrase in phrases {
+                let meaning =
+                    self.phrases
+                        .entry(split_words(&phrase).concat())
+                        .or_insert(Meaning {
+                            concepts: ConceptSet::default(),
+                            language: Some(language),
+                        });
+                meaning.concepts = meaning.concepts.union(concept.into());
+                meaning.language = meaning.language.filter(|&known| known == language);
+            }
+        }
+    }
+
+    /// Returns the word count and meaning of the longest phrase at the start of `words`.
+    fn match_prefix(&self, words: &[String]) -> (usize, Meaning) {
+        let mut key = String::new();
+        let mut longest_match = None;
+        for (word_count, word) in (1..=MAX_PHRASE_WORD_COUNT).zip(words) {
+            key.push_str(word);
+            if let Some(&meaning) = self.phrases.get(&key) {
+                longest_match = Some((word_count, meaning));
+            }
+        }
+        longest_match.unwrap_or_else(|| (1, self.match_compound(&words[0])))
+    }
+
+    /// Reads "Rechnungsnummer", or words that OCR joined, as a known prefix and a known suffix.
+    fn match_compound(&self, word: &str) -> Meaning {
+        if word.len() > MAX_COMPOUND_LENGTH {
+            return Meaning::default();
+        }
+        let find_concepts = |part: &str| Some(self.phrases.get(part)?.concepts);
+        let splits =
+            || (2..word.len().saturating_sub(1)).filter_map(|index| word.split_at_checked(index));
+        let both_parts = splits()
+            .filter(|(prefix, suffix)| prefix.len().max(suffix.len()) >= MIN_COMPOUND_PART_LENGTH)
+            .filter_map(|(prefix, suffix)| {
+                Some(find_concepts(prefix)?.union(find_concepts(suffix)?))
+            })
+            .rfind(|concepts| !concepts.contains_any(&[Concept::FunctionWord, Concept::LegalForm]));
+        let long_suffix = || {
+            splits()
+                .filter(|(prefix, suffix)| {
+                    prefix.len() > 2 && suffix.len() > MIN_COMPOUND_PART_LENGTH
+                })
+                .find_map(|(_, suffix)| find_concepts(suffix))
+        };
+        Meaning {
+            concepts: both_parts.or_else(long_suffix).unwrap_or_default(),
+            language: None,
+        }
+    }
+}
+
+/// Returns `text` in lower case and without accents.
+pub fn fold_text(text: &str) -> String {
+    if text.is_ascii() {
+        return text.to_ascii_lowercase();
+    }
+    text.nfkd()
+        .filter(|&character| !is_combining_mark(character))
+        .flat_map(char::to_lowercase)
+        .collect::<String>()
+        .replace('ß', "ss")
+}
+
+/// Returns the folded alphabetic runs of `text`. `#` is a word, and `°` reads as `o`.
+pub fn split_words(text: &str) -> Vec<String> {
+    fold_text(text)
+        .replace('°', "o")
+        .replace('#', " # ")
+        .split(|character: char| !character.is_alphabetic() && character != '#')
+        .filter(|word| !word.is_empty())
+        .map(str::to_owned)
+        .collect()
+}
+
+/// Returns one meaning for each of `words`, which come from `split_words`. The words of a phrase
+/// share its meaning, and the longest phrase wins.
+pub fn match_phrases(words: &[String]) -> Vec<Meaning> {
+    let mut meanings = Vec::with_capacity(words.len());
+    while meanings.len() < words.len() {
+        let (word_count, meaning) = VOCABULARY.match_prefix(&words[meanings.len()..]);
+        meanings.extend(std::iter::repeat_n(meaning, word_count));
+    }
+    meanings
+}
+
+/// Returns the concepts of all phrases in `text`.
+pub fn find_concepts(text: &str) -> ConceptSet {
+    match_phrases(&split_words(text))
+        .iter()
+        .map(|meaning| meaning.concepts)
+        .collect()
+}
+
+/// Returns the month, from 1 to 12, that `name` spells out or abbreviates.
+pub fn find_month(name: &str) -> Option<u32> {
+    VOCABULARY.months.get(&fold_text(name)).copied()
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn spacing_case_and_accents_do_not_change_a_phrase() {
+        for text in ["Sub Total", "SUB-TOTAL:", "subtotal", "Sous-total"] {
+            assert_eq!(find_concepts(text), Concept::Subtotal.into(), "{text}");
+        }
+        assert_eq!(find_concepts("ECHEANCE"), find_concepts("échéance"));
+    }
+
+    #[test]
+    fn the_longest_phrase_wins() {
+        assert_eq!(find_concepts("VAT number"), Concept::TaxId.into());
+    }
+
+    #[test]
+    fn a_compound_word_has_the_concepts_of_its_parts() {
+        let expected = ConceptSet::from(Concept::Invoice).union(Concept::Date.into());
+        assert_eq!(find_concepts("Rechnungsdatum"), expected);
+    }
+
+    #[test]
+    fn an_unknown_word_has_no_concept() {
+        assert!(find_concepts("Zebra").is_empty());
+    }
+}
