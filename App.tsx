@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { RootNavigator } from './src/app/navigation';
 import { AppProviders } from './src/app/providers/AppProviders';
 import type { AppConfig } from './src/config';
+import { BillingHost } from './src/features/billing';
 import { useIsSignedIn } from './src/services/data';
 import type { DeviceServices } from './src/services/device';
 
@@ -21,5 +22,9 @@ export function App({ services, config }: AppProps): ReactElement {
 
 function AppNavigator(): ReactElement {
   const isSignedIn = useIsSignedIn();
-  return <RootNavigator isSignedIn={isSignedIn} />;
+  return (
+    <RootNavigator isSignedIn={isSignedIn}>
+      {isSignedIn && <BillingHost />}
+    </RootNavigator>
+  );
 }

@@ -43,3 +43,8 @@ export function translateErrorCode(code: string | undefined): string {
   const isKnown = code !== undefined && code in en.errors.api;
   return i18n.t(`errors.api.${isKnown ? (code as ErrorCode) : 'unknown'}`);
 }
+
+/** The message for a failed request; a generic one if `error` has no API error code. */
+export function translateError(error: unknown): string {
+  return translateErrorCode((error as { code?: string } | null)?.code);
+}

@@ -2,6 +2,9 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 import { SignInScreen } from '../../features/auth';
+import { DeleteAccountScreen } from '../../features/settings';
+import { TagsScreen } from '../../features/tags';
+import { WorkspaceScreen } from '../../features/workspaces';
 import type { RootStackParamList } from '../../shared/navigation';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -26,6 +29,12 @@ export function RootNavigator({
         {isSignedIn ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Workspace" component={WorkspaceScreen} />
+            <Stack.Screen name="Tags" component={TagsScreen} />
+            <Stack.Screen
+              name="DeleteAccount"
+              component={DeleteAccountScreen}
+            />
           </>
         ) : (
           <Stack.Screen name="SignIn" component={SignInScreen} />

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { SettingsScreen } from '../../features/settings';
 import type { RootScreenProps, TabParamList } from '../../shared/navigation';
 import { TabBar } from './TabBar';
 
@@ -26,6 +27,7 @@ export function TabNavigator({
       >
         {() => null}
       </Tab.Screen>
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -33,9 +33,8 @@ export type RootStackParamList = {
   RecentlyDeleted: undefined;
   DuplicateReview: { invoiceId: string; isInReviewQueue?: boolean };
 
-  Members: undefined;
+  Workspace: undefined;
   Tags: undefined;
-  Plan: undefined;
   DeleteAccount: undefined;
 };
 

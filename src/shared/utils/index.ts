@@ -1,5 +1,6 @@
 export * from './currencies';
 export * from './dates';
+export * from './emailSchema';
 export * from './fileSize';
 export * from './locale';
 export * from './money';

@@ -7,16 +7,12 @@ import { z } from 'zod';
 
 import { useHasSessionExpired } from '../../../services/data';
 import { Button, Notice, Text, TextField } from '../../../shared/components/ui';
+import { createEmailSchema } from '../../../shared/utils';
 import { createStyles, sizes, spacing } from '../../../theme';
 import type { SignInFlow } from '../hooks/useSignIn';
 import { SignInError } from './SignInError';
 
-const emailFormSchema = z.object({
-  email: z
-    .string()
-    .trim()
-    .pipe(z.email({ pattern: z.regexes.unicodeEmail })),
-});
+const emailFormSchema = z.object({ email: createEmailSchema() });
 
 interface EmailStepProps {
   flow: SignInFlow;

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../../theme';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
@@ -8,6 +8,7 @@ import { Touchable } from './Touchable';
 
 interface OptionRowProps {
   label: string;
+  description?: string;
   role: 'radio' | 'checkbox';
   isChecked: boolean | 'mixed';
   onPress: () => void;
@@ -30,6 +31,7 @@ function getIndicatorIcon(
 /** One choice of a list in a sheet. */
 export function OptionRow({
   label,
+  description,
   role,
   isChecked,
   onPress,
@@ -44,9 +46,14 @@ export function OptionRow({
       style={styles.row}
     >
       {leading}
-      <Text variant={isChecked ? 'bodyStrong' : 'body'} style={styles.label}>
-        {label}
-      </Text>
+      <View style={styles.label}>
+        <Text variant={isChecked ? 'bodyStrong' : 'body'}>{label}</Text>
+        {description !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {description}
+          </Text>
+        )}
+      </View>
       <Icon
         name={getIndicatorIcon(role, isChecked)}
         color={isChecked ? 'accent' : 'textSecondary'}
@@ -62,5 +69,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: spacing.sm },
 });

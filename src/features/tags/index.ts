@@ -1,0 +1,2 @@
+export { TagEditorSheet } from './components/TagEditorSheet';
+export { TagsScreen } from './screens/TagsScreen';
