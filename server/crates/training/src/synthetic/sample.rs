@@ -24,7 +24,7 @@ pub enum Role {
     ItemAmount(usize),
 }
 
-/// The position of one printed value, in the page units of `Word::bounds`.
+/// The position of one word of a printed value, in the page units of `Word::bounds`.
 #[derive(Debug, Clone, Copy, PartialEq)]
 pub struct Annotation {
     pub page_index: usize,
@@ -32,7 +32,7 @@ pub struct Annotation {
     pub role: Role,
 }
 
-#[derive(Debug, Clone, PartialEq)]
+#[derive(Debug, Clone, Default, PartialEq)]
 pub struct Sample {
     pub document: Document,
     pub expected: Expected,

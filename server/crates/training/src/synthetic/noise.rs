@@ -1,0 +1,70 @@
+//! The defects of OCR: misread letters, lost digits, merged words and inexact boxes.
+
+use super::block::PlacedWord;
+use super::random::Random;
+
+const CONFUSIONS: [(char, char); 14] = [
+    ('l', 'I'),
+    ('I', 'l'),
+    ('i', 'l'),
+    ('O', '0'),
+    ('o', 'a'),
+    ('e', 'c'),
+    ('a', 'o'),
+    ('t', 'f'),
+    ('n', 'm'),
+    ('M', 'H'),
+    ('S', '5'),
+    ('é', 'e'),
+    ('ü', 'u'),
+    ('T', 'I'),
+];
+
+/// Degrades the words of one page. `severity` runs from 0 (a clean scan) to 1 (a poor photo).
+pub fn add_ocr_noise(words: Vec<PlacedWord>, severity: f64, random: &Random) -> Vec<PlacedWord> {
+    let slope = random.draw(-0.008..0.008) * severity as f32;
+    let height_factor = random.draw(0.9..1.2);
+    let mut degraded: Vec<PlacedWord> = Vec::new();
+    for mut word in words {
+        let is_isolated_character = word.text.chars().count() == 1;
+        if is_isolated_character && random.draw_bool(0.15 * severity) {
+            continue;
+        }
+        // Digits stay intact, so that the labels remain true.
+        if !word
+            .text
+            .contains(|character: char| character.is_ascii_digit())
+            && random.draw_bool(0.07 * severity)
+        {
+            let (printed, misread) = random.choose(&CONFUSIONS);
+            word.text = word.text.replacen(printed, &misread.to_string(), 1);
+        }
+        word.is_bold = false;
+        match degraded.last_mut() {
+            Some(previous) if can_merge(previous, &word) && random.draw_bool(0.06 * severity) => {
+                previous.text.push_str(&word.text);
+                previous.bounds = previous.bounds.union(&word.bounds);
+            }
+            _ => degraded.push(word),
+        }
+    }
+    for word in &mut degraded {
+        let bounds = &mut word.bounds;
+        let size = bounds.height();
+        let draw_error =
+            |scale: f32| size * scale * random.draw(-1.0..1.0) * (0.3 + severity as f32);
+        let center = bounds.center_y() + slope * bounds.left + draw_error(0.07);
+        let height = size * height_factor + draw_error(0.1);
+        (bounds.top, bounds.bottom) = (center - height / 2.0, center + height / 2.0);
+        bounds.left += draw_error(0.07);
+        bounds.right += draw_error(0.07);
+    }
+    degraded
+}
+
+fn can_merge(left: &PlacedWord, right: &PlacedWord) -> bool {
+    let gap = right.bounds.left - left.bounds.right;
+    left.role == right.role
+        && left.bounds.top == right.bounds.top
+        && (0.0..left.bounds.height() * 0.7).contains(&gap)
+}

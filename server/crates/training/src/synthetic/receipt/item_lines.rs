@@ -1,0 +1,246 @@
+//! The item lines of a till receipt.
+
+use rust_decimal::Decimal;
+
+use super::roll::Roll;
+use crate::synthetic::Role;
+use crate::synthetic::bill::Bill;
+use crate::synthetic::block::{Alignment, Block, Frame};
+use crate::synthetic::items::Item;
+use crate::synthetic::text::Text;
+use crate::synthetic::writer::Writer;
+
+/// A cell's template, the fractions of the width that it spans, and its alignment.
+type Cell = (&'static str, f32, f32, Alignment);
+type Line = &'static [Cell];
+
+const LEFT: Alignment = Alignment::Left;
+const RIGHT: Alignment = Alignment::Right;
+const AMOUNT: Cell = ("{amount}", 0.78, 1.0, RIGHT);
+const NAME: Cell = ("{name}", 0.0, 0.74, LEFT);
+const WIDE_NAME: Cell = ("{name}", 0.0, 1.0, LEFT);
+const PRICE: Cell = ("{price}", 0.58, 0.77, RIGHT);
+const LEADING_QUANTITY: Cell = ("{quantity}", 0.0, 0.1, LEFT);
+const QUANTITY: Cell = ("{quantity}", 0.45, 0.56, RIGHT);
+const CODE: Cell = ("{code}", 0.0, 0.42, LEFT);
+const PRODUCT: Cell = ("{quantity} {times} {price}", 0.08, 0.75, LEFT);
+
+/// The lines of an item with quantity 1, and those of any other item where they differ.
+const SHAPES: [(&[Line], Option<&[Line]>); 17] = [
+    (&[&[NAME, AMOUNT]], Some(&[&[NAME, AMOUNT], &[PRODUCT]])),
+    (&[&[NAME, AMOUNT]], Some(&[&[PRODUCT], &[NAME, AMOUNT]])),
+    (
+        &[&[NAME, AMOUNT]],
+        Some(&[&[WIDE_NAME], &[PRODUCT, AMOUNT]]),
+    ),
+    (
+        &[&[NAME, AMOUNT]],
+        Some(&[&[
+            ("{name} {quantity} {times} {price}", 0.0, 0.76, LEFT),
+            AMOUNT,
+        ]]),
+    ),
+    (&[&[("{quantity} {name}", 0.0, 0.74, LEFT), AMOUNT]], None),
+    (
+        &[&[LEADING_QUANTITY, ("{name}", 0.13, 0.74, LEFT), AMOUNT]],
+        None,
+    ),
+    (
+        &[&[("{quantity}x {name}", 0.0, 0.74, LEFT), AMOUNT]],
+        Some(&[&[("{quantity} x {name}", 0.0, 0.56, LEFT), PRICE, AMOUNT]]),
+    ),
+    (
+        &[&[("{quantity} {name}", 0.0, 0.74, LEFT), AMOUNT]],
+        Some(&[&[
+            ("{quantity} {name} {times} {price}", 0.0, 0.76, LEFT),
+            AMOUNT,
+        ]]),
+    ),
+    (
+        &[&[
+            LEADING_QUANTITY,
+            ("{name}", 0.13, 0.56, LEFT),
+            PRICE,
+            AMOUNT,
+        ]],
+        None,
+    ),
+    (
+        &[&[("{name}", 0.0, 0.44, LEFT), QUANTITY, PRICE, AMOUNT]],
+        None,
+    ),
+    (
+        &[&[
+            ("{name}", 0.0, 0.6, LEFT),
+            ("{quantity}", 0.62, 0.73, RIGHT),
+            AMOUNT,
+        ]],
+        None,
+    ),
+    (&[&[WIDE_NAME], &[CODE, QUANTITY, PRICE, AMOUNT]], None),
+    (&[&[CODE, QUANTITY, PRICE, AMOUNT], &[WIDE_NAME]], None),
+    (
+        &[
+            &[("{code} {name}", 0.0, 1.0, LEFT)],
+            &[
+                ("{quantity} {unit} {times} {price}", 0.1, 0.75, LEFT),
+                AMOUNT,
+            ],
+        ],
+        None,
+    ),
+    (
+        &[
+            &[WIDE_NAME],
+            &[
+                CODE,
+                ("{price}", 0.42, 0.6, RIGHT),
+                ("{quantity}", 0.62, 0.75, RIGHT),
+                AMOUNT,
+            ],
+        ],
+        None,
+    ),
+    (
+        &[&[("{code} {name}", 0.0, 0.76, LEFT), AMOUNT]],
+        Some(&[&[("{code} {name}", 0.0, 1.0, LEFT)], &[PRODUCT, AMOUNT]]),
+    ),
+    (
+        &[&[
+            ("{name}", 0.0, 0.42, LEFT),
+            ("{code}", 0.44, 0.78, LEFT),
+            AMOUNT,
+        ]],
+        None,
+    ),
+];
+
+const HEADER_KEYS: [(&str, &str); 5] = [
+    ("{amount}", "amount_header"),
+    ("{name}", "description_header"),
+    ("{quantity}", "quantity_header"),
+    ("{price}", "price_header"),
+    ("{code}", "sku_header"),
+];
+
+/// Prints the items in `frame`. A tax code may follow each amount, to the right of the frame.
+pub fn print_items(writer: &Writer, roll: &Roll, bill: &Bill, frame: Frame) -> Block {
+    let random = &writer.random;
+    let (single_lines, multiple_lines) = random.choose(&SHAPES);
+    let has_currency = random.draw_bool(0.2);
+    let quantity_scale = random.choose(&[0, 0, 0, 0, 0, 0, 2, 3]);
+    let code_template = writer.locale.choose_phrase("barcode", random);
+    let modifier_probability = random.choose(&[0.0, 0.0, 0.3]);
+    let gap = Block::create_gap(roll.font.size * random.choose(&[0.0, 0.0, 0.0, 0.5]));
+    let code_frame = Frame {
+        left: frame.right + random.draw(1.0..6.0),
+        ..roll.frame
+    };
+    writer.set_variable("times", writer.write("multiplier"));
+    let mut blocks = Vec::new();
+    if random.draw_bool(0.45) {
+        blocks.extend([
+            print_header(writer, roll, single_lines, frame),
+            roll.print_separator(writer),
+        ]);
+    }
+    for (index, item) in bill.items.iter().enumerate() {
+        set_item_variables(writer, index, item, has_currency, quantity_scale);
+        writer.set_variable("code", writer.expand(code_template));
+        let lines = match multiple_lines {
+            _ if item.amount < Decimal::ZERO && !bill.is_credit_note => {
+                &[&[("{name}", 0.05, 0.74, LEFT), AMOUNT][..]]
+            }
+            Some(lines) if item.quantity != Decimal::ONE => lines,
+            _ => single_lines,
+        };
+        for line in lines {
+            let has_tax_code =
+                frame.right < roll.frame.right && line.iter().any(|cell| cell.0 == AMOUNT.0);
+            let tax_code = if has_tax_code {
+                writer.write("tax_code")
+            } else {
+                Text::default()
+            };
+            blocks.push(Block::overlay([
+                print_line(writer, roll, line, frame),
+                Block::create_line(&tax_code, code_frame, roll.font),
+            ]));
+        }
+        let modifier = writer.write_optional("modifier", modifier_probability);
+        blocks.push(roll.print(
+            &modifier.with_role(Role::ItemDescription(index)),
+            frame.slice(0.14, 0.8),
+            1.0,
+        ));
+        blocks.push(gap.clone());
+    }
+    Block::stack(blocks)
+}
+
+fn set_item_variables(
+    writer: &Writer,
+    index: usize,
+    item: &Item,
+    has_currency: bool,
+    quantity_scale: u32,
+) {
+    let formats = &writer.formats;
+    let values = [
+        (
+            "name",
+            item.description.to_string(),
+            Role::ItemDescription(index),
+        ),
+        (
+            "quantity",
+            formats.format_number(item.quantity, quantity_scale),
+            Role::ItemQuantity(index),
+        ),
+        (
+            "price",
+            formats.format_amount(item.unit_price, false),
+            Role::ItemUnitPrice(index),
+        ),
+        (
+            "amount",
+            formats.format_amount(item.amount, has_currency),
+            Role::ItemAmount(index),
+        ),
+    ];
+    for (name, value, role) in values {
+        writer.set_variable(name, Text::from(value).with_role(role));
+    }
+}
+
+fn print_line(writer: &Writer, roll: &Roll, line: Line, frame: Frame) -> Block {
+    Block::overlay(line.iter().map(|&(template, start, end, alignment)| {
+        let (text, cell_frame) = (
+            writer.expand(template),
+            frame.slice(start, end).align(alignment),
+        );
+        if template.contains("{name}") {
+            roll.print(&text, cell_frame, 1.0)
+        } else {
+            Block::create_line(&text, cell_frame, roll.font)
+        }
+    }))
+}
+
+fn print_header(writer: &Writer, roll: &Roll, lines: &[Line], frame: Frame) -> Block {
+    Block::stack(lines.iter().map(|line| {
+        Block::overlay(
+            line.iter()
+                .filter_map(|&(template, start, end, alignment)| {
+                    let (_, key) = HEADER_KEYS
+                        .iter()
+                        .find(|(variable, _)| template.contains(variable))?;
+                    Some(roll.print(
+                        &writer.write(key),
+                        frame.slice(start, end).align(alignment),
+                        1.0,
+                    ))
+                }),
+        )
+    }))
+}
