@@ -26,6 +26,8 @@ export const lightColors = {
   scrim: 'rgba(0, 0, 0, 0.5)',
   /** Documents are white in both themes, and so the marks on them are fixed. */
   paper: '#FFFFFF',
+  documentBadge: '#12201F',
+  onDocumentBadge: '#FFFFFF',
   highlightBorder: '#D98A00',
   highlightFill: 'rgba(255, 184, 48, 0.24)',
 };

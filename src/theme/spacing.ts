@@ -19,6 +19,7 @@ export const radii = {
 export const sizes = {
   touchTarget: 44,
   control: 48,
+  header: 52,
   avatar: 40,
   icon: 22,
   iconSmall: 16,

@@ -1,3 +1,5 @@
 export { useBackButton } from './useBackButton';
 export { useDebouncedValue } from './useDebouncedValue';
 export { useDiscardGuard } from './useDiscardGuard';
+export { useErrorToast } from './useErrorToast';
+export { useIsCramped } from './useIsCramped';

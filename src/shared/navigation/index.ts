@@ -4,6 +4,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { FieldName } from '../../services/api';
 import type { DateRange } from '../utils';
 
 export type TabParamList = {
@@ -28,8 +29,12 @@ export type RootStackParamList = {
 
   /** With `isInReviewQueue`, resolving the invoice moves on to the next one of the queue. */
   InvoiceDetails: { invoiceId: string; isInReviewQueue?: boolean };
-  InvoiceEdit: { invoiceId: string };
-  InvoiceOriginal: { invoiceId: string; pageIndex: number };
+  /** `choices` are values picked on the details screen and not saved yet. */
+  InvoiceEdit: {
+    invoiceId: string;
+    choices?: Partial<Record<FieldName, string>>;
+  };
+  InvoiceOriginal: { invoiceId: string; highlightedField?: FieldName };
   RecentlyDeleted: undefined;
   DuplicateReview: { invoiceId: string; isInReviewQueue?: boolean };
 

@@ -5,3 +5,5 @@ export { errors } from './errors';
 export { settings } from './settings';
 export { tags } from './tags';
 export { workspaces } from './workspaces';
+export { invoices } from './invoices';
+export { review } from './review';

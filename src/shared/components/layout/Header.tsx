@@ -77,7 +77,7 @@ export function TabHeader({ title, actions }: TabHeaderProps): ReactElement {
 
 const styles = StyleSheet.create({
   bar: {
-    minHeight: 52,
+    minHeight: sizes.header,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.xs,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles, radii, sizes, spacing } from '../../../theme';
 import { ColorDot } from './ColorDot';
@@ -65,7 +65,19 @@ export function Chip({
   );
 }
 
+/** Chips that wrap onto further lines. */
+export function ChipGroup({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return <View style={styles.group}>{children}</View>;
+}
+
 const useStyles = createStyles(({ colors }) => ({
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   target: {
     minHeight: sizes.touchTarget,
     maxWidth: '100%',

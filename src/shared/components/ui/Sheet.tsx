@@ -16,6 +16,7 @@ import {
   spacing,
 } from '../../../theme';
 import { useBackButton } from '../../hooks/useBackButton';
+import { RowGroup } from './Card';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -113,6 +114,12 @@ function OpenSheet({
   );
 }
 
+/** `Row`s in a sheet, aligned with its title. */
+export function SheetRows({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return <RowGroup style={styles.rows}>{children}</RowGroup>;
+}
+
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
     <BottomSheetBackdrop
@@ -129,5 +136,6 @@ const useStyles = createStyles(({ colors }) => ({
   handle: { width: 36, backgroundColor: colors.border },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl },
   heading: { flexDirection: 'row', marginRight: -spacing.md },
+  rows: { marginHorizontal: -spacing.lg },
   titles: { flex: 1, gap: 2, paddingTop: spacing.sm },
 }));
