@@ -5,7 +5,7 @@ import { fakeIdentityProvider } from '../dev/fakeIdentityProvider';
 import { createMemoryFileSystem } from './memoryFileSystem';
 import { openTestDatabase } from './testDatabase';
 
-function createMemoryStorage() {
+export function createMemoryStorage() {
   const values = new Map<string, string>();
   return {
     getItem: async (key: string) => values.get(key) ?? null,
