@@ -1,8 +1,19 @@
 //! Extracts invoice fields from pages of positioned words. Performs no I/O.
 
+pub mod calibration;
+pub mod candidates;
+mod countries;
+mod date_order;
+mod decoding;
+pub mod features;
 mod invoice;
 pub mod layout;
+mod parties;
+mod pipeline;
+pub mod scoring;
 mod status;
+pub mod table;
+mod tax_rates;
 #[cfg(test)]
 mod testing;
 pub mod values;
@@ -12,4 +23,5 @@ pub use invoice::{
     ExtractedInvoice, ExtractionOptions, Field, LineItem, LineItemKind, Location, TaxLine,
     VendorIdentifier,
 };
+pub use pipeline::{Analysis, extract_invoice};
 pub use status::{Amounts, CONFIDENCE_THRESHOLD, ReviewReason, Status, decide_status};

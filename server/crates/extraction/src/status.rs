@@ -63,7 +63,8 @@ pub fn decide_status(confidence: f32, amounts: Amounts) -> (Status, Vec<ReviewRe
 }
 
 impl Amounts<'_> {
-    /// Items sum to `subtotal`. Without a subtotal the lines include tax and sum to `total`.
+    /// Items sum to `subtotal`. Without one, the lines sum to `total`: on their own when they
+    /// include tax, and with `tax` when the document just prints no subtotal.
     fn has_line_sum_mismatch(&self) -> bool {
         if !self
             .line_items
@@ -76,7 +77,9 @@ impl Amounts<'_> {
         match (self.subtotal, self.total) {
             (Some(subtotal), _) => exceeds_tolerance(item_sum, subtotal),
             (None, Some(total)) => {
-                exceeds_tolerance(item_sum + self.sum_lines(LineItemKind::Adjustment), total)
+                let line_sum = item_sum + self.sum_lines(LineItemKind::Adjustment);
+                exceeds_tolerance(line_sum, total)
+                    && exceeds_tolerance(line_sum + self.tax.unwrap_or_default(), total)
             }
             (None, None) => false,
         }

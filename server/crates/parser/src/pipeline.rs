@@ -1,7 +1,9 @@
 //! Reads a file and extracts its invoice, in the calling process and without resource limits.
 
 use tallyfold_document::{Document, OcrEngine, ReadError, Source};
-use tallyfold_extraction::{CONFIDENCE_THRESHOLD, ExtractedInvoice, ExtractionOptions};
+use tallyfold_extraction::{
+    CONFIDENCE_THRESHOLD, ExtractedInvoice, ExtractionOptions, extract_invoice,
+};
 
 pub struct ParsedFile {
     /// The words from which `invoice` was extracted, including those of the letterhead.
@@ -43,8 +45,4 @@ fn adopt_vendor(invoice: &mut ExtractedInvoice, candidate: ExtractedInvoice) {
         invoice.vendor_name = candidate.vendor_name;
         invoice.vendor_identifiers = candidate.vendor_identifiers;
     }
-}
-
-fn extract_invoice(_: &Document, _: &ExtractionOptions) -> ExtractedInvoice {
-    ExtractedInvoice::default()
 }

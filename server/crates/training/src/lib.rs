@@ -1,4 +1,13 @@
 //! Generates synthetic invoices, trains the extraction models and evaluates them.
 
+pub mod calibration;
+pub mod corpus;
 pub mod expected;
+pub mod inspection;
+pub mod metrics;
+pub mod report;
+pub mod scorer;
+pub mod similarity;
 pub mod synthetic;
+pub mod targets;
+pub mod trainer;

@@ -1,1 +1,142 @@
-fn main() {}
+//! The `train`, `evaluate` and `inspect` commands.
+
+use std::fs;
+use std::path::PathBuf;
+
+use anyhow::Result;
+use clap::{Args, Parser};
+use tallyfold_document::OcrSettings;
+use tallyfold_extraction::scoring::Models;
+use tallyfold_training::corpus::{LabelledDocument, WordCache};
+use tallyfold_training::inspection::print_inspection;
+use tallyfold_training::report::print_report;
+use tallyfold_training::trainer::{Trainer, save_models};
+
+#[derive(Parser)]
+#[command(about)]
+enum Command {
+    /// Trains the models. With labelled directories, also cross-validates and calibrates them.
+    Train(TrainArguments),
+    /// Measures the committed models on labelled directories.
+    Evaluate(CorpusArguments),
+    /// Prints the rows, the probable candidates and the result for one file of the word cache.
+    Inspect { words_path: PathBuf },
+}
+
+#[derive(Args)]
+struct TrainArguments {
+    #[command(flatten)]
+    corpus: CorpusArguments,
+    /// The count of synthetic documents.
+    #[arg(long, default_value_t = 12_000)]
+    sample_count: u64,
+    /// The count of cross-validation folds; 0 skips cross-validation and calibration.
+    #[arg(long, default_value_t = 3)]
+    fold_count: usize,
+    #[arg(long, default_value = "crates/extraction/models")]
+    output_directory: PathBuf,
+}
+
+#[derive(Args)]
+struct CorpusArguments {
+    /// Directories that hold a labels.jsonl and the files that it names.
+    labelled_directories: Vec<PathBuf>,
+    /// Holds each file's words. Delete it after a change to reading.
+    #[arg(long, default_value = "target/words")]
+    word_cache_directory: PathBuf,
+    /// Prints each error outside the holdout.
+    #[arg(long = "errors")]
+    prints_errors: bool,
+    #[arg(
+        long,
+        env = "OCR_MODEL_DIRECTORY",
+        default_value = "ocr/rapidocr/models"
+    )]
+    ocr_model_directory: PathBuf,
+    #[arg(
+        long,
+        env = "OCR_RUNTIME_DIRECTORY",
+        default_value = "ocr/onnxruntime/capi"
+    )]
+    ocr_runtime_directory: PathBuf,
+}
+
+impl CorpusArguments {
+    fn load_documents(&self) -> Result<Vec<LabelledDocument>> {
+        let ocr_settings = OcrSettings::new(
+            self.ocr_model_directory.clone(),
+            self.ocr_runtime_directory.clone(),
+        );
+        let mut cache = WordCache::new(self.word_cache_directory.clone(), ocr_settings);
+        let mut documents = Vec::new();
+        for directory in &self.labelled_directories {
+            documents.extend(cache.load_directory(directory)?);
+        }
+        Ok(documents)
+    }
+}
+
+fn main() -> Result<()> {
+    match Command::parse() {
+        Command::Train(arguments) => run_train_command(&arguments),
+        Command::Evaluate(arguments) => run_evaluate_command(&arguments),
+        Command::Inspect { words_path } => {
+            print_inspection(&serde_json::from_slice(&fs::read(words_path)?)?)
+        }
+    }
+}
+
+fn run_train_command(arguments: &TrainArguments) -> Result<()> {
+    let documents = arguments.corpus.load_documents()?;
+    let trainer = Trainer::new(arguments.sample_count, &documents);
+    let mut models = trainer.train_models(|_| true)?;
+    if !documents.is_empty() && arguments.fold_count > 0 {
+        let folds = trainer.train_folds(arguments.fold_count)?;
+        models.calibration = folds[0].calibration.clone();
+        let select_fold =
+            |document: &LabelledDocument| &folds[document.entry.get_fold_index(folds.len())];
+        print_report(
+            "Cross-validation",
+            select_split(&documents, false),
+            select_fold,
+            arguments.corpus.prints_errors,
+        );
+    }
+    if !documents.is_empty() {
+        print_report(
+            "Holdout",
+            select_split(&documents, true),
+            |_| &models,
+            false,
+        );
+    }
+    save_models(&models, &arguments.output_directory)
+}
+
+fn run_evaluate_command(arguments: &CorpusArguments) -> Result<()> {
+    let documents = arguments.load_documents()?;
+    let select_models = |_: &LabelledDocument| Models::get_embedded();
+    print_report(
+        "Outside the holdout",
+        select_split(&documents, false),
+        select_models,
+        arguments.prints_errors,
+    );
+    print_report(
+        "Holdout",
+        select_split(&documents, true),
+        select_models,
+        false,
+    );
+    print_report("All", documents.iter(), select_models, false);
+    Ok(())
+}
+
+fn select_split(
+    documents: &[LabelledDocument],
+    is_holdout: bool,
+) -> impl Iterator<Item = &LabelledDocument> {
+    documents
+        .iter()
+        .filter(move |document| document.entry.is_holdout() == is_holdout)
+}

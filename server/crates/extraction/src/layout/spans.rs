@@ -45,19 +45,19 @@ impl<'a> SegmentText<'a> {
         &self.text
     }
 
-    /// Splits `range` at spaces, and after the `:` or `#` that joins a label to its value.
+    /// Splits `range` at spaces, and between a label and the value that is joined to it.
     pub fn split_chunks(&self, range: Range<usize>) -> Vec<Range<usize>> {
-        let bytes = self.text.as_bytes();
         let mut chunks = Vec::new();
         let mut start = range.start;
-        for index in range.clone() {
-            let is_time = index > 0 && bytes[index - 1].is_ascii_digit();
-            if bytes[index] == b' ' && !self.inner_spaces.contains(&index) {
+        for (offset, character) in self.text[range.clone()].char_indices() {
+            let index = range.start + offset;
+            let end = index + character.len_utf8();
+            if character == ' ' && !self.inner_spaces.contains(&index) {
                 chunks.push(start..index);
-                start = index + 1;
-            } else if bytes[index] == b'#' || (bytes[index] == b':' && !is_time) {
-                chunks.push(start..index + 1);
-                start = index + 1;
+                start = end;
+            } else if ends_label(&self.text[start..index], character) {
+                chunks.push(start..end);
+                start = end;
             }
         }
         chunks.push(start..range.end);
@@ -83,6 +83,18 @@ impl<'a> SegmentText<'a> {
             confidence: words().map(|(_, word)| word.confidence).fold(1.0, f32::min),
             is_attached: range.start > 0 && !self.text[..range.start].ends_with(' '),
         }
+    }
+}
+
+/// Whether `character` ends the label `text`, as in `Date:`, `#` and `No.`, but not in `14:`.
+fn ends_label(text: &str, character: char) -> bool {
+    match character {
+        '#' | '°' | 'º' => true,
+        ':' => !text.ends_with(|last: char| last.is_ascii_digit()),
+        '.' => ["no", "nr"]
+            .iter()
+            .any(|label| text.eq_ignore_ascii_case(label)),
+        _ => false,
     }
 }
 

@@ -1,0 +1,107 @@
+//! Candidates for the subtotal, tax and total.
+
+use rust_decimal::prelude::ToPrimitive;
+use rust_decimal::{Decimal, RoundingStrategy};
+
+use super::{AmountRole, Candidate, build_candidates, iter_token_spans};
+use crate::layout::{Layout, Row, Token};
+use crate::values::Number;
+use crate::vocabulary::Concept;
+
+/// An amount in hundredths of its currency.
+pub type Cents = i64;
+
+/// A document with fewer amounts in money notation may print its amounts as plain integers.
+const MIN_MONETARY_COUNT: usize = 3;
+
+#[derive(Debug, Clone, PartialEq)]
+pub struct Amount {
+    /// The magnitude of a printed amount. Only a sum with withholding can be negative.
+    pub cents: Cents,
+    pub number: Number,
+    pub role: AmountRole,
+    /// For a sum of tax rows, the indices of those rows' candidates. Empty for a printed amount.
+    pub part_indices: Vec<usize>,
+}
+
+impl Amount {
+    pub fn is_printed(&self) -> bool {
+        self.part_indices.is_empty()
+    }
+
+    pub fn is_negative(&self) -> bool {
+        self.number.value.is_sign_negative()
+    }
+
+    /// Returns the amount as a part of the tax, where only withholding is negative.
+    pub fn get_tax_cents(&self) -> Cents {
+        if self.role == AmountRole::Withholding {
+            -self.cents
+        } else {
+            self.cents
+        }
+    }
+
+    /// Returns the amount with the sign that it has in a sum on an invoice.
+    pub fn get_signed_cents(&self) -> Cents {
+        let is_deduction = matches!(self.role, AmountRole::Discount | AmountRole::Withholding);
+        if self.is_negative() || is_deduction {
+            -self.cents
+        } else {
+            self.cents
+        }
+    }
+}
+
+pub fn to_cents(value: Decimal) -> Cents {
+    let rounded = value.round_dp_with_strategy(2, RoundingStrategy::MidpointAwayFromZero);
+    rounded
+        .saturating_mul(Decimal::ONE_HUNDRED)
+        .to_i64()
+        .unwrap_or_default()
+}
+
+pub fn from_cents(cents: Cents) -> Decimal {
+    Decimal::new(cents, 2)
+}
+
+pub fn find_amounts(layout: &Layout) -> Vec<Candidate<Amount>> {
+    let numbers = layout.iter_tokens().filter_map(Token::get_number);
+    let accepts_integers = numbers.filter(Number::is_monetary).count() < MIN_MONETARY_COUNT;
+    let amounts = iter_token_spans(layout).filter_map(|(span, token)| {
+        let number = token.get_number()?;
+        let is_amount = accepts_integers
+            || number.is_monetary()
+            || number.has_group_separator
+            || ends_summary_row(&layout.rows[span.get_row_index()], token);
+        let amount = Amount {
+            cents: to_cents(number.value.abs()),
+            number,
+            role: AmountRole::Unknown,
+            part_indices: Vec::new(),
+        };
+        is_amount.then_some((amount, span))
+    });
+    let mut candidates = build_candidates(layout, amounts.collect());
+    for candidate in &mut candidates {
+        let (primary, above) = (candidate.labels.get_primary(), &candidate.labels.above);
+        let has_column_role = primary.skipped_count > 0 && above.role != AmountRole::Unknown;
+        candidate.value.role =
+            if has_column_role && matches!(above.role, AmountRole::Tax | AmountRole::Net) {
+                above.role
+            } else {
+                primary.role
+            };
+    }
+    candidates
+}
+
+fn ends_summary_row(row: &Row, token: &Token) -> bool {
+    use Concept::*;
+    row.concepts.contains_any(&[
+        Total, GrandTotal, AmountDue, Subtotal, Tax, Shipping, Discount,
+    ]) && row
+        .iter_tokens()
+        .next_back()
+        .is_some_and(|last| std::ptr::eq(last, token))
+}

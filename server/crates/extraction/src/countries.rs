@@ -1,0 +1,143 @@
+//! Weighs the evidence for the issuer's country, which implies a currency and a date order.
+
+use std::collections::{BTreeMap, BTreeSet, HashMap};
+use std::sync::LazyLock;
+
+use regex::Regex;
+use serde::Deserialize;
+
+use crate::candidates::Span;
+use crate::layout::{Layout, Segment};
+use crate::parties::{Party, find_party, list_domains};
+use crate::vocabulary::split_words;
+
+/// The weight of evidence in the buyer's address, relative to evidence elsewhere.
+const BUYER_WEIGHT: f32 = 0.3;
+const MIN_TAX_ID_DIGIT_COUNT: usize = 8;
+
+#[derive(Debug, Deserialize)]
+pub struct Country {
+    pub currency: String,
+    /// The probability that a numeric date of this country has the month first.
+    #[serde(default)]
+    pub month_first_probability: f32,
+    calling_code: String,
+    keywords: Vec<String>,
+    pattern: Option<String>,
+}
+
+struct Countries {
+    by_code: BTreeMap<String, Country>,
+    codes_by_keyword: HashMap<String, String>,
+    patterns: Vec<(String, Regex)>,
+}
+
+static COUNTRIES: LazyLock<Countries> = LazyLock::new(|| {
+    let by_code: BTreeMap<String, Country> =
+        toml::from_str(include_str!("../vocabulary/countries.toml"))
+            .expect("the embedded country file is valid");
+    let mut countries = Countries {
+        by_code,
+        codes_by_keyword: HashMap::new(),
+        patterns: Vec::new(),
+    };
+    for (code, country) in &countries.by_code {
+        countries.codes_by_keyword.extend(
+            country
+                .keywords
+                .iter()
+                .map(|keyword| (keyword.clone(), code.clone())),
+        );
+        if let Some(pattern) = &country.pattern {
+            let pattern = Regex::new(&format!(r"(?-u:\b){pattern}(?-u:\b)"))
+                .expect("an embedded pattern is valid");
+            countries.patterns.push((code.clone(), pattern));
+        }
+    }
+    countries
+});
+
+/// Returns the countries for which the document has evidence, with its weight, the heaviest first.
+pub fn weigh_countries(layout: &Layout) -> Vec<(&'static Country, f32)> {
+    let mut weights: BTreeMap<&str, f32> = BTreeMap::new();
+    let domains = list_domains(layout);
+    for (segment_id, segment) in layout.iter_segments() {
+        let own_domains = domains.iter().filter(|(id, _)| *id == segment_id);
+        let mut codes = find_country_codes(segment);
+        codes.extend(own_domains.filter_map(|(_, domain)| find_domain_country(domain)));
+        for code in codes {
+            let is_buyer = find_party(
+                layout,
+                &Span {
+                    segment_id,
+                    token_range: 0..0,
+                },
+            ) == Some(Party::Buyer);
+            *weights.entry(code).or_default() += if is_buyer { BUYER_WEIGHT } else { 1.0 };
+        }
+    }
+    let mut countries: Vec<_> = weights
+        .into_iter()
+        .map(|(code, weight)| (&COUNTRIES.by_code[code], weight))
+        .collect();
+    countries.sort_by(|first, second| second.1.total_cmp(&first.1));
+    countries
+}
+
+fn find_country_codes(segment: &Segment) -> BTreeSet<&'static str> {
+    let words = split_words(&segment.text);
+    let pairs = words.windows(2).map(|pair| pair.join(" "));
+    let by_keyword = words
+        .iter()
+        .cloned()
+        .chain(pairs)
+        .filter_map(|keyword| COUNTRIES.codes_by_keyword.get(&keyword));
+    let by_pattern = COUNTRIES
+        .patterns
+        .iter()
+        .filter(|(_, pattern)| pattern.is_match(&segment.text))
+        .map(|(code, _)| code);
+    let by_prefix = segment
+        .tokens
+        .iter()
+        .filter_map(|token| find_prefix_country(&token.text));
+    by_keyword
+        .chain(by_pattern)
+        .map(String::as_str)
+        .chain(by_prefix)
+        .collect()
+}
+
+/// Reads the country of an international telephone number, a VAT id or an IBAN.
+fn find_prefix_country(text: &str) -> Option<&'static str> {
+    if let Some(digits) = text
+        .trim_start_matches('(')
+        .strip_prefix('+')
+        .filter(|digits| !digits.contains(['.', ',']))
+    {
+        let mut countries = COUNTRIES.by_code.iter().rev();
+        return countries
+            .find(|(_, country)| digits.starts_with(&country.calling_code))
+            .map(|(code, _)| code.as_str());
+    }
+    let (prefix, rest) = text.split_at_checked(2)?;
+    let (code, country) = COUNTRIES.by_code.get_key_value(prefix)?;
+    let digit_count = rest.bytes().take_while(u8::is_ascii_digit).count();
+    let has_prefixed_ids = matches!(country.currency.as_str(), "EUR" | "GBP" | "CHF");
+    (has_prefixed_ids
+        && (digit_count >= MIN_TAX_ID_DIGIT_COUNT || (digit_count, rest.len()) == (2, 2)))
+        .then_some(code)
+}
+
+fn find_domain_country(domain: &str) -> Option<&'static str> {
+    let code = match domain.rsplit('.').next()? {
+        "uk" => "GB".to_owned(),
+        // Sold worldwide as a short form of "company".
+        "co" => return None,
+        suffix => suffix.to_uppercase(),
+    };
+    COUNTRIES
+        .by_code
+        .get_key_value(&code)
+        .map(|(code, _)| code.as_str())
+}

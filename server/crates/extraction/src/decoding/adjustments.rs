@@ -1,0 +1,119 @@
+//! Finds the printed shipping, discount, tip and rounding rows that explain a difference.
+
+use std::ops::Range;
+
+use crate::candidates::{Amount, AmountRole, Candidate, Cents};
+
+/// The status rule accepts a difference of this size.
+pub const TOLERANCE: Cents = 2;
+const MAX_ROW_COUNT: usize = 6;
+const MAX_ROUNDING: Cents = 100;
+
+#[derive(Debug, Clone, Copy)]
+pub struct Adjustment {
+    /// Index into the amount candidates.
+    pub index: usize,
+    /// Positive when it increases the magnitude of the total.
+    pub cents: Cents,
+}
+
+/// Adjustments whose sum is within `TOLERANCE` of a difference.
+#[derive(Debug, Clone, Default)]
+pub struct Explanation {
+    pub adjustments: Vec<Adjustment>,
+    pub remainder: Cents,
+}
+
+/// The rows that may be adjustments, each with its possible signed values.
+pub struct AdjustmentRows(Vec<Vec<Adjustment>>);
+
+impl AdjustmentRows {
+    /// Collects the labelled adjustments outside `item_rows`, and any labelled amount in
+    /// `summary_rows`, which lie between the first sum and `total`.
+    pub fn collect(
+        amounts: &[Candidate<Amount>],
+        total: &Candidate<Amount>,
+        item_rows: &Range<usize>,
+        summary_rows: &Range<usize>,
+    ) -> Self {
+        let ends_row = |index: usize| {
+            amounts
+                .get(index + 1)
+                .is_none_or(|next| next.span.get_row_index() != amounts[index].span.get_row_index())
+        };
+        let mut indices: Vec<usize> = (0..amounts.len())
+            .filter(|&index| {
+                let Candidate {
+                    value,
+                    span,
+                    labels,
+                } = &amounts[index];
+                let is_in_summary = summary_rows.contains(&span.get_row_index());
+                let has_role = value.role.is_adjustment()
+                    && (is_in_summary || !item_rows.contains(&span.get_row_index()));
+                let is_other_row =
+                    matches!(value.role, AmountRole::Unknown | AmountRole::Unrelated)
+                        && is_in_summary
+                        && labels.left.exists();
+                let is_excess_rounding =
+                    value.role == AmountRole::Rounding && value.cents > MAX_ROUNDING;
+                value.is_printed()
+                    && value.cents > 0
+                    && !is_excess_rounding
+                    && (has_role || (is_other_row && ends_row(index)))
+            })
+            .collect();
+        indices.sort_by_key(|&index| {
+            amounts[index]
+                .span
+                .get_row_index()
+                .abs_diff(total.span.get_row_index())
+        });
+        indices.truncate(MAX_ROW_COUNT);
+        indices.sort_unstable();
+        Self(
+            indices
+                .into_iter()
+                .map(|index| list_signed_values(index, &amounts[index].value, &total.value))
+                .collect(),
+        )
+    }
+
+    /// Returns the most exact, and then the shortest, explanation of `difference`.
+    pub fn explain(&self, difference: Cents) -> Option<Explanation> {
+        search_rows(&self.0, difference)
+    }
+}
+
+fn list_signed_values(index: usize, amount: &Amount, total: &Amount) -> Vec<Adjustment> {
+    let signs: &[Cents] = match amount.role {
+        AmountRole::Discount => &[-1],
+        AmountRole::Surcharge if amount.is_negative() == total.is_negative() => &[1],
+        _ if amount.is_negative() && !total.is_negative() => &[-1],
+        _ => &[1, -1],
+    };
+    signs
+        .iter()
+        .map(|sign| Adjustment {
+            index,
+            cents: sign * amount.cents,
+        })
+        .collect()
+}
+
+fn search_rows(rows: &[Vec<Adjustment>], difference: Cents) -> Option<Explanation> {
+    let Some((row, earlier_rows)) = rows.split_last().filter(|_| difference != 0) else {
+        return (difference.abs() <= TOLERANCE).then(|| Explanation {
+            adjustments: Vec::new(),
+            remainder: difference,
+        });
+    };
+    let with_row = row.iter().filter_map(|&adjustment| {
+        let mut explanation = search_rows(earlier_rows, difference - adjustment.cents)?;
+        explanation.adjustments.push(adjustment);
+        Some(explanation)
+    });
+    let explanations = with_row.chain(search_rows(earlier_rows, difference));
+    explanations
+        .min_by_key(|explanation| (explanation.remainder.abs(), explanation.adjustments.len()))
+}

@@ -1,0 +1,171 @@
+//! Chooses the currency from printed codes and symbols, and from the issuer's country.
+
+use std::collections::BTreeMap;
+
+use super::DOUBTFUL_CONFIDENCE;
+use crate::layout::{Token, TokenKind};
+use crate::values::CurrencyMark;
+use crate::vocabulary::Language;
+use crate::{Analysis, ExtractedInvoice, ExtractionOptions, Field};
+
+/// Each weight is the support that one piece of evidence gives to a currency.
+const TOTAL_MARK_WEIGHT: f32 = 30.0;
+const AMOUNT_MARK_WEIGHT: f32 = 3.0;
+const OTHER_MARK_WEIGHT: f32 = 2.0;
+const MAX_MARK_WEIGHT: f32 = 12.0;
+const COUNTRY_WEIGHT: f32 = 1.5;
+const MAX_COUNTRY_WEIGHT: f32 = 6.0;
+const LANGUAGE_WEIGHT: f32 = 1.0;
+/// Without other evidence, a shared symbol means the default currency if it can, and else its
+/// most common currency.
+const DEFAULT_CURRENCY_WEIGHT: f32 = 0.9;
+const COMMON_CURRENCY_WEIGHT: f32 = 0.1;
+const UNSEEN_CURRENCY_WEIGHT: f32 = 0.3;
+const UNSEEN_SYMBOL_CURRENCY_WEIGHT: f32 = 0.03;
+const MAX_ALTERNATIVE_COUNT: usize = 3;
+
+type Weights<'a> = BTreeMap<&'a str, f32>;
+
+pub fn decode_currency(
+    invoice: &mut ExtractedInvoice,
+    analysis: &Analysis,
+    total_index: Option<usize>,
+    options: &ExtractionOptions,
+) {
+    let default_currency = options.default_currency.as_deref();
+    let marks = weigh_marks(analysis, total_index);
+    let mut support = weigh_locale(analysis);
+    for (mark, weight) in marks.iter().filter(|(mark, _)| mark.len() == 1) {
+        *support.entry(&mark[0]).or_default() += weight;
+    }
+    let mut weights = support.clone();
+    for (mark, weight) in marks.iter().filter(|(mark, _)| mark.len() > 1) {
+        for (code, share) in divide_shared_symbol(mark, &support, default_currency) {
+            *weights.entry(code).or_default() += weight * share;
+        }
+    }
+
+    let total_weight = weights.values().sum::<f32>() + UNSEEN_CURRENCY_WEIGHT;
+    let mut ranked: Vec<(&str, f32)> = weights
+        .into_iter()
+        .filter(|(_, weight)| *weight > 0.0)
+        .collect();
+    ranked.sort_by(|first, second| second.1.total_cmp(&first.1));
+    let Some(((code, weight), others)) = ranked.split_first() else {
+        invoice.is_currency_assumed = default_currency.is_some();
+        invoice.currency = Field {
+            value: options.default_currency.clone(),
+            confidence: DOUBTFUL_CONFIDENCE,
+            ..Field::default()
+        };
+        return;
+    };
+    let printed = analysis
+        .layout
+        .rows
+        .iter()
+        .flat_map(|row| row.iter_tokens().map(move |token| (row.page_index, token)));
+    let printed = printed.rev().find(|(_, token)| {
+        get_mark(token).is_some_and(|mark| mark.iter().any(|other| other == code))
+    });
+    invoice.currency = Field {
+        value: Some((*code).to_owned()),
+        confidence: weight / total_weight,
+        location: printed.map(|(page_index, token)| crate::Location {
+            page_index,
+            bounds: token.image_bounds,
+        }),
+        printed_text: printed.map(|(_, token)| token.text.clone()),
+        alternative_values: others
+            .iter()
+            .take(MAX_ALTERNATIVE_COUNT)
+            .map(|(code, _)| (*code).to_owned())
+            .collect(),
+    };
+}
+
+fn get_mark(token: &Token) -> Option<CurrencyMark> {
+    match token.kind {
+        TokenKind::Number(number) => number.currency,
+        TokenKind::Currency(mark) => Some(mark),
+        _ => None,
+    }
+}
+
+fn weigh_marks(analysis: &Analysis, total_index: Option<usize>) -> BTreeMap<CurrencyMark, f32> {
+    let mut weights: BTreeMap<CurrencyMark, f32> = BTreeMap::new();
+    for token in analysis.layout.iter_tokens() {
+        let Some(mark) = get_mark(token) else {
+            continue;
+        };
+        let has_cents = token
+            .get_number()
+            .is_some_and(|number| number.value.scale() == 2);
+        // "Fr", "kr" and "Rs" are also abbreviations of other words.
+        let is_doubtful =
+            !has_cents && token.text.trim_matches(|c: char| !c.is_alphabetic()).len() == 2;
+        let weight = match (has_cents, is_doubtful) {
+            (true, _) => AMOUNT_MARK_WEIGHT,
+            (false, false) => OTHER_MARK_WEIGHT,
+            (false, true) => UNSEEN_CURRENCY_WEIGHT,
+        };
+        let sum = weights.entry(mark).or_default();
+        *sum = (*sum + weight).min(MAX_MARK_WEIGHT);
+    }
+    let amounts = &analysis.candidates.amounts;
+    let total = total_index.map(|index| &amounts[index].value);
+    let same_values = amounts
+        .iter()
+        .map(|other| &other.value)
+        .filter(|other| total.is_some_and(|total| total.cents == other.cents));
+    if let Some(mark) = total
+        .into_iter()
+        .chain(same_values)
+        .find_map(|amount| amount.number.currency)
+    {
+        *weights.entry(mark).or_default() += TOTAL_MARK_WEIGHT;
+    }
+    weights
+}
+
+fn weigh_locale(analysis: &Analysis) -> Weights<'static> {
+    let mut weights = Weights::new();
+    for (country, weight) in &analysis.countries {
+        let sum = weights.entry(&country.currency).or_default();
+        *sum = (*sum + COUNTRY_WEIGHT * weight).min(MAX_COUNTRY_WEIGHT);
+    }
+    let is_euro_language = matches!(
+        analysis.layout.language,
+        Language::German | Language::French | Language::Italian | Language::Dutch
+    );
+    if weights.is_empty() && is_euro_language {
+        weights.insert("EUR", LANGUAGE_WEIGHT);
+    }
+    weights
+}
+
+/// Returns the probability of each currency that the symbol `mark` can stand for.
+fn divide_shared_symbol(
+    mark: CurrencyMark,
+    support: &Weights,
+    default_currency: Option<&str>,
+) -> Weights<'static> {
+    let weigh = |code: &String| {
+        let prior = if default_currency == Some(code) {
+            DEFAULT_CURRENCY_WEIGHT
+        } else if *code == mark[0] {
+            COMMON_CURRENCY_WEIGHT
+        } else {
+            0.0
+        };
+        // Squaring lets a printed code outweigh an address.
+        prior
+            + support
+                .get(code.as_str())
+                .map_or(0.0, |weight| weight * weight)
+    };
+    let total_weight = mark.iter().map(weigh).sum::<f32>() + UNSEEN_SYMBOL_CURRENCY_WEIGHT;
+    mark.iter()
+        .map(|code| (code.as_str(), weigh(code) / total_weight))
+        .collect()
+}

@@ -1,0 +1,67 @@
+//! Tells invoices from other documents, and credit notes from invoices.
+
+use crate::layout::{Layout, Segment};
+use crate::vocabulary::Concept;
+
+const INVOICE_TITLES: [Concept; 3] = [Concept::Invoice, Concept::Receipt, Concept::CreditNote];
+const MAX_TITLE_WORD_COUNT: usize = 4;
+/// The least probability of a printed total, for a document with and without an invoice title.
+const MIN_TITLED_TOTAL_PRESENCE: f32 = 0.02;
+const MIN_UNTITLED_TOTAL_PRESENCE: f32 = 0.4;
+
+pub fn is_invoice(layout: &Layout, total_presence: f32) -> bool {
+    let count_titles = |concepts: &[Concept]| {
+        iter_titles(layout)
+            .filter(|title| title.concepts.contains_any(concepts))
+            .count()
+    };
+    if count_titles(&INVOICE_TITLES) > 0 {
+        total_presence >= MIN_TITLED_TOTAL_PRESENCE
+    } else {
+        count_titles(&[Concept::OtherDocument]) == 0
+            && total_presence >= MIN_UNTITLED_TOTAL_PRESENCE
+    }
+}
+
+/// Whether the largest title says "credit note". A row of a table that says so has an amount.
+pub fn has_credit_note_title(layout: &Layout) -> bool {
+    let titles = iter_titles(layout).filter(|title| {
+        title
+            .tokens
+            .iter()
+            .take(2)
+            .any(|token| token.concepts.contains_any(&INVOICE_TITLES))
+    });
+    let largest = titles.reduce(|largest, title| {
+        if title.bounds.height() > 1.05 * largest.bounds.height() {
+            title
+        } else {
+            largest
+        }
+    });
+    largest.is_some_and(|title| title.concepts.contains(Concept::CreditNote))
+}
+
+/// Iterates over the short segments of the first page, outside rows with amounts.
+fn iter_titles(layout: &Layout) -> impl Iterator<Item = &Segment> {
+    let first_page_rows = layout
+        .rows
+        .iter()
+        .take_while(|row| row.page_index == layout.rows[0].page_index);
+    first_page_rows
+        .filter(|row| {
+            !row.iter_tokens()
+                .next_back()
+                .and_then(|token| token.get_number())
+                .is_some_and(|number| number.is_monetary())
+        })
+        .flat_map(|row| &row.segments)
+        .filter(|segment| {
+            segment
+                .tokens
+                .iter()
+                .filter(|token| token.is_word())
+                .count()
+                <= MAX_TITLE_WORD_COUNT
+        })
+}

@@ -1,0 +1,116 @@
+//! Turns the candidates' probabilities into the fields of an invoice.
+
+mod adjustments;
+mod amounts;
+mod currency;
+mod dates;
+mod document_kind;
+mod line_items;
+mod ranking;
+mod tax_lines;
+
+use crate::candidates::Name;
+use crate::parties::collect_vendor_identifiers;
+use crate::scoring::{Models, ScoredField};
+use crate::table::Table;
+use crate::{Analysis, ExtractedInvoice, ExtractionOptions, Field};
+
+use ranking::{Ranking, build_field};
+
+/// Below this probability the best name is more likely the buyer's or no name at all.
+const MIN_VENDOR_PROBABILITY: f32 = 0.1;
+
+pub fn decode_invoice(
+    analysis: &Analysis,
+    table: &Table,
+    models: &Models,
+    options: &ExtractionOptions,
+) -> ExtractedInvoice {
+    let Analysis {
+        layout,
+        candidates,
+        features,
+        ..
+    } = analysis;
+    let score = |field| models.score_candidates(field, features);
+    let summary = amounts::decode_summary(analysis, table, score);
+    if !document_kind::is_invoice(layout, summary.total_presence) {
+        return ExtractedInvoice::default();
+    }
+
+    let mut invoice = ExtractedInvoice::default();
+    decode_vendor(&mut invoice, analysis, &score(ScoredField::VendorName));
+    let numbers = Ranking::from_probabilities(&score(ScoredField::InvoiceNumber), |index| {
+        candidates.identifiers[index].value.as_str()
+    });
+    invoice.invoice_number = build_field(layout, &candidates.identifiers, &numbers, String::clone);
+    dates::decode_dates(&mut invoice, analysis, score);
+    amounts::write_summary(&mut invoice, analysis, table, &summary);
+    currency::decode_currency(
+        &mut invoice,
+        analysis,
+        summary.total.get_best().index,
+        options,
+    );
+    calibrate_confidences(&mut invoice, models);
+    cap_doubtful_fields(&mut invoice, analysis, &summary);
+    invoice
+}
+
+fn decode_vendor(invoice: &mut ExtractedInvoice, analysis: &Analysis, probabilities: &[f32]) {
+    let names = &analysis.candidates.names;
+    let mut ranking =
+        Ranking::from_probabilities(probabilities, |index| names[index].value.key.as_str());
+    ranking.merge_equivalents(|first, second| names[first].value.matches(&names[second].value));
+    ranking.prefer_candidate_above(MIN_VENDOR_PROBABILITY);
+    invoice.vendor_name = build_field(&analysis.layout, names, &ranking, |name: &Name| {
+        name.text.clone()
+    });
+    if let Some(index) = ranking.get_best().index {
+        invoice.vendor_identifiers = collect_vendor_identifiers(
+            &analysis.layout,
+            &analysis.candidates.identifiers,
+            &names[index],
+        );
+    }
+}
+
+fn calibrate_confidences(invoice: &mut ExtractedInvoice, models: &Models) {
+    for field in ScoredField::ALL {
+        let confidence = invoice.get_confidence_mut(field);
+        *confidence = models
+            .calibration
+            .get_scale(field)
+            .scale_probability(*confidence);
+    }
+}
+
+/// Lowers the confidences that the models cannot judge.
+fn cap_doubtful_fields(
+    invoice: &mut ExtractedInvoice,
+    analysis: &Analysis,
+    summary: &amounts::Summary,
+) {
+    cap_if_absent(&mut invoice.vendor_name);
+    cap_if_absent(&mut invoice.invoice_date);
+    cap_if_absent(&mut invoice.total);
+    dates::apply_order_doubt(&mut invoice.invoice_date, analysis);
+    dates::apply_order_doubt(&mut invoice.due_date, analysis);
+    let total = summary
+        .total
+        .get_best()
+        .index
+        .map(|index| &analysis.candidates.amounts[index].value);
+    if total.is_some_and(|total| total.number.value.normalize().scale() > 2) {
+        invoice.total.confidence = invoice.total.confidence.min(DOUBTFUL_CONFIDENCE);
+    }
+}
+
+/// The confidence of a value that always needs review.
+const DOUBTFUL_CONFIDENCE: f32 = 0.5;
+
+fn cap_if_absent<T>(field: &mut Field<T>) {
+    if field.value.is_none() {
+        field.confidence = field.confidence.min(DOUBTFUL_CONFIDENCE);
+    }
+}

@@ -1,0 +1,250 @@
+//! The parts that an amount plays in the sums and tax rates of its document.
+
+use std::collections::{BTreeSet, HashMap};
+
+use super::FeatureTable;
+use crate::candidates::{Amount, AmountRole, Candidate, Cents};
+use crate::layout::{Layout, Token};
+use crate::tax_rates::{COMMON_RATES, find_row_rate, is_plausible_rate, matches_rate};
+
+const MAX_PRINTED_RATE_COUNT: usize = 8;
+const MAX_COLUMN_TERM_COUNT: usize = 60;
+/// A subtotal, its adjustments and its taxes are at most this many rows.
+const MAX_SUMMARY_TERM_COUNT: usize = 6;
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash)]
+enum Relation {
+    /// Net, tax and gross are all printed, and their rate is too.
+    NetAtPrintedRate,
+    TaxAtPrintedRate,
+    GrossAtPrintedRate,
+    NetAtCommonRate,
+    TaxAtCommonRate,
+    GrossAtCommonRate,
+    /// The printed rate of a printed amount, which excludes or includes it.
+    TaxOfAmount,
+    TaxWithinAmount,
+    GrossOfTax,
+    /// An amount with a tax label is the difference between two others.
+    NetOfLabelledTax,
+    GrossOfLabelledTax,
+    /// The difference between a labelled total and a labelled subtotal.
+    SummaryDifference,
+    /// The sum of the amounts above it, of which none or some have a summary label.
+    ItemSum,
+    SummarySum,
+    FirstSummaryTerm,
+    LaterSummaryTerm,
+    PaymentMinusChange,
+    TaxRowSum,
+    TaxRowTerm,
+}
+
+const RELATIONS: [Relation; 19] = {
+    use Relation::*;
+    [
+        NetAtPrintedRate,
+        TaxAtPrintedRate,
+        GrossAtPrintedRate,
+        NetAtCommonRate,
+        TaxAtCommonRate,
+        GrossAtCommonRate,
+        TaxOfAmount,
+        TaxWithinAmount,
+        GrossOfTax,
+        NetOfLabelledTax,
+        GrossOfLabelledTax,
+        SummaryDifference,
+        ItemSum,
+        SummarySum,
+        FirstSummaryTerm,
+        LaterSummaryTerm,
+        PaymentMinusChange,
+        TaxRowSum,
+        TaxRowTerm,
+    ]
+};
+
+pub struct Arithmetic<'a> {
+    layout: &'a Layout,
+    candidates: &'a [Candidate<Amount>],
+    printed: &'a [Candidate<Amount>],
+    /// A bit for each `Relation` of each value.
+    relations: HashMap<Cents, u32>,
+}
+
+impl<'a> Arithmetic<'a> {
+    pub fn analyze(
+        layout: &'a Layout,
+        candidates: &'a [Candidate<Amount>],
+        printed_count: usize,
+    ) -> Self {
+        let printed = &candidates[..printed_count];
+        let mut arithmetic = Self {
+            layout,
+            candidates,
+            printed,
+            relations: HashMap::new(),
+        };
+        arithmetic.relate_by_rate();
+        arithmetic.relate_by_label();
+        arithmetic.relate_by_column();
+        arithmetic
+    }
+
+    pub fn add_features(&self, table: &mut FeatureTable, index: usize) {
+        let amount = &self.candidates[index].value;
+        let bits = self
+            .relations
+            .get(&amount.cents)
+            .copied()
+            .unwrap_or_default();
+        table.add_flags("relation", &RELATIONS, |relation| {
+            bits & 1 << relation as u32 != 0
+        });
+        let row_index = amount.part_indices.first().copied().unwrap_or(index);
+        table.add_flag(
+            "matches_rate_in_row",
+            find_row_rate(self.layout, self.printed, row_index).is_some(),
+        );
+    }
+
+    fn record(&mut self, cents: Cents, relation: Relation) {
+        *self.relations.entry(cents).or_default() |= 1 << relation as u32;
+    }
+
+    fn collect_values(&self, has_role: impl Fn(AmountRole) -> bool) -> BTreeSet<Cents> {
+        let amounts = self.printed.iter().map(|candidate| &candidate.value);
+        amounts
+            .filter(|amount| amount.cents > 0 && has_role(amount.role))
+            .map(|amount| amount.cents)
+            .collect()
+    }
+
+    fn relate_by_rate(&mut self) {
+        let percentages = self.layout.iter_tokens().filter_map(Token::get_percentage);
+        let rates: BTreeSet<_> = percentages
+            .filter(|&rate| is_plausible_rate(rate))
+            .collect();
+        let rates: Vec<f64> = rates
+            .iter()
+            .take(MAX_PRINTED_RATE_COUNT)
+            .map(|rate| rate.as_f64())
+            .collect();
+        let values = self.collect_values(|_| true);
+        let taxes: BTreeSet<Cents> = self
+            .candidates
+            .iter()
+            .map(|candidate| candidate.value.cents)
+            .collect();
+        for &base in &values {
+            for &tax in taxes.range(1..=(base / 2).max(1)) {
+                let has_printed_rate = rates.iter().any(|&rate| matches_rate(base, tax, rate));
+                if has_printed_rate {
+                    self.record(tax, Relation::TaxOfAmount);
+                }
+                if rates
+                    .iter()
+                    .any(|&rate| matches_rate(base - tax, tax, rate))
+                {
+                    self.record(tax, Relation::TaxWithinAmount);
+                    self.record(base, Relation::GrossOfTax);
+                }
+                if !values.contains(&(base + tax)) {
+                    continue;
+                }
+                if has_printed_rate {
+                    self.record(base, Relation::NetAtPrintedRate);
+                    self.record(tax, Relation::TaxAtPrintedRate);
+                    self.record(base + tax, Relation::GrossAtPrintedRate);
+                }
+                if COMMON_RATES
+                    .iter()
+                    .any(|&rate| matches_rate(base, tax, rate))
+                {
+                    self.record(base, Relation::NetAtCommonRate);
+                    self.record(tax, Relation::TaxAtCommonRate);
+                    self.record(base + tax, Relation::GrossAtCommonRate);
+                }
+            }
+        }
+    }
+
+    fn relate_by_label(&mut self) {
+        let values = self.collect_values(|_| true);
+        let mut taxes = self.collect_values(|role| role == AmountRole::Tax);
+        for sum in &self.candidates[self.printed.len()..] {
+            taxes.insert(sum.value.cents);
+            if values.contains(&sum.value.cents) {
+                self.record(sum.value.cents, Relation::TaxRowSum);
+            }
+            for &index in &sum.value.part_indices {
+                self.record(self.printed[index].value.cents, Relation::TaxRowTerm);
+            }
+        }
+        for &tax in &taxes {
+            for &net in values
+                .iter()
+                .filter(|&&net| net > 2 * tax && values.contains(&(net + tax)))
+            {
+                self.record(net, Relation::NetOfLabelledTax);
+                self.record(net + tax, Relation::GrossOfLabelledTax);
+            }
+        }
+        let subtotals = self.collect_values(|role| {
+            matches!(
+                role,
+                AmountRole::Net | AmountRole::Subtotal | AmountRole::Total
+            )
+        });
+        for total in self.collect_values(AmountRole::is_total) {
+            for subtotal in subtotals.range(..total) {
+                self.record(total - subtotal, Relation::SummaryDifference);
+            }
+        }
+        for pair in self
+            .printed
+            .windows(2)
+            .filter(|pair| pair[1].value.role == AmountRole::Change)
+        {
+            self.record(
+                pair[0].value.cents - pair[1].value.cents,
+                Relation::PaymentMinusChange,
+            );
+        }
+    }
+
+    /// Finds the sums among the last amounts of the rows.
+    fn relate_by_column(&mut self) {
+        let rows = self
+            .printed
+            .chunk_by(|first, second| first.span.get_row_index() == second.span.get_row_index());
+        let column: Vec<&Amount> = rows
+            .map(|row| &row[row.len() - 1].value)
+            .filter(|amount| amount.cents != 0)
+            .collect();
+        for (end, amount) in column.iter().enumerate() {
+            let mut sum = 0;
+            for start in (end.saturating_sub(MAX_COLUMN_TERM_COUNT)..end).rev() {
+                sum += column[start].get_signed_cents();
+                if end - start > 1 && sum.abs() == amount.cents {
+                    self.record_sum(amount.cents, &column[start..end]);
+                    break;
+                }
+            }
+        }
+    }
+
+    fn record_sum(&mut self, cents: Cents, terms: &[&Amount]) {
+        let is_summary_term =
+            |term: &&Amount| !matches!(term.role, AmountRole::Unknown | AmountRole::Discount);
+        if terms.len() > MAX_SUMMARY_TERM_COUNT || !terms.iter().any(is_summary_term) {
+            return self.record(cents, Relation::ItemSum);
+        }
+        self.record(cents, Relation::SummarySum);
+        self.record(terms[0].cents, Relation::FirstSummaryTerm);
+        for term in &terms[1..] {
+            self.record(term.cents, Relation::LaterSummaryTerm);
+        }
+    }
+}

@@ -1,0 +1,176 @@
+//! Features of invoice number candidates.
+
+use super::FeatureTable;
+use super::context::{add_context, compute_share};
+use crate::candidates::{Candidate, Label};
+use crate::layout::Layout;
+use crate::vocabulary::Concept::{self, *};
+use crate::vocabulary::find_concepts;
+
+const LABEL_CONCEPTS: [Concept; 23] = [
+    Invoice,
+    Receipt,
+    CreditNote,
+    Document,
+    OtherDocument,
+    Number,
+    Date,
+    Order,
+    Customer,
+    Account,
+    Reference,
+    Delivery,
+    Previous,
+    Page,
+    Payment,
+    Phone,
+    TaxId,
+    Registration,
+    Bank,
+    Street,
+    Staff,
+    ItemCode,
+    FunctionWord,
+];
+const TITLE_CONCEPTS: [Concept; 3] = [Invoice, Receipt, CreditNote];
+const OTHER_OWNER_CONCEPTS: [Concept; 16] = [
+    Order,
+    Customer,
+    Account,
+    Delivery,
+    Previous,
+    Page,
+    Phone,
+    TaxId,
+    Registration,
+    Bank,
+    Street,
+    Staff,
+    ItemCode,
+    BillTo,
+    Period,
+    Total,
+];
+
+/// Ranks how surely `label` names the document's own number, from 0 to 6.
+fn rank_label(label: &Label) -> usize {
+    let has = |concept| label.concepts.contains(concept);
+    if label.concepts.contains_any(&OTHER_OWNER_CONCEPTS) {
+        0
+    } else if has(Invoice) || has(CreditNote) {
+        if has(Number) { 6 } else { 5 }
+    } else if has(Receipt) || has(Document) {
+        4
+    } else if has(Reference) {
+        2
+    } else if has(Number) {
+        3
+    } else {
+        1
+    }
+}
+
+pub fn describe_identifiers(layout: &Layout, candidates: &[Candidate<String>]) -> FeatureTable {
+    let ranks: Vec<usize> = candidates
+        .iter()
+        .map(|candidate| rank_label(candidate.labels.get_primary()))
+        .collect();
+    FeatureTable::build(candidates.len(), |table, index| {
+        let candidate = &candidates[index];
+        add_context(table, layout, candidate);
+        add_labels(table, layout, candidate);
+        add_shape(table, layout, candidate);
+        let select_ranks = |is_same: bool| {
+            let others = candidates.iter().zip(&ranks);
+            others
+                .filter(move |(other, _)| (other.value == candidate.value) == is_same)
+                .map(|(_, &rank)| rank)
+        };
+        table.add_count("label_rank", ranks[index]);
+        table.add_count("occurrence_count", select_ranks(true).count());
+        table.add_count(
+            "same_value.best_label_rank",
+            select_ranks(true).max().unwrap_or_default(),
+        );
+        table.add_count(
+            "other_value.best_label_rank",
+            select_ranks(false).max().unwrap_or_default(),
+        );
+        table.add_count(
+            "earlier_same_rank_count",
+            ranks[..index]
+                .iter()
+                .filter(|&&rank| rank == ranks[index])
+                .count(),
+        );
+    })
+}
+
+fn add_labels(table: &mut FeatureTable, layout: &Layout, candidate: &Candidate<String>) {
+    let Candidate { span, labels, .. } = candidate;
+    let row_index = span.get_row_index();
+    let row = &layout.rows[row_index];
+    let title_distance = layout.rows[..=row_index]
+        .iter()
+        .rev()
+        .take(8)
+        .position(|row| row.concepts.contains_any(&TITLE_CONCEPTS));
+    let preceding = layout.get_segment(span.segment_id).tokens[..span.token_range.start].last();
+    table.add_concepts("label", &LABEL_CONCEPTS, labels.get_primary().concepts);
+    table.add_concepts(
+        "nearest",
+        &[Number, Invoice, Date],
+        labels.get_primary().nearest_concepts,
+    );
+    table.add_concepts(
+        "suffix",
+        &[Date, Street, Days, FunctionWord],
+        labels.suffix_concepts,
+    );
+    table.add_count("left_label.rank", rank_label(&labels.left));
+    table.add_count("above_label.rank", rank_label(&labels.above));
+    table.add_optional(
+        "rows_below_title",
+        title_distance.map(|distance| distance as f32),
+    );
+    table.add_flag(
+        "row_has_date",
+        row.iter_tokens().any(|token| token.get_date().is_some()),
+    );
+    table.add_flag(
+        "follows_label_word",
+        preceding.is_some_and(|token| !token.concepts.is_empty()),
+    );
+    table.add_flag(
+        "follows_digits",
+        preceding.is_some_and(|token| token.text.contains(char::is_numeric)),
+    );
+    table.add_count("row_index", row_index);
+}
+
+fn add_shape(table: &mut FeatureTable, layout: &Layout, candidate: &Candidate<String>) {
+    let text = &candidate.value;
+    let following = layout
+        .get_segment(candidate.span.segment_id)
+        .tokens
+        .get(candidate.span.token_range.end);
+    table.add_count("length", text.len());
+    table.add_count("space_count", text.matches(' ').count());
+    table.add_count("separator_count", text.matches(['-', '/', '_']).count());
+    table.add("digit_share", compute_share(text, char::is_numeric));
+    table.add("lower_case_share", compute_share(text, char::is_lowercase));
+    table.add_flag("has_decimal_mark", text.contains(['.', ',']));
+    table.add_flag("starts_with_zero", text.starts_with('0'));
+    table.add_flag("starts_with_letter", text.starts_with(char::is_alphabetic));
+    table.add_flag("has_year", text.contains("201") || text.contains("202"));
+    table.add_flag(
+        "has_title_prefix",
+        find_concepts(text).contains_any(&TITLE_CONCEPTS),
+    );
+    table.add_flag(
+        "precedes_digits",
+        following.is_some_and(|token| {
+            token.get_date().is_none() && token.text.contains(char::is_numeric)
+        }),
+    );
+}

@@ -1,0 +1,38 @@
+//! Describes each candidate with named numbers, which the models score.
+
+mod amounts;
+mod arithmetic;
+mod context;
+mod dates;
+mod identifiers;
+mod names;
+mod table;
+
+use crate::candidates::Candidates;
+use crate::layout::Layout;
+
+pub use table::FeatureTable;
+
+/// One table for each list of `Candidates`, with one row per candidate.
+#[derive(Debug, Clone)]
+pub struct Features {
+    pub amounts: FeatureTable,
+    pub dates: FeatureTable,
+    pub identifiers: FeatureTable,
+    pub names: FeatureTable,
+}
+
+impl Features {
+    pub fn compute(
+        layout: &Layout,
+        candidates: &Candidates,
+        date_order: crate::values::DateOrder,
+    ) -> Self {
+        Self {
+            amounts: amounts::describe_amounts(layout, &candidates.amounts),
+            dates: dates::describe_dates(layout, &candidates.dates, date_order),
+            identifiers: identifiers::describe_identifiers(layout, &candidates.identifiers),
+            names: names::describe_names(layout, &candidates.names),
+        }
+    }
+}

@@ -1,0 +1,130 @@
+//! Loads a labelled directory, and splits it by layout.
+
+use std::fs;
+use std::path::{Path, PathBuf};
+
+use anyhow::{Context, Result};
+use serde::Deserialize;
+use tallyfold_document::{Document, OcrEngine, OcrSettings};
+use tallyfold_extraction::{Analysis, ExtractionOptions};
+use tallyfold_parser::parse_file;
+
+use crate::expected::Expected;
+
+/// One layout in this many is held out.
+const HOLDOUT_DIVISOR: u64 = 3;
+/// Each line is a repository and its licence, which permits training.
+const TRAINABLE_REPOSITORIES: &str = include_str!("../trainable_repositories.txt");
+
+/// One line of `labels.jsonl`.
+#[derive(Debug, Deserialize)]
+pub struct Entry {
+    /// Relative to the labelled directory.
+    pub file: String,
+    pub subset: String,
+    /// The issuer or template. Documents of one layout are never on both sides of a split.
+    pub layout: String,
+    source: Option<Source>,
+    pub expected: Expected,
+}
+
+#[derive(Debug, Deserialize)]
+struct Source {
+    repository: String,
+}
+
+impl Entry {
+    /// A holdout layout is never trained on, and its errors are never printed.
+    pub fn is_holdout(&self) -> bool {
+        self.hash_layout().is_multiple_of(HOLDOUT_DIVISOR)
+    }
+
+    pub fn get_fold_index(&self, fold_count: usize) -> usize {
+        (self.hash_layout() / HOLDOUT_DIVISOR % fold_count as u64) as usize
+    }
+
+    /// A document without a `source` is the operator's own.
+    pub fn is_trainable(&self) -> bool {
+        let is_permitted = |source: &Source| {
+            TRAINABLE_REPOSITORIES
+                .split_whitespace()
+                .any(|name| name == source.repository)
+        };
+        !self.is_holdout() && self.source.as_ref().is_none_or(is_permitted)
+    }
+
+    /// FNV-1a, which unlike the standard hasher is the same in every release.
+    fn hash_layout(&self) -> u64 {
+        self.layout
+            .bytes()
+            .fold(0xcbf2_9ce4_8422_2325, |hash, byte| {
+                (hash ^ u64::from(byte)).wrapping_mul(0x0100_0000_01b3)
+            })
+    }
+}
+
+pub struct LabelledDocument {
+    pub entry: Entry,
+    pub document: Document,
+    pub analysis: Analysis,
+}
+
+/// Reads documents through a directory of cached words, so that OCR runs once per file.
+pub struct WordCache {
+    directory: PathBuf,
+    ocr_settings: OcrSettings,
+    engine: Option<OcrEngine>,
+}
+
+impl WordCache {
+    pub fn new(directory: PathBuf, ocr_settings: OcrSettings) -> Self {
+        Self {
+            directory,
+            ocr_settings,
+            engine: None,
+        }
+    }
+
+    pub fn load_directory(&mut self, directory: &Path) -> Result<Vec<LabelledDocument>> {
+        let labels_path = directory.join("labels.jsonl");
+        let labels = fs::read_to_string(&labels_path)
+            .with_context(|| format!("cannot read {}", labels_path.display()))?;
+        let load_entry = |(line_index, line): (usize, &str)| {
+            let entry: Entry = serde_json::from_str(line).with_context(|| {
+                format!(
+                    "invalid label on line {} of {}",
+                    line_index + 1,
+                    labels_path.display()
+                )
+            })?;
+            let document = self
+                .read_document(directory, &entry.file)
+                .with_context(|| format!("cannot read {}", entry.file))?;
+            Ok(LabelledDocument {
+                analysis: Analysis::from_document(&document),
+                entry,
+                document,
+            })
+        };
+        labels.lines().enumerate().map(load_entry).collect()
+    }
+
+    fn read_document(&mut self, directory: &Path, file: &str) -> Result<Document> {
+        let cache_path = self.directory.join(format!("{file}.json"));
+        if cache_path.exists() {
+            return Ok(serde_json::from_slice(&fs::read(cache_path)?)?);
+        }
+        let engine = match &mut self.engine {
+            Some(engine) => engine,
+            None => self.engine.insert(OcrEngine::load(&self.ocr_settings)?),
+        };
+        let parsed = parse_file(
+            &fs::read(directory.join(file))?,
+            &ExtractionOptions::default(),
+            Some(engine),
+        )?;
+        fs::create_dir_all(cache_path.parent().unwrap_or(&self.directory))?;
+        fs::write(cache_path, serde_json::to_vec(&parsed.document)?)?;
+        Ok(parsed.document)
+    }
+}

@@ -1,0 +1,161 @@
+//! Trains all models from synthetic samples and labelled documents.
+
+use std::fs;
+use std::path::Path;
+
+use anyhow::{Context, Result};
+use hessboost::prelude::ModelFormat;
+use rayon::prelude::*;
+use tallyfold_extraction::Analysis;
+use tallyfold_extraction::calibration::Calibration;
+use tallyfold_extraction::features::Features;
+use tallyfold_extraction::scoring::{Models, ScoredField};
+
+use crate::calibration::fit_calibration;
+use crate::corpus::LabelledDocument;
+use crate::expected::{Expected, Label};
+use crate::report::evaluate_document;
+use crate::scorer::{Group, train_scorer};
+use crate::synthetic::generate_sample;
+use crate::targets::match_candidates;
+
+/// The weight of a real layout relative to a synthetic sample. Its documents share it.
+const LAYOUT_WEIGHT: f32 = 5.0;
+
+/// One document's features, with the right candidates of each field in `ScoredField::ALL`.
+struct Example {
+    features: Features,
+    matches: [Option<Vec<bool>>; ScoredField::ALL.len()],
+    weight: f32,
+}
+
+impl Example {
+    fn new(analysis: &Analysis, expected: &Expected, weight: f32) -> Self {
+        let matches =
+            ScoredField::ALL.map(|field| match match_candidates(field, analysis, expected) {
+                Label::Unlabelled => None,
+                Label::Absent => Some(vec![
+                    false;
+                    field
+                        .select_features(&analysis.features)
+                        .get_row_count()
+                ]),
+                // A misread value teaches nothing, except that the vendor can be missing from the text.
+                Label::Value(matches) => {
+                    (matches.contains(&true) || field == ScoredField::VendorName).then_some(matches)
+                }
+            });
+        Self {
+            features: analysis.features.clone(),
+            matches,
+            weight,
+        }
+    }
+}
+
+pub struct Trainer<'a> {
+    synthetic_examples: Vec<Example>,
+    documents: &'a [LabelledDocument],
+}
+
+impl<'a> Trainer<'a> {
+    pub fn new(sample_count: u64, documents: &'a [LabelledDocument]) -> Self {
+        let build_example = |seed| {
+            let sample = generate_sample(seed);
+            Example::new(
+                &Analysis::from_document(&sample.document),
+                &sample.expected,
+                1.0,
+            )
+        };
+        Self {
+            synthetic_examples: (0..sample_count)
+                .into_par_iter()
+                .map(build_example)
+                .collect(),
+            documents,
+        }
+    }
+
+    /// Trains uncalibrated models on the trainable documents that satisfy `is_included`.
+    pub fn train_models(&self, is_included: impl Fn(&LabelledDocument) -> bool) -> Result<Models> {
+        let documents: Vec<&LabelledDocument> = self
+            .documents
+            .iter()
+            .filter(|document| document.entry.is_trainable() && is_included(document))
+            .collect();
+        let build_example = |document: &&LabelledDocument| {
+            let layout_size = documents
+                .iter()
+                .filter(|other| other.entry.layout == document.entry.layout)
+                .count();
+            Example::new(
+                &document.analysis,
+                &document.entry.expected,
+                LAYOUT_WEIGHT / layout_size as f32,
+            )
+        };
+        let real_examples: Vec<Example> = documents.iter().map(build_example).collect();
+        let train_field = |field: ScoredField| {
+            let groups = self
+                .synthetic_examples
+                .iter()
+                .chain(&real_examples)
+                .filter_map(|example| {
+                    let matches = example.matches[field as usize].as_deref()?;
+                    Some(Group {
+                        features: field.select_features(&example.features),
+                        matches,
+                        weight: example.weight,
+                    })
+                });
+            train_scorer(&groups.collect::<Vec<_>>())
+                .with_context(|| format!("cannot train the {} scorer", field.get_name()))
+        };
+        let scorers = ScoredField::ALL
+            .into_par_iter()
+            .map(train_field)
+            .collect::<Result<_>>()?;
+        Ok(Models {
+            scorers,
+            calibration: Calibration::default(),
+        })
+    }
+
+    /// Returns for each fold the models that have not seen its layouts, all calibrated on the
+    /// trainable documents' out-of-fold results.
+    pub fn train_folds(&self, fold_count: usize) -> Result<Vec<Models>> {
+        let train_fold = |fold_index| {
+            self.train_models(|document| document.entry.get_fold_index(fold_count) != fold_index)
+        };
+        let mut folds: Vec<Models> = (0..fold_count).map(train_fold).collect::<Result<_>>()?;
+        let trainable = self
+            .documents
+            .iter()
+            .filter(|document| document.entry.is_trainable());
+        let outcomes: Vec<_> = trainable
+            .map(|document| {
+                evaluate_document(document, &folds[document.entry.get_fold_index(fold_count)])
+            })
+            .collect();
+        let calibration = fit_calibration(&outcomes);
+        for models in &mut folds {
+            models.calibration = calibration.clone();
+        }
+        Ok(folds)
+    }
+}
+
+pub fn save_models(models: &Models, directory: &Path) -> Result<()> {
+    fs::create_dir_all(directory)?;
+    for (field, scorer) in ScoredField::ALL.iter().zip(&models.scorers) {
+        scorer.save(
+            directory.join(format!("{}.bin", field.get_name())),
+            ModelFormat::Binary,
+        )?;
+    }
+    Ok(fs::write(
+        directory.join("calibration.toml"),
+        toml::to_string(&models.calibration)?,
+    )?)
+}
