@@ -24,6 +24,7 @@ export const lightColors = {
   onInverse: '#FFFFFF',
   accentOnInverse: '#5FD4C2',
   scrim: 'rgba(0, 0, 0, 0.5)',
+  viewfinder: '#000000',
   /** Documents are white in both themes, and so the marks on them are fixed. */
   paper: '#FFFFFF',
   documentBadge: '#12201F',

@@ -4,6 +4,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { SignInScreen } from '../../features/auth';
 import { DeleteAccountScreen } from '../../features/settings';
 import { TagsScreen } from '../../features/tags';
+import {
+  CameraScreen,
+  ProcessingScreen,
+  ShareIntakeScreen,
+  SuccessScreen,
+  UploadScreen,
+} from '../../features/upload';
 import { WorkspaceScreen } from '../../features/workspaces';
 import type { RootStackParamList } from '../../shared/navigation';
 import { TabNavigator } from './TabNavigator';
@@ -29,6 +36,15 @@ export function RootNavigator({
         {isSignedIn ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+              <Stack.Screen name="Upload" component={UploadScreen} />
+              <Stack.Screen name="Camera" component={CameraScreen} />
+              <Stack.Screen name="ShareIntake" component={ShareIntakeScreen} />
+            </Stack.Group>
+            <Stack.Group screenOptions={{ animation: 'fade' }}>
+              <Stack.Screen name="Processing" component={ProcessingScreen} />
+              <Stack.Screen name="Success" component={SuccessScreen} />
+            </Stack.Group>
             <Stack.Screen name="Workspace" component={WorkspaceScreen} />
             <Stack.Screen name="Tags" component={TagsScreen} />
             <Stack.Screen

@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { DashboardScreen } from '../../features/dashboard';
 import { SettingsScreen } from '../../features/settings';
+import { useShareIntakeNavigation } from '../../features/upload';
 import type { RootScreenProps, TabParamList } from '../../shared/navigation';
 import { TabBar } from './TabBar';
 
@@ -14,8 +16,10 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 export function TabNavigator({
   navigation,
 }: RootScreenProps<'Tabs'>): ReactElement {
+  useShareIntakeNavigation();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Dashboard" component={DashboardScreen} />
       <Tab.Screen
         name="Add"
         listeners={{

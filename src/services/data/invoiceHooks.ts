@@ -3,7 +3,9 @@ import {
   skipToken,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
+  useQueries,
   useQuery,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -12,6 +14,7 @@ import type { DeletedInvoice, Invoice } from '../api';
 import {
   countInvoices,
   findInvoice,
+  findSummedDateRange,
   getInvoiceSelection,
   getInvoiceTotals,
   type IntervalTotals,
@@ -154,15 +157,38 @@ export function useSpendingSummary(
   );
 }
 
+/** The dates of the first and the last invoice in the sums. The data is null without any. */
+export function useSpendingDateRange(): UseQueryResult<DateRange | null> {
+  return useInvoiceQuery(['dateRange'], findSummedDateRange);
+}
+
+function createInvoiceQuery(
+  database: Database,
+  invoiceId: string | null,
+): UseQueryOptions<Invoice | null> {
+  return {
+    queryKey: [...queryKeys.invoices, 'byId', invoiceId],
+    queryFn:
+      invoiceId === null ? skipToken : () => findInvoice(database, invoiceId),
+  };
+}
+
 /** Finds an invoice of any workspace. The data is null for an unknown or deleted one. */
 export function useInvoice(
   invoiceId: string | null,
 ): UseQueryResult<Invoice | null> {
+  return useQuery(createInvoiceQuery(useRuntimeServices().database, invoiceId));
+}
+
+/** As `useInvoice`, for each of `invoiceIds`. */
+export function useInvoices(
+  invoiceIds: string[],
+): UseQueryResult<Invoice | null>[] {
   const { database } = useRuntimeServices();
-  return useQuery({
-    queryKey: [...queryKeys.invoices, 'byId', invoiceId],
-    queryFn:
-      invoiceId === null ? skipToken : () => findInvoice(database, invoiceId),
+  return useQueries({
+    queries: invoiceIds.map(invoiceId =>
+      createInvoiceQuery(database, invoiceId),
+    ),
   });
 }
 

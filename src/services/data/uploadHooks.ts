@@ -29,3 +29,10 @@ export function useUploadProgress(uploadId: string): number | null {
     progress.uploadId === uploadId ? progress.fraction : null,
   );
 }
+
+export function useSendingUploadId(): string | null {
+  return useStore(
+    useUploadQueue().sender.progressStore,
+    progress => progress.uploadId,
+  );
+}

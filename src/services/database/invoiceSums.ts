@@ -137,3 +137,20 @@ export async function listTopVendors(
   );
   return rows.map(row => ({ ...row, total: fromHundredths(row.total) }));
 }
+
+export async function findSummedDateRange(
+  executor: SqlExecutor,
+  workspaceId: string,
+): Promise<DateRange | null> {
+  const selectDate = (direction: string): string =>
+    `(SELECT effective_date FROM invoices INDEXED BY invoices_by_date
+      WHERE workspace_id = ? AND ${IS_SUMMED} ORDER BY effective_date ${direction} LIMIT 1)`;
+  const [{ from, to }] = await executor.execute<{
+    from: string | null;
+    to: string | null;
+  }>(`SELECT ${selectDate('ASC')} AS "from", ${selectDate('DESC')} AS "to"`, [
+    workspaceId,
+    workspaceId,
+  ]);
+  return from && to ? { from, to } : null;
+}

@@ -21,7 +21,8 @@ export type RootStackParamList = {
   SignIn: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
-  Upload: undefined;
+  /** The camera returns its result as `capturedFile`. */
+  Upload: { capturedFile?: { uri: string; name: string } } | undefined;
   Camera: undefined;
   ShareIntake: undefined;
   Processing: { uploadIds: string[] };

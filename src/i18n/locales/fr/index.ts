@@ -1,9 +1,11 @@
 export { auth } from './auth';
 export { billing } from './billing';
 export { common } from './common';
+export { dashboard } from './dashboard';
 export { errors } from './errors';
-export { settings } from './settings';
-export { tags } from './tags';
-export { workspaces } from './workspaces';
 export { invoices } from './invoices';
 export { review } from './review';
+export { settings } from './settings';
+export { tags } from './tags';
+export { upload } from './upload';
+export { workspaces } from './workspaces';

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Header, Screen } from '../../../shared/components/layout';
+import { Avatar, Button, Notice, Text } from '../../../shared/components/ui';
+import { spacing } from '../../../theme';
+import { useUploadActions } from '../hooks/useUploadActions';
+import { getStagePresentation } from '../utils/stagePresentation';
+import {
+  isActiveStage,
+  isSuccessStage,
+  type TrackedUpload,
+} from '../utils/uploadStage';
+import { DocumentScan } from './DocumentScan';
+import { StageSteps } from './StageSteps';
+import { WorkspaceRow } from './WorkspaceRow';
+
+const PROBLEM_ICON_SIZE = 72;
+
+/** One file's stages or, when it has stopped, the reason and the ways forward. */
+export function SingleProgress(trackedUpload: TrackedUpload): ReactElement {
+  const { upload, stage } = trackedUpload;
+  const { icon, tone, title, message } = getStagePresentation(trackedUpload);
+  const actions = useUploadActions(trackedUpload);
+  const isOnTrack = isActiveStage(stage) || isSuccessStage(stage);
+  return (
+    <Screen
+      header={<Header title="" leading="close" />}
+      footer={actions.map(action => (
+        <Button key={action.label} {...action} />
+      ))}
+      contentStyle={[styles.content, !isOnTrack && styles.centered]}
+    >
+      {isOnTrack ? (
+        <DocumentScan upload={upload} isScanning={stage === 'extracting'} />
+      ) : (
+        <View style={styles.problemIcon}>
+          <Avatar icon={icon} tone={tone} size={PROBLEM_ICON_SIZE} isRound />
+        </View>
+      )}
+      <View aria-live="polite" style={styles.titles}>
+        <Text role="heading" variant="heading" align="center">
+          {title}
+        </Text>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          numberOfLines={2}
+        >
+          {upload.fileName}
+        </Text>
+      </View>
+      {message !== '' && <Notice tone={tone} message={message} />}
+      {isOnTrack && <StageSteps {...trackedUpload} />}
+      {stage === 'workspace_lost' && <WorkspaceRow />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, paddingBottom: spacing.lg },
+  centered: { justifyContent: 'center' },
+  problemIcon: { alignSelf: 'center' },
+  titles: { gap: spacing.xs },
+});
