@@ -21,7 +21,10 @@ pub fn read_table(layout: &Layout) -> Table {
         let Some(item) = read_item(row) else { continue };
         match AmountRole::classify(&row.segments[0].tokens) {
             AmountRole::Unrelated => {}
-            AmountRole::Unknown | AmountRole::Surcharge | AmountRole::Discount => {
+            AmountRole::Unknown
+            | AmountRole::Payment
+            | AmountRole::Surcharge
+            | AmountRole::Discount => {
                 let start = if table.items.is_empty() {
                     row_index
                 } else {
