@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns';
 import type {
+  FieldEvidence,
   Invoice,
   LineItem,
   Session,
@@ -87,6 +88,22 @@ export function createLineItem(overrides: Partial<LineItem> = {}): LineItem {
     quantity: '1',
     unitPrice: '100.00',
     amount: '100.00',
+    ...overrides,
+  };
+}
+
+export function createEvidence(
+  overrides: Partial<FieldEvidence> = {},
+): FieldEvidence {
+  return {
+    field: 'invoiceDate',
+    confidence: 0.98,
+    printedText: null,
+    location: {
+      pageIndex: 0,
+      bounds: { left: 0.7, top: 0.1, right: 0.9, bottom: 0.12 },
+    },
+    alternativeValues: [],
     ...overrides,
   };
 }

@@ -2,5 +2,6 @@ export * from './factories';
 export * from './fakeHttp';
 export * from './FakeServer';
 export * from './FakeWebSocket';
+export * from './interactions';
 export * from './renderApp';
 export * from './testRuntime';

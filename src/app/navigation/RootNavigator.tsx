@@ -2,6 +2,13 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 import { SignInScreen } from '../../features/auth';
+import {
+  InvoiceDetailsScreen,
+  InvoiceEditScreen,
+  InvoiceOriginalScreen,
+  RecentlyDeletedScreen,
+} from '../../features/invoices';
+import { DuplicateReviewScreen } from '../../features/review';
 import { DeleteAccountScreen } from '../../features/settings';
 import { TagsScreen } from '../../features/tags';
 import {
@@ -45,6 +52,28 @@ export function RootNavigator({
               <Stack.Screen name="Processing" component={ProcessingScreen} />
               <Stack.Screen name="Success" component={SuccessScreen} />
             </Stack.Group>
+            <Stack.Screen
+              name="InvoiceDetails"
+              component={InvoiceDetailsScreen}
+            />
+            <Stack.Screen
+              name="InvoiceEdit"
+              component={InvoiceEditScreen}
+              options={{ animation: 'slide_from_bottom' }}
+            />
+            <Stack.Screen
+              name="InvoiceOriginal"
+              component={InvoiceOriginalScreen}
+              options={{ animation: 'fade', gestureEnabled: false }}
+            />
+            <Stack.Screen
+              name="RecentlyDeleted"
+              component={RecentlyDeletedScreen}
+            />
+            <Stack.Screen
+              name="DuplicateReview"
+              component={DuplicateReviewScreen}
+            />
             <Stack.Screen name="Workspace" component={WorkspaceScreen} />
             <Stack.Screen name="Tags" component={TagsScreen} />
             <Stack.Screen

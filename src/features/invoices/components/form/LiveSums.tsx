@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Chip, ChipGroup, StatusChip } from '../../../../shared/components/ui';
+import { formatMoney, formatPlainNumber } from '../../../../shared/utils';
+import type { FormValues } from '../../utils/formSchema';
+import { readTypedAmounts } from '../../utils/formValues';
+import { findSumMismatches, getSumChecks, isBalanced } from '../../utils/sums';
+import type { InvoiceAmounts, SumCheck } from '../../utils/sums';
+import { MismatchNotice } from '../MismatchNotice';
+
+function useTypedAmounts(): InvoiceAmounts & { currency: string } {
+  return useWatch({
+    compute: (values: FormValues) => ({
+      ...readTypedAmounts(values),
+      currency: values.currency,
+    }),
+  });
+}
+
+/** Explains each mismatch as the user types, and offers the computed value for one tap. */
+export function SumAdvice(): ReactElement {
+  const { t } = useTranslation();
+  const { setValue } = useFormContext<FormValues>();
+  const amounts = useTypedAmounts();
+  const { currency } = amounts;
+  const missingTotal = getSumChecks(amounts).find(
+    check => check.stated === null,
+  );
+
+  function renderOffer({ field, computed }: SumCheck): ReactElement {
+    return (
+      <ChipGroup>
+        <Chip
+          isAction
+          label={t(`invoices.sums.use.${field}`, {
+            amount: formatMoney(computed, currency),
+          })}
+          onPress={() =>
+            setValue(field, formatPlainNumber(computed), {
+              shouldDirty: true,
+              shouldValidate: true,
+            })
+          }
+        />
+      </ChipGroup>
+    );
+  }
+
+  return (
+    <>
+      {missingTotal && renderOffer(missingTotal)}
+      {findSumMismatches(amounts).map(mismatch => (
+        <MismatchNotice
+          key={mismatch.rule}
+          mismatch={mismatch}
+          currency={currency}
+        >
+          {renderOffer(mismatch)}
+        </MismatchNotice>
+      ))}
+    </>
+  );
+}
+
+/** One line above the Save button, in view whichever amount is being edited. */
+export function SumStatus(): ReactElement {
+  const { t } = useTranslation();
+  const amounts = useTypedAmounts();
+  const [mismatch] = findSumMismatches(amounts);
+  return (
+    <View aria-live="polite" style={styles.status}>
+      {mismatch && (
+        <StatusChip
+          tone="warning"
+          icon="alert-outline"
+          label={t('invoices.sums.offBy', {
+            difference: formatMoney(mismatch.difference, amounts.currency),
+          })}
+        />
+      )}
+      {isBalanced(amounts) && (
+        <StatusChip
+          tone="success"
+          icon="check"
+          label={t('invoices.details.addsUp')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { alignItems: 'center' },
+});

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { Invoice } from '../../../services/api';
+import { useInvoice, useKeepDuplicate } from '../../../services/data';
+import { useToast } from '../../../shared/components/ui';
+import { useErrorToast } from '../../../shared/hooks';
+import type { RootNavigation } from '../../../shared/navigation';
+import { useDeleteWithUndo, useReviewNavigation } from '../../invoices';
+
+export interface InvoicePair {
+  earlier: Invoice;
+  newer: Invoice;
+}
+
+interface DuplicateReview {
+  /** Undefined once one of the two is deleted or both are kept. */
+  pair: InvoicePair | undefined;
+  isLoading: boolean;
+  isError: boolean;
+  reload: () => void;
+  isKeeping: boolean;
+  keepBoth: () => void;
+  deleteInvoice: (invoice: Invoice) => void;
+  /** Leaves a comparison that is already resolved. */
+  continueReview: () => void;
+}
+
+export function useDuplicateReview(
+  invoiceId: string,
+  isInReviewQueue: boolean,
+): DuplicateReview {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
+  const showToast = useToast();
+  const showError = useErrorToast();
+  const deleteWithUndo = useDeleteWithUndo();
+  const keeping = useKeepDuplicate();
+  const { moveOn } = useReviewNavigation(invoiceId, isInReviewQueue);
+  const newer = useInvoice(invoiceId);
+  const earlier = useInvoice(newer.data?.duplicateOfId ?? null);
+
+  /** A kept invoice that has other reasons for review is the next one to look at. */
+  function leaveComparison(
+    hasOtherReasons: boolean,
+    deletedInvoiceId?: string,
+  ): void {
+    if (isInReviewQueue && hasOtherReasons) {
+      navigation.replace('InvoiceDetails', { invoiceId, isInReviewQueue });
+    } else {
+      moveOn(deletedInvoiceId);
+    }
+  }
+
+  async function deleteInvoice({ id }: Invoice): Promise<void> {
+    if (!(await deleteWithUndo([id]))) {
+      return;
+    }
+    if (id !== invoiceId) {
+      const hasOtherReasons = newer.data?.reviewReasons.some(
+        reason => reason !== 'possible_duplicate',
+      );
+      leaveComparison(hasOtherReasons ?? false, id);
+    } else if (isInReviewQueue) {
+      moveOn();
+    } else {
+      // The screen below shows the invoice that was just deleted.
+      navigation.popToTop();
+    }
+  }
+
+  return {
+    pair:
+      newer.data && earlier.data
+        ? { earlier: earlier.data, newer: newer.data }
+        : undefined,
+    isLoading: newer.isLoading || earlier.isLoading,
+    isError: newer.isError || earlier.isError,
+    reload: () => (newer.isError ? newer.refetch() : earlier.refetch()),
+    isKeeping: keeping.isPending,
+    keepBoth: () =>
+      keeping.mutate(invoiceId, {
+        onSuccess: invoice => {
+          showToast({ message: t('review.duplicate.kept') });
+          leaveComparison(invoice.status === 'needs_review');
+        },
+        onError: showError,
+      }),
+    deleteInvoice,
+    continueReview: () =>
+      leaveComparison(newer.data?.status === 'needs_review'),
+  };
+}

@@ -1,0 +1,2 @@
+export { DuplicateReviewScreen } from './screens/DuplicateReviewScreen';
+export { ReviewQueueScreen } from './screens/ReviewQueueScreen';
