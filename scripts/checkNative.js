@@ -1,7 +1,7 @@
 // `npm run check:native`: the checks of the phone builds that need neither Xcode nor the Android SDK.
 
 const assert = require('assert');
-const { execFileSync } = require('child_process');
+const { spawnSync } = require('child_process');
 const { existsSync, mkdirSync, readFileSync, readdirSync } = require('fs');
 const path = require('path');
 const { codegenConfig, dependencies } = require('../package.json');
@@ -17,11 +17,17 @@ const HERMES_COMPILERS = {
 };
 
 function runCommand(command, commandArguments) {
-  return execFileSync(command, commandArguments, {
-    cwd: PROJECT_ROOT,
-    encoding: 'utf8',
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
+  const { status, stdout, stderr, error } = spawnSync(
+    command,
+    commandArguments,
+    { cwd: PROJECT_ROOT, encoding: 'utf8' },
+  );
+  if (status !== 0) {
+    console.error(`${[command, ...commandArguments].join(' ')} failed`);
+    console.error(error ?? stdout + stderr);
+    process.exit(1);
+  }
+  return stdout;
 }
 
 function runReactNative(command, options = {}) {

@@ -3,6 +3,7 @@ import type {
   FieldEvidence,
   Invoice,
   LineItem,
+  Member,
   Session,
   Tag,
   Usage,
@@ -143,6 +144,17 @@ export function createInvoice(overrides: Partial<Invoice> = {}): Invoice {
     createdAt: '2026-03-15T12:00:00Z',
     updatedAt: '2026-03-15T12:00:00Z',
     deletedAt: null,
+    ...overrides,
+  };
+}
+
+export function createMember(overrides: Partial<Member> = {}): Member {
+  return {
+    id: createId('member'),
+    userId: createId('user'),
+    email: 'ana@example.com',
+    role: 'member',
+    status: 'active',
     ...overrides,
   };
 }

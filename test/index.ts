@@ -5,3 +5,4 @@ export * from './FakeWebSocket';
 export * from './interactions';
 export * from './renderApp';
 export * from './testRuntime';
+export * from './userActions';

@@ -8,6 +8,7 @@ export * from './environment';
 export * from './files';
 export * from './screenshots';
 export * from './signIn';
+export * from './workspaces';
 
 /** Gives each test a new `account`. */
 export const test = baseTest.extend<{ account: Account }>({

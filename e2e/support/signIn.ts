@@ -22,3 +22,8 @@ export async function signInAsDemoUser(page: Page) {
   await page.getByRole('button', { name: 'Continue with Apple' }).click();
   await waitForDashboard(page);
 }
+
+export async function signInToSettings(page: Page, email: string) {
+  await signIn(page, email);
+  await page.getByRole('tab', { name: 'Settings' }).click();
+}

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { translateErrorCode } from '../../../i18n';
-import { ApiError, NETWORK_ERROR_CODE } from '../../../services/api';
+import { ApiError } from '../../../services/api';
 import type { Workspace } from '../../../services/api';
 import { useDeviceServices } from '../../../services/device';
 import type { StorePurchase } from '../../../services/device';
@@ -11,6 +11,14 @@ export interface PurchaseFeedback {
   tone: 'success' | 'info' | 'error';
   message: string;
 }
+
+/** After any other API error, `usePurchaseUpdates` can still redeem the purchase. */
+const FINAL_ERROR_CODES = [
+  'invalid_receipt',
+  'not_found',
+  'owner_required',
+  'purchase_in_use',
+];
 
 type PurchaseAction = 'buy' | 'restore';
 
@@ -75,11 +83,9 @@ export function usePlanPurchase(
     if (!(error instanceof ApiError)) {
       return t('billing.storeUnavailable');
     }
-    const isTransient =
-      error.code === NETWORK_ERROR_CODE || Number(error.status) >= 500;
-    return isTransient
-      ? t('billing.confirmationDelayed')
-      : translateErrorCode(error.code);
+    return FINAL_ERROR_CODES.includes(error.code)
+      ? translateErrorCode(error.code)
+      : t('billing.confirmationDelayed');
   }
 
   const { mutate, isPending, variables } = useMutation({

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { translateError } from '../../../i18n';
 import { useQueuedUploads, useSignOut } from '../../../services/data';
-import { Row, useConfirm, useToast } from '../../../shared/components/ui';
+import { Row, useConfirm } from '../../../shared/components/ui';
+import { useErrorToast } from '../../../shared/hooks';
 
 /** Asks first if files are still queued. */
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const queuedCount = useQueuedUploads().length;
   const { mutate, isPending } = useSignOut();
 
@@ -22,7 +22,7 @@ export function SignOutRow(): ReactElement {
       }));
     if (isConfirmed) {
       mutate(undefined, {
-        onError: error => showToast({ message: translateError(error) }),
+        onError: showError,
       });
     }
   }

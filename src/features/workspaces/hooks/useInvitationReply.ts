@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { translateError } from '../../../i18n';
 import { useApiMutation, useSelectWorkspace } from '../../../services/data';
 import { useToast } from '../../../shared/components/ui';
+import { useErrorToast } from '../../../shared/hooks';
 
 interface InvitationReply {
   acceptInvitation(): void;
@@ -17,6 +17,7 @@ export function useInvitationReply(
 ): InvitationReply {
   const { t } = useTranslation();
   const showToast = useToast();
+  const showError = useErrorToast();
   const selectWorkspace = useSelectWorkspace();
   const acceptance = useApiMutation(api =>
     api.invitations.acceptInvitation(invitationId),
@@ -24,10 +25,6 @@ export function useInvitationReply(
   const refusal = useApiMutation(api =>
     api.invitations.declineInvitation(invitationId),
   );
-
-  function showError(error: unknown): void {
-    showToast({ message: translateError(error) });
-  }
 
   // The sync unmounts the invitation before the mutation ends, which drops `mutate` callbacks.
   async function joinWorkspace(): Promise<void> {

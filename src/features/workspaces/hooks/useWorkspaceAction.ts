@@ -1,8 +1,8 @@
-import { translateError } from '../../../i18n';
 import type { Api } from '../../../services/api';
 import { useApiMutation } from '../../../services/data';
 import { useConfirm, useToast } from '../../../shared/components/ui';
 import type { ConfirmOptions } from '../../../shared/components/ui';
+import { useErrorToast } from '../../../shared/hooks';
 
 export interface WorkspaceAction {
   label: string;
@@ -23,6 +23,7 @@ export function useWorkspaceAction(
 ): WorkspaceActionState {
   const confirm = useConfirm();
   const showToast = useToast();
+  const showError = useErrorToast();
   // The request is a variable, so that it targets what was confirmed even if `action` changes.
   const mutation = useApiMutation(
     (api, sendRequest: WorkspaceAction['sendRequest']) => sendRequest(api),
@@ -43,7 +44,7 @@ export function useWorkspaceAction(
     try {
       await mutation.mutateAsync(sendRequest);
     } catch (error) {
-      showToast({ message: translateError(error) });
+      showError(error);
       return;
     }
     if (successMessage) {

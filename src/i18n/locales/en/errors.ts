@@ -1,9 +1,10 @@
 export const errors = {
   api: {
     unknown: 'Something went wrong. Please try again.',
-    network_error: 'Can’t reach Tallyfold. Check your connection and try again.',
+    network_error:
+      'Can’t reach Tallyfold. Check your connection and try again.',
     unauthorized: 'Your session has ended. Please sign in again.',
-    forbidden: 'Only the workspace owner can do this.',
+    owner_required: 'Only the workspace owner can do this.',
     not_found: 'This no longer exists, or you no longer have access to it.',
     rate_limited: 'Too many attempts. Wait a few minutes and try again.',
     invalid_code: 'That code is wrong or has expired.',
@@ -19,6 +20,12 @@ export const errors = {
       'Someone else has just changed this invoice. Check it and try again.',
     transfer_required: 'Transfer or delete your shared workspaces first.',
     workspace_limit_reached: 'You can own up to 3 free workspaces.',
+    already_member: 'This person is already a member or has been invited.',
+    member_limit_reached: 'This workspace can’t have more members.',
+    tag_limit_reached: 'This workspace can’t have more tags. Delete one first.',
+    invalid_receipt: 'The store didn’t confirm this purchase.',
+    purchase_in_use:
+      'Your store account’s subscription already belongs to another workspace.',
     tag_name_taken: 'A tag with this name already exists.',
   },
   failures: {

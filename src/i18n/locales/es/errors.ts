@@ -6,7 +6,7 @@ export const errors: typeof english = {
     network_error:
       'No se puede conectar con Tallyfold. Comprueba tu conexión y vuelve a intentarlo.',
     unauthorized: 'Tu sesión ha terminado. Vuelve a iniciar sesión.',
-    forbidden: 'Solo el propietario del espacio puede hacerlo.',
+    owner_required: 'Solo el propietario del espacio puede hacerlo.',
     not_found: 'Ya no existe o ya no tienes acceso.',
     rate_limited:
       'Demasiados intentos. Espera unos minutos y vuelve a intentarlo.',
@@ -23,6 +23,13 @@ export const errors: typeof english = {
       'Alguien acaba de cambiar esta factura. Revísala y vuelve a intentarlo.',
     transfer_required: 'Primero transfiere o elimina tus espacios compartidos.',
     workspace_limit_reached: 'Puedes tener hasta 3 espacios gratuitos.',
+    already_member: 'Esta persona ya es miembro o ya tiene una invitación.',
+    member_limit_reached: 'Este espacio de trabajo no admite más miembros.',
+    tag_limit_reached:
+      'Este espacio de trabajo no admite más etiquetas. Elimina una primero.',
+    invalid_receipt: 'La tienda no ha confirmado esta compra.',
+    purchase_in_use:
+      'La suscripción de tu cuenta de la tienda ya pertenece a otro espacio de trabajo.',
     tag_name_taken: 'Ya existe una etiqueta con este nombre.',
   },
   failures: {

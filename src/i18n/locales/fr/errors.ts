@@ -6,7 +6,7 @@ export const errors: typeof english = {
     network_error:
       'Impossible de joindre Tallyfold. Vérifiez votre connexion et réessayez.',
     unauthorized: 'Votre session a expiré. Veuillez vous reconnecter.',
-    forbidden: 'Seul le propriétaire de l’espace peut le faire.',
+    owner_required: 'Seul le propriétaire de l’espace peut le faire.',
     not_found: 'Cet élément n’existe plus ou vous n’y avez plus accès.',
     rate_limited:
       'Trop de tentatives. Patientez quelques minutes et réessayez.',
@@ -23,6 +23,14 @@ export const errors: typeof english = {
       'Quelqu’un vient de modifier cette facture. Vérifiez-la et réessayez.',
     transfer_required: 'Transférez ou supprimez d’abord vos espaces partagés.',
     workspace_limit_reached: 'Vous pouvez posséder jusqu’à 3 espaces gratuits.',
+    already_member: 'Cette personne est déjà membre ou a déjà été invitée.',
+    member_limit_reached:
+      'Cet espace de travail ne peut pas avoir plus de membres.',
+    tag_limit_reached:
+      'Cet espace de travail ne peut pas avoir plus d’étiquettes. Supprimez-en une d’abord.',
+    invalid_receipt: 'La boutique n’a pas confirmé cet achat.',
+    purchase_in_use:
+      'L’abonnement de votre compte de la boutique appartient déjà à un autre espace de travail.',
     tag_name_taken: 'Une étiquette porte déjà ce nom.',
   },
   failures: {
