@@ -1,3 +1,4 @@
+import { AppState, type AppStateStatus } from 'react-native';
 import { AppRuntime } from '../src/services/runtime';
 import { createSession } from './factories';
 import { FakeServer, type ServerData } from './FakeServer';
@@ -43,4 +44,26 @@ export async function createSignedInEnvironment(data?: Partial<ServerData>) {
   await signIn(runtime, environment);
   runtime.stop();
   return environment;
+}
+
+/** Returns a running, signed-in data layer whose timers move only with `advanceTime`. */
+export async function startWithFakeTimers(data?: Partial<ServerData>) {
+  jest.useRealTimers();
+  const environment = await createEnvironment(data);
+  jest.useFakeTimers();
+  const runtime = await startRuntime(environment);
+  const account = await signIn(runtime, environment);
+  await advanceTime();
+  return { ...environment, environment, runtime, account };
+}
+
+/** Runs the timers that are due within `durationMs`, and all work that needs no timer. */
+export function advanceTime(durationMs = 0) {
+  return jest.advanceTimersByTimeAsync(durationMs);
+}
+
+/** Sends `status` to the app's latest `AppState` listener. */
+export function changeAppState(status: AppStateStatus) {
+  const [, listener] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+  listener(status);
 }

@@ -81,7 +81,7 @@ export async function sumInvoicesByInterval(
     )} AS tax,
        COUNT(*) AS invoiceCount
      FROM invoices WHERE ${condition.sql} AND ${IS_SUMMED}
-     GROUP BY intervalKey, currency ORDER BY invoiceCount DESC, currency`,
+     GROUP BY intervalKey, currency ORDER BY intervalKey, invoiceCount DESC, currency`,
     condition.parameters,
   );
   const intervals: IntervalTotals['intervals'] = {};

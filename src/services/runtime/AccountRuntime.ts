@@ -8,6 +8,8 @@ import { AccountCache, SyncEngine, SyncScheduler } from '../sync';
 import { UploadQueue, UploadSender, UploadStore } from '../uploads';
 import type { RuntimeServices } from './runtimeServices';
 
+const RENEWAL_RETRY_DELAY_MS = 5_000;
+
 /** Falls back to the first workspace when the selected one is unknown or lost. */
 export function resolveCurrentWorkspace(
   workspaces: Workspace[],
@@ -26,6 +28,7 @@ export class AccountRuntime {
   readonly uploadQueue: UploadQueue;
   private readonly scheduler: SyncScheduler;
   private unsubscribers: (() => void)[] = [];
+  private renewalTimer: ReturnType<typeof setTimeout> | undefined;
   private isStopped = false;
 
   constructor(
@@ -84,6 +87,7 @@ export class AccountRuntime {
   stop(): void {
     this.isStopped = true;
     this.unsubscribers.forEach(unsubscribe => unsubscribe());
+    clearTimeout(this.renewalTimer);
     this.scheduler.stop();
     this.uploadQueue.pause();
     this.cache.close();
@@ -99,15 +103,22 @@ export class AccountRuntime {
   private async handleActivity(): Promise<void> {
     const { activityStore, api, sessionStore } = this.services;
     const activity = activityStore.getState();
+    clearTimeout(this.renewalTimer);
     this.scheduler.stop();
     if (!activity.isOnline) {
       this.uploadQueue.pause();
       return;
     }
-    // Renewal precedes the requests that an expired token would fail. If it
-    // fails, the old token stays, and a 401 for that token ends the session.
-    await sessionStore.renewSessionIfDue(api).catch(() => undefined);
+    const isTokenUsable = await sessionStore.renewSessionIfDue(api);
     if (this.isStopped || activity !== activityStore.getState()) {
+      return;
+    }
+    if (!isTokenUsable) {
+      // A request with the expired token would sign the user out.
+      this.renewalTimer = setTimeout(
+        () => this.handleActivity(),
+        RENEWAL_RETRY_DELAY_MS,
+      );
       return;
     }
     this.uploadQueue.resume();

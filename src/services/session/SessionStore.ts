@@ -1,6 +1,6 @@
-import { differenceInDays, parseISO } from 'date-fns';
+import { differenceInDays, isFuture, parseISO } from 'date-fns';
 
-import type { Api, Session } from '../api';
+import { type Api, hasErrorStatus, type Session } from '../api';
 import type { KeyValueStorage } from '../device';
 
 const STORAGE_KEY = 'session';
@@ -33,23 +33,32 @@ export class SessionStore {
     await this.secureStorage.removeItem(STORAGE_KEY);
   }
 
-  async renewSessionIfDue(api: Api): Promise<void> {
+  /** Resolves to false if the token has expired and the server could not be asked for a new one. */
+  async renewSessionIfDue(api: Api): Promise<boolean> {
     const { session } = this;
     if (
       session === null ||
       differenceInDays(parseISO(session.expiresAt), new Date()) >=
         RENEWAL_THRESHOLD_DAYS
     ) {
-      return;
+      return true;
     }
-    const { sessionId, sessionSecret } = session;
-    const renewedSession = await api.auth.renewSession({
-      sessionId,
-      sessionSecret,
-    });
-    // The user may have signed out during the request.
-    if (this.session === session) {
-      await this.saveSession(renewedSession);
+    try {
+      const { sessionId, sessionSecret } = session;
+      const renewedSession = await api.auth.renewSession({
+        sessionId,
+        sessionSecret,
+      });
+      // The user may have signed out during the request.
+      if (this.session === session) {
+        await this.saveSession(renewedSession);
+      }
+      return true;
+    } catch (error) {
+      // After a refusal, the next request's 401 ends the session.
+      return (
+        hasErrorStatus(error, 401) || isFuture(parseISO(session.expiresAt))
+      );
     }
   }
 }

@@ -2,13 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { translateError } from '../../../i18n';
 import { hasErrorCode } from '../../../services/api';
-import { Button, Text, TextField } from '../../../shared/components/ui';
+import { Button, Notice, Text, TextField } from '../../../shared/components/ui';
 import { useBackButton } from '../../../shared/hooks';
 import { spacing, typography } from '../../../theme';
 import { useCountdown } from '../hooks/useCountdown';
 import type { CodeRequest, SignInFlow } from '../hooks/useSignIn';
-import { SignInError } from './SignInError';
 
 const CODE_LENGTH = 6;
 const COMPLETE_CODE = /\b\d{6}\b/;
@@ -69,7 +69,9 @@ export function CodeStep({
         selectTextOnFocus
         style={styles.code}
       />
-      {flow.error && !isCodeInvalid && <SignInError error={flow.error} />}
+      {flow.error && !isCodeInvalid && (
+        <Notice tone="error" message={translateError(flow.error)} />
+      )}
       <Button
         label={t('auth.signIn')}
         isDisabled={code.length < CODE_LENGTH}

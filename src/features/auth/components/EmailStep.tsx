@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 
+import { translateError } from '../../../i18n';
 import { useHasSessionExpired } from '../../../services/data';
 import { Button, Notice, Text, TextField } from '../../../shared/components/ui';
 import { createEmailSchema } from '../../../shared/utils';
+import { createEmailSchema } from '../../../shared/utils';
 import { createStyles, sizes, spacing } from '../../../theme';
 import type { SignInFlow } from '../hooks/useSignIn';
-import { SignInError } from './SignInError';
 
 const emailFormSchema = z.object({ email: createEmailSchema() });
 
@@ -67,7 +68,9 @@ export function EmailStep({
         autoCorrect={false}
         enterKeyHint="send"
       />
-      {flow.error && <SignInError error={flow.error} />}
+      {flow.error && (
+        <Notice tone="error" message={translateError(flow.error)} />
+      )}
       <Button
         label={t('auth.sendCode')}
         isLoading={flow.pendingAction === 'requestCode'}

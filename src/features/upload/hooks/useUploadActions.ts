@@ -1,19 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { translateErrorCode } from '../../../i18n';
-import { ApiError, hasErrorCode } from '../../../services/api';
+import { hasErrorCode } from '../../../services/api';
 import {
   useCurrentWorkspace,
   useDeleteInvoices,
   useRetryInvoice,
   useUploadQueue,
 } from '../../../services/data';
-import {
-  type Action,
-  useConfirm,
-  useToast,
-} from '../../../shared/components/ui';
+import { type Action, useConfirm } from '../../../shared/components/ui';
+import { useErrorToast } from '../../../shared/hooks';
 import type { RootNavigation } from '../../../shared/navigation';
 import { useUpgradeSheet } from '../../billing';
 import type { TrackedUpload } from '../utils/uploadStage';
@@ -46,7 +42,7 @@ function useConfirmDeletion(fileName: string): ConfirmDeletion {
 function useFailedInvoiceActions({ upload }: TrackedUpload): UploadAction[] {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const confirmDeletion = useConfirmDeletion(upload.fileName);
   const { openUpgradeSheet } = useUpgradeSheet();
   const retry = useRetryInvoice();
@@ -60,11 +56,7 @@ function useFailedInvoiceActions({ upload }: TrackedUpload): UploadAction[] {
     if (hasErrorCode(error, 'quota_exceeded')) {
       openUpgradeSheet();
     } else {
-      showToast({
-        message: translateErrorCode(
-          error instanceof ApiError ? error.code : undefined,
-        ),
-      });
+      showErrorToast(error);
     }
   }
 
