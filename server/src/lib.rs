@@ -1,1 +1,31 @@
+//! The Tallyfold HTTP API and its background worker.
 
+pub mod access;
+pub mod auth;
+pub mod changes;
+pub mod cli;
+pub mod config;
+pub mod database;
+pub mod decimal;
+pub mod error;
+pub mod events;
+pub mod health;
+pub mod http;
+pub mod invoices;
+pub mod jobs;
+pub mod mail;
+pub mod maintenance;
+pub mod openapi;
+pub mod processing;
+pub mod quota;
+pub mod rate_limit;
+pub mod routes;
+pub mod server;
+pub mod state;
+pub mod storage;
+pub mod tags;
+pub mod tokens;
+pub mod users;
+pub mod validation;
+pub mod vendors;
+pub mod workspaces;

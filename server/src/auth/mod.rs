@@ -1,0 +1,12 @@
+//! Sign-in by e-mail code, and sessions.
+
+mod code_mail;
+pub mod codes;
+mod current_user;
+mod hashing;
+mod routes;
+pub mod sessions;
+
+pub use code_mail::Language;
+pub use current_user::CurrentUser;
+pub use routes::{configure, limit_sign_in_rate};

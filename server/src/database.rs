@@ -1,0 +1,45 @@
+//! The PostgreSQL connection pool and the migrations.
+
+use std::time::Duration;
+
+use anyhow::Context;
+use sqlx::PgPool;
+use sqlx::postgres::PgPoolOptions;
+
+use crate::config::Config;
+use crate::jobs;
+
+const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
+
+/// SQLSTATE classes: connection exception, insufficient resources and operator intervention.
+const CONNECTION_ERROR_CLASSES: [&str; 3] = ["08", "53", "57"];
+
+pub async fn connect(config: &Config) -> anyhow::Result<PgPool> {
+    PgPoolOptions::new()
+        .max_connections(config.database_pool_size)
+        .acquire_timeout(ACQUIRE_TIMEOUT)
+        .connect_with(config.database.clone())
+        .await
+        .context("cannot connect to the PostgreSQL server at DATABASE_URL")
+}
+
+pub async fn migrate(database: &PgPool) -> anyhow::Result<()> {
+    sqlx::migrate!()
+        .run(database)
+        .await
+        .context("cannot migrate the database")?;
+    jobs::migrate(database).await
+}
+
+/// Returns whether `error` is the connection's fault and not the query's, so that a retry can succeed.
+pub fn is_connection_error(error: &sqlx::Error) -> bool {
+    match error {
+        sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed => true,
+        sqlx::Error::Database(cause) => cause.code().is_some_and(|code| {
+            CONNECTION_ERROR_CLASSES
+                .iter()
+                .any(|class| code.starts_with(class))
+        }),
+        _ => false,
+    }
+}

@@ -1,0 +1,151 @@
+//! The upload route: reads and checks the request.
+
+use actix_multipart::MultipartError;
+use actix_multipart::form::bytes::Bytes as FilePart;
+use actix_multipart::form::text::Text;
+use actix_multipart::form::{MultipartForm, MultipartFormConfig};
+use actix_web::error::PayloadError;
+use actix_web::web::Data;
+use actix_web::{HttpRequest, HttpResponse, post};
+use percent_encoding::percent_decode_str;
+use tallyfold_parser::ParseFailure;
+use utoipa::ToSchema;
+use utoipa_actix_web::service_config::ServiceConfig;
+use uuid::Uuid;
+
+use super::uploading::{Upload, UploadOutcome, accept_upload};
+use super::{Invoice, MimeType};
+use crate::access::require_member;
+use crate::auth::CurrentUser;
+use crate::error::{ApiError, ApiResult, ErrorBody, ErrorCode};
+use crate::rate_limit;
+use crate::state::AppState;
+use crate::validation::{parse_text, truncate_text};
+
+const MAX_FILE_BYTES: usize = 15 * 1024 * 1024;
+/// The file, and room for the text fields.
+const MAX_FORM_BYTES: usize = MAX_FILE_BYTES + 1024;
+const MAX_FILE_NAME_LENGTH: usize = 255;
+const IDEMPOTENCY_KEY_HEADER: &str = "Idempotency-Key";
+const MAX_IDEMPOTENCY_KEY_LENGTH: usize = 255;
+
+pub fn configure(config: &mut ServiceConfig) {
+    // The file stays in memory: a temporary file would survive a crash, outside of the store.
+    let form_config = MultipartFormConfig::default()
+        .total_limit(MAX_FORM_BYTES)
+        .memory_limit(MAX_FORM_BYTES)
+        .error_handler(|error, _| convert_form_error(error).into());
+    config.app_data(form_config).service(upload_invoice);
+}
+
+#[derive(MultipartForm, ToSchema)]
+#[multipart(duplicate_field = "deny")]
+#[schema(rename_all = "camelCase")]
+struct UploadForm {
+    #[multipart(rename = "workspaceId")]
+    #[schema(value_type = Uuid)]
+    workspace_id: Text<Uuid>,
+    /// Accept a file that the workspace already has.
+    #[multipart(rename = "allowDuplicate")]
+    #[schema(value_type = Option<bool>, nullable = false)]
+    allow_duplicate: Option<Text<bool>>,
+    /// A PDF, JPEG or PNG of up to 15 MB.
+    #[schema(value_type = String, format = Binary)]
+    file: FilePart,
+}
+
+/// Upload an invoice and queue it for parsing.
+#[utoipa::path(
+    tag = "invoices",
+    params(("Idempotency-Key" = Option<String>, Header, nullable = false,
+            description = "Repeating an upload with the same key returns the first invoice")),
+    request_body(content = UploadForm, content_type = "multipart/form-data"),
+    responses(
+        (status = CREATED, description = "Queued", body = Invoice),
+        (status = OK, description = "The invoice of an earlier upload with the same key", body = Invoice),
+        (status = PAYMENT_REQUIRED, description = "`quota_exceeded`", body = ErrorBody),
+        (status = CONFLICT, description = "`duplicate_file`, `idempotency_key_reused`", body = ErrorBody),
+        (status = PAYLOAD_TOO_LARGE, description = "`file_too_large`", body = ErrorBody),
+        (status = UNSUPPORTED_MEDIA_TYPE, description = "`unsupported_type`", body = ErrorBody),
+    ),
+)]
+#[post("/invoices")]
+async fn upload_invoice(
+    state: Data<AppState>,
+    user: CurrentUser,
+    request: HttpRequest,
+    form: MultipartForm<UploadForm>,
+) -> ApiResult<HttpResponse> {
+    let UploadForm {
+        workspace_id,
+        allow_duplicate,
+        file,
+    } = form.into_inner();
+    require_member(&state.database, user.user_id, *workspace_id).await?;
+    // A failed parse costs no quota, so uploads need a limit of their own.
+    rate_limit::consume(
+        &state,
+        "upload",
+        &user.user_id.to_string(),
+        state.config.rate_limits.uploads_per_user,
+    )
+    .await?;
+    if file.data.len() > MAX_FILE_BYTES {
+        return Err(build_too_large_error());
+    }
+    let mime_type = MimeType::detect(&file.data).ok_or_else(|| {
+        ApiError::new(
+            ErrorCode::UnsupportedType,
+            ParseFailure::UnsupportedType.to_string(),
+        )
+    })?;
+
+    let upload = Upload {
+        workspace_id: *workspace_id,
+        user_id: user.user_id,
+        idempotency_key: read_idempotency_key(&request)?,
+        allows_duplicate: allow_duplicate.is_some_and(Text::into_inner),
+        file_name: clean_file_name(&file.file_name.unwrap_or_default(), mime_type),
+        mime_type,
+        content: file.data,
+    };
+    Ok(match accept_upload(&state, upload).await? {
+        UploadOutcome::Created(invoice) => HttpResponse::Created().json(invoice),
+        UploadOutcome::Repeated(invoice) => HttpResponse::Ok().json(invoice),
+    })
+}
+
+fn read_idempotency_key(request: &HttpRequest) -> ApiResult<Option<String>> {
+    let Some(value) = request.headers().get(IDEMPOTENCY_KEY_HEADER) else {
+        return Ok(None);
+    };
+    let text = value
+        .to_str()
+        .map_err(|_| ApiError::invalid_field(IDEMPOTENCY_KEY_HEADER, "must be ASCII"))?;
+    parse_text(IDEMPOTENCY_KEY_HEADER, text, MAX_IDEMPOTENCY_KEY_LENGTH).map(Some)
+}
+
+/// React Native percent-encodes the name, and some clients send a whole path.
+fn clean_file_name(sent_name: &str, mime_type: MimeType) -> String {
+    let base_name = sent_name.rsplit(['/', '\\']).next().unwrap_or_default();
+    let decoded_name = percent_decode_str(base_name)
+        .decode_utf8()
+        .unwrap_or(base_name.into());
+    match truncate_text(&decoded_name, MAX_FILE_NAME_LENGTH) {
+        name if name.is_empty() => format!("invoice.{}", mime_type.get_extension()),
+        name => name,
+    }
+}
+
+fn convert_form_error(error: MultipartError) -> ApiError {
+    match error {
+        MultipartError::Payload(PayloadError::Overflow) => build_too_large_error(),
+        MultipartError::Field { name, source } => ApiError::invalid_field(&name, source),
+        MultipartError::MissingField(name) => ApiError::invalid_field(&name, "is missing"),
+        error => ApiError::invalid_field("body", error),
+    }
+}
+
+fn build_too_large_error() -> ApiError {
+    ApiError::new(ErrorCode::FileTooLarge, "This file is larger than 15 MB.")
+}

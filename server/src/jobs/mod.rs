@@ -1,0 +1,87 @@
+//! Background jobs on apalis. A job can run more than once, so every handler is idempotent.
+
+mod queue;
+mod worker;
+
+use std::time::Duration;
+
+use serde::{Deserialize, Serialize};
+use uuid::Uuid;
+
+use crate::error::ApiResult;
+use crate::processing;
+use crate::state::AppState;
+
+pub use queue::{delete_finished_jobs, enqueue, enqueue_after, enqueue_behind, migrate};
+pub use worker::run_queues;
+
+/// Queued jobs outlive a release: add variants and optional fields, and never rename one.
+#[derive(Debug, Clone, Serialize, Deserialize)]
+#[serde(tag = "type", rename_all = "snake_case")]
+pub enum Job {
+    /// Parses a PDF from its text layer, or hands it to `ParseScan`.
+    ParseText {
+        invoice_id: Uuid,
+    },
+    ParseScan {
+        invoice_id: Uuid,
+    },
+    ParseImage {
+        invoice_id: Uuid,
+    },
+}
+
+impl Job {
+    fn get_queue(&self) -> Queue {
+        match self {
+            Self::ParseText { .. } => Queue::Text,
+            Self::ParseScan { .. } => Queue::Scan,
+            Self::ParseImage { .. } => Queue::Image,
+        }
+    }
+
+    /// An error runs the job again after a delay.
+    async fn run(self, state: &AppState) -> ApiResult<()> {
+        match self {
+            Self::ParseText { invoice_id } => processing::parse_text(state, invoice_id).await,
+            Self::ParseScan { invoice_id } | Self::ParseImage { invoice_id } => {
+                processing::parse_with_ocr(state, invoice_id).await
+            }
+        }
+    }
+}
+
+/// Each queue has its own concurrency, so that a long scan never delays a text PDF or a photo.
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+enum Queue {
+    Text,
+    Scan,
+    Image,
+    /// Jobs that no user waits for.
+    Background,
+}
+
+impl Queue {
+    fn get_name(self) -> &'static str {
+        match self {
+            Self::Text => "text",
+            Self::Scan => "scan",
+            Self::Image => "image",
+            Self::Background => "background",
+        }
+    }
+
+    fn get_max_retry_delay(self) -> Duration {
+        match self {
+            Self::Text | Self::Scan | Self::Image => Duration::from_secs(15),
+            Self::Background => Duration::from_secs(3600),
+        }
+    }
+}
+
+/// The stored form of a job.
+#[derive(Debug, Clone, Serialize, Deserialize)]
+struct Envelope {
+    job: Job,
+    failure_count: u32,
+}

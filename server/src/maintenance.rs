@@ -1,0 +1,32 @@
+//! Periodic removal of purged and expired data. Several workers can run it at the same time.
+
+use std::time::Duration;
+
+use crate::auth::{codes, sessions};
+use crate::error::ApiResult;
+use crate::invoices::purge;
+use crate::state::AppState;
+use crate::storage::deletions;
+use crate::{jobs, rate_limit};
+
+const INTERVAL: Duration = Duration::from_secs(30);
+
+pub async fn run_periodically(state: &AppState) {
+    loop {
+        if let Err(error) = run_once(state).await {
+            tracing::error!(%error, "maintenance failed");
+        }
+        tokio::time::sleep(INTERVAL).await;
+    }
+}
+
+pub async fn run_once(state: &AppState) -> ApiResult<()> {
+    let database = &state.database;
+    purge::purge_deleted_invoices(database).await?;
+    purge::prune_tombstones(database).await?;
+    codes::delete_expired_codes(database).await?;
+    sessions::delete_expired_sessions(database).await?;
+    rate_limit::delete_expired_windows(database).await?;
+    jobs::delete_finished_jobs(database).await?;
+    deletions::delete_due_files(state).await
+}

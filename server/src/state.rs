@@ -1,0 +1,47 @@
+//! The state that handlers and jobs share.
+
+use std::sync::Arc;
+
+use sqlx::PgPool;
+use tallyfold_parser::Parser;
+
+use crate::config::Config;
+use crate::database;
+use crate::events::EventHub;
+use crate::mail::Mailer;
+use crate::storage::Storage;
+use crate::tokens::TokenSigner;
+
+/// The services that an entry point chooses: real ones in production, stand-ins elsewhere.
+pub struct Services {
+    pub mailer: Arc<dyn Mailer>,
+    pub parser: Arc<dyn Parser>,
+}
+
+pub struct AppState {
+    pub config: Config,
+    pub database: PgPool,
+    pub storage: Storage,
+    pub tokens: TokenSigner,
+    pub events: EventHub,
+    pub mailer: Arc<dyn Mailer>,
+    pub parser: Arc<dyn Parser>,
+}
+
+impl AppState {
+    /// Opens the store, then connects to the database and migrates it.
+    pub async fn connect(config: Config, services: Services) -> anyhow::Result<Arc<Self>> {
+        let storage = Storage::open(&config)?;
+        let database = database::connect(&config).await?;
+        database::migrate(&database).await?;
+        Ok(Arc::new(Self {
+            tokens: TokenSigner::new(&config.secret_key)?,
+            events: EventHub::default(),
+            mailer: services.mailer,
+            parser: services.parser,
+            config,
+            database,
+            storage,
+        }))
+    }
+}

@@ -1,0 +1,55 @@
+use sqlx::{PgConnection, PgExecutor};
+use uuid::Uuid;
+
+use super::Workspace;
+use crate::error::ApiResult;
+
+const PERSONAL_WORKSPACE_NAME: &str = "Personal";
+
+/// Creates a workspace with its owner's membership, and returns its id.
+pub async fn create_workspace(
+    transaction: &mut PgConnection,
+    owner_id: Uuid,
+    name: &str,
+) -> ApiResult<Uuid> {
+    let workspace_id = Uuid::new_v4();
+    sqlx::query!(
+        "WITH workspace AS (INSERT INTO workspaces (id, name, owner_id) VALUES ($1, $2, $3))
+         INSERT INTO memberships (id, workspace_id, user_id, invited_email, role, status)
+         SELECT gen_random_uuid(), $1, id, email, 'owner', 'active' FROM users WHERE id = $3",
+        workspace_id,
+        name,
+        owner_id,
+    )
+    .execute(transaction)
+    .await?;
+    Ok(workspace_id)
+}
+
+pub async fn create_personal_workspace(
+    transaction: &mut PgConnection,
+    owner_id: Uuid,
+) -> ApiResult<Uuid> {
+    create_workspace(transaction, owner_id, PERSONAL_WORKSPACE_NAME).await
+}
+
+/// Returns the workspaces that the user has joined, in the order of joining.
+pub async fn list_workspaces(
+    executor: impl PgExecutor<'_>,
+    user_id: Uuid,
+) -> ApiResult<Vec<Workspace>> {
+    let workspaces = sqlx::query_as!(
+        Workspace,
+        r#"SELECT workspaces.id, name, owner_id, role AS "role: _", plan AS "plan: _", plan_renews_at,
+                  workspaces.created_at,
+                  (SELECT count(*) FROM memberships
+                   WHERE workspace_id = workspaces.id AND status = 'active') AS "member_count!"
+           FROM memberships JOIN workspaces ON workspaces.id = workspace_id
+           WHERE user_id = $1
+           ORDER BY memberships.created_at, workspaces.id"#,
+        user_id,
+    )
+    .fetch_all(executor)
+    .await?;
+    Ok(workspaces)
+}
