@@ -9,7 +9,6 @@ import { translateError } from '../../../i18n';
 import { useHasSessionExpired } from '../../../services/data';
 import { Button, Notice, Text, TextField } from '../../../shared/components/ui';
 import { createEmailSchema } from '../../../shared/utils';
-import { createEmailSchema } from '../../../shared/utils';
 import { createStyles, sizes, spacing } from '../../../theme';
 import type { SignInFlow } from '../hooks/useSignIn';
 
