@@ -76,3 +76,16 @@ export function createInvoicePdf({
     ['Total', `${total} ${currency}`],
   ]);
 }
+
+/** Returns a PDF that is not an invoice. */
+export function createLetterPdf(): Promise<TestFile> {
+  return createPdf('letter.pdf', 'Notes from the garden', [
+    [
+      'The tomatoes did well this summer, although the beans suffered from the wind.',
+    ],
+    ['Next spring we will move them to the south wall and plant more herbs.'],
+    [
+      'Please water the seedlings while we are away, and help yourself to the mint.',
+    ],
+  ]);
+}

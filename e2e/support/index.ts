@@ -6,6 +6,7 @@ export * from './account';
 export * from './device';
 export * from './environment';
 export * from './files';
+export * from './invoiceList';
 export * from './screenshots';
 export * from './signIn';
 export * from './workspaces';
