@@ -10,6 +10,7 @@ use tallyfold_extraction::{Analysis, ExtractionOptions};
 use tallyfold_parser::parse_file;
 
 use crate::expected::Expected;
+use crate::synthetic::{Sample, generate_sample};
 
 /// One layout in this many is held out.
 const HOLDOUT_DIVISOR: u64 = 3;
@@ -67,6 +68,27 @@ pub struct LabelledDocument {
     pub entry: Entry,
     pub document: Document,
     pub analysis: Analysis,
+}
+
+impl LabelledDocument {
+    /// Returns the synthetic sample of `seed`. All samples have one layout, outside the holdout.
+    pub fn generate(seed: u64) -> Self {
+        let Sample {
+            document, expected, ..
+        } = generate_sample(seed);
+        let entry = Entry {
+            file: format!("seed {seed}"),
+            subset: "synthetic".to_owned(),
+            layout: "generator".to_owned(),
+            source: None,
+            expected,
+        };
+        Self {
+            analysis: Analysis::from_document(&document),
+            entry,
+            document,
+        }
+    }
 }
 
 /// Reads documents through a directory of cached words, so that OCR runs once per file.

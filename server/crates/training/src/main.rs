@@ -10,7 +10,10 @@ use tallyfold_extraction::scoring::Models;
 use tallyfold_training::corpus::{LabelledDocument, WordCache};
 use tallyfold_training::inspection::print_inspection;
 use tallyfold_training::report::print_report;
+use tallyfold_training::synthetic::generate_sample;
 use tallyfold_training::trainer::{Trainer, save_models};
+
+const FIRST_EVALUATION_SEED: u64 = 1_000_000;
 
 #[derive(Parser)]
 #[command(about)]
@@ -18,9 +21,9 @@ enum Command {
     /// Trains the models. With labelled directories, also cross-validates and calibrates them.
     Train(TrainArguments),
     /// Measures the committed models on labelled directories.
-    Evaluate(CorpusArguments),
-    /// Prints the rows, the probable candidates and the result for one file of the word cache.
-    Inspect { words_path: PathBuf },
+    Evaluate(EvaluateArguments),
+    /// Prints the rows, the probable candidates and the result for one document.
+    Inspect(InspectArguments),
 }
 
 #[derive(Args)]
@@ -35,6 +38,25 @@ struct TrainArguments {
     fold_count: usize,
     #[arg(long, default_value = "crates/extraction/models")]
     output_directory: PathBuf,
+}
+
+#[derive(Args)]
+struct EvaluateArguments {
+    #[command(flatten)]
+    corpus: CorpusArguments,
+    /// The count of synthetic documents to add, from seeds that training does not use.
+    #[arg(long, default_value_t = 0)]
+    sample_count: u64,
+}
+
+#[derive(Args)]
+#[group(required = true, multiple = false)]
+struct InspectArguments {
+    /// A file of the word cache.
+    words_path: Option<PathBuf>,
+    /// The seed of a synthetic document.
+    #[arg(long)]
+    seed: Option<u64>,
 }
 
 #[derive(Args)]
@@ -80,10 +102,15 @@ fn main() -> Result<()> {
     match Command::parse() {
         Command::Train(arguments) => run_train_command(&arguments),
         Command::Evaluate(arguments) => run_evaluate_command(&arguments),
-        Command::Inspect { words_path } => {
-            print_inspection(&serde_json::from_slice(&fs::read(words_path)?)?)
-        }
+        Command::Inspect(arguments) => run_inspect_command(arguments),
     }
+}
+
+fn run_inspect_command(arguments: InspectArguments) -> Result<()> {
+    print_inspection(&match arguments.words_path {
+        Some(path) => serde_json::from_slice(&fs::read(path)?)?,
+        None => generate_sample(arguments.seed.unwrap_or_default()).document,
+    })
 }
 
 fn run_train_command(arguments: &TrainArguments) -> Result<()> {
@@ -113,14 +140,18 @@ fn run_train_command(arguments: &TrainArguments) -> Result<()> {
     save_models(&models, &arguments.output_directory)
 }
 
-fn run_evaluate_command(arguments: &CorpusArguments) -> Result<()> {
-    let documents = arguments.load_documents()?;
+fn run_evaluate_command(arguments: &EvaluateArguments) -> Result<()> {
+    let mut documents = arguments.corpus.load_documents()?;
+    documents.extend(
+        (0..arguments.sample_count)
+            .map(|index| LabelledDocument::generate(FIRST_EVALUATION_SEED + index)),
+    );
     let select_models = |_: &LabelledDocument| Models::get_embedded();
     print_report(
         "Outside the holdout",
         select_split(&documents, false),
         select_models,
-        arguments.prints_errors,
+        arguments.corpus.prints_errors,
     );
     print_report(
         "Holdout",

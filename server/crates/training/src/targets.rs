@@ -2,7 +2,7 @@
 
 use rust_decimal::Decimal;
 use tallyfold_extraction::Analysis;
-use tallyfold_extraction::candidates::{AmountRole, Candidate, to_cents};
+use tallyfold_extraction::candidates::{AmountRole, Candidate, Name, build_name_key, to_cents};
 use tallyfold_extraction::scoring::ScoredField;
 use tallyfold_extraction::values::DateOrder;
 
@@ -76,18 +76,30 @@ fn select_if_found(
 /// Prefers the whole name to a part of it, or to the name with other text.
 fn match_vendor(analysis: &Analysis, label: &Label<String>) -> Label<Vec<bool>> {
     let names = &analysis.candidates.names;
-    let whole_names = match_label(label, names, |vendor, name| {
-        is_similar_text(
-            &remove_legal_form(vendor),
-            &remove_legal_form(&name.text),
-            1.0,
-        )
-    });
-    select_if_found(whole_names, || {
-        match_label(label, names, |vendor, name| {
-            is_same_vendor(vendor, &name.text)
-        })
-    })
+    let match_names = |is_match: fn(&str, &Name) -> bool| {
+        match_label(label, names, |vendor, name| is_match(vendor, name))
+    };
+    select_if_found(
+        match_names(|vendor, name| {
+            build_name_key(vendor) == name.key && count_digits(vendor) == count_digits(&name.text)
+        }),
+        || {
+            let is_misread = |vendor: &str, name: &Name| {
+                is_similar_text(
+                    &remove_legal_form(vendor),
+                    &remove_legal_form(&name.text),
+                    1.0,
+                )
+            };
+            select_if_found(match_names(is_misread), || {
+                match_names(|vendor, name| is_same_vendor(vendor, &name.text))
+            })
+        },
+    )
+}
+
+fn count_digits(text: &str) -> usize {
+    text.bytes().filter(u8::is_ascii_digit).count()
 }
 
 /// Prefers the sum itself to a payment of the same amount.

@@ -40,10 +40,8 @@ impl Example {
                         .select_features(&analysis.features)
                         .get_row_count()
                 ]),
-                // A misread value teaches nothing, except that the vendor can be missing from the text.
-                Label::Value(matches) => {
-                    (matches.contains(&true) || field == ScoredField::VendorName).then_some(matches)
-                }
+                // A misread value teaches nothing.
+                Label::Value(matches) => matches.contains(&true).then_some(matches),
             });
         Self {
             features: analysis.features.clone(),

@@ -11,6 +11,9 @@ use crate::vocabulary::{Concept, ConceptSet};
 const MAX_LABEL_TOKEN_COUNT: usize = 8;
 const MAX_SUFFIX_TOKEN_COUNT: usize = 3;
 const MAX_COLUMN_LENGTH: usize = 12;
+const MAX_UNKNOWN_WORD_COUNT: usize = 2;
+/// In text heights.
+const MAX_ABOVE_DISTANCE: f32 = 4.0;
 
 #[derive(Debug, Clone, Default)]
 pub struct Label {
@@ -48,6 +51,20 @@ impl Label {
         }
     }
 
+    /// Ranks a label: absent, then unknown or remote, then partly known, then known.
+    fn rate_quality(&self) -> u8 {
+        let is_unknown = self.concepts.without(Concept::FunctionWord).is_empty();
+        if !self.exists() {
+            0
+        } else if is_unknown || self.skipped_count > 0 {
+            1
+        } else if self.unknown_word_count > MAX_UNKNOWN_WORD_COUNT {
+            2
+        } else {
+            3
+        }
+    }
+
     pub fn exists(&self) -> bool {
         self.word_count > 0
     }
@@ -75,14 +92,9 @@ impl Labels {
 
     /// Returns the label that most likely belongs to the value.
     pub fn get_primary(&self) -> &Label {
-        let is_left_known =
-            self.left.unknown_word_count < self.left.word_count && self.left.skipped_count == 0;
         let is_above_adjacent =
-            self.above.exists() && self.above.skipped_count == 0 && self.above.distance < 2.5;
-        if !is_left_known
-            && is_above_adjacent
-            && (!self.left.exists() || self.above.unknown_word_count == 0)
-        {
+            self.above.skipped_count == 0 && self.above.distance < MAX_ABOVE_DISTANCE;
+        if is_above_adjacent && self.above.rate_quality() > self.left.rate_quality() {
             &self.above
         } else {
             &self.left

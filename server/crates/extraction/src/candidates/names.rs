@@ -7,8 +7,19 @@ use crate::layout::{Layout, Segment, SegmentId, Token, TokenKind, join_tokens};
 use crate::vocabulary::{Concept, fold_text, match_phrases, split_words};
 
 const MAX_TOKEN_COUNT: usize = 9;
+/// "(UK)" is a part of a name, and a longer parenthesis is a remark.
+const MAX_QUALIFIER_LENGTH: usize = 4;
 const MIN_BRAND_LENGTH: usize = 4;
 const SEPARATORS: [char; 10] = ['|', '·', '•', '-', '–', '—', '/', '*', '∙', '©'];
+/// The concepts that words of a name often have.
+const NAME_CONCEPTS: [Concept; 6] = [
+    Concept::BusinessType,
+    Concept::FunctionWord,
+    Concept::Name,
+    Concept::Seller,
+    Concept::Bank,
+    Concept::Addressee,
+];
 const PARTY_LABELS: [Concept; 9] = [
     Concept::Seller,
     Concept::BillTo,
@@ -41,7 +52,7 @@ pub struct Name {
 }
 
 impl Name {
-    /// Whether both are the same name, or one is the brand that starts the other.
+    /// Whether both are the same name, or one is the brand within the other.
     pub fn matches(&self, other: &Self) -> bool {
         let (shorter, longer) = if self.key.len() < other.key.len() {
             (self, other)
@@ -49,7 +60,7 @@ impl Name {
             (other, self)
         };
         shorter.key == longer.key
-            || (shorter.key.len() >= MIN_BRAND_LENGTH && longer.key.starts_with(&shorter.key))
+            || (shorter.key.len() >= MIN_BRAND_LENGTH && longer.key.contains(&shorter.key))
     }
 }
 
@@ -172,7 +183,8 @@ fn is_party_label(token: &Token) -> bool {
 }
 
 fn is_boundary(previous: &Token, next: &Token) -> bool {
-    let starts_details = next.text.starts_with('(')
+    let starts_details = (next.text.starts_with('(') && next.text.len() > MAX_QUALIFIER_LENGTH)
+        || next.concepts.contains(Concept::Registration)
         || next
             .concepts
             .contains_any(&[Concept::Phone, Concept::TaxId, Concept::Web])
@@ -188,11 +200,15 @@ fn is_boundary(previous: &Token, next: &Token) -> bool {
 fn continues_name(token: &Token) -> bool {
     let is_capitalized = token.text.contains(char::is_uppercase) && !token.text.ends_with(':');
     is_legal_form(token)
-        || token.text == "&"
-        || (is_capitalized && !token.concepts.contains_any(&PARTY_LABELS))
+        || ["&", "and"].contains(&token.text.as_str())
+        || (is_capitalized
+            && !token
+                .concepts
+                .without(Concept::Name)
+                .contains_any(&PARTY_LABELS))
 }
 
-/// A name has a word that is no label, and neither a date nor an amount.
+/// A name has a word that could be a proper noun, and no date, amount or label with a colon.
 fn is_name(tokens: &[Token]) -> bool {
     let is_value = |token: &Token| match token.kind {
         TokenKind::Number(number) => number.is_monetary(),
@@ -204,13 +220,19 @@ fn is_name(tokens: &[Token]) -> bool {
             .chars()
             .filter(|character| character.is_alphabetic())
             .count();
-        let is_label =
-            !token.concepts.is_empty() && !token.concepts.contains(Concept::BusinessType);
+        let is_label = !NAME_CONCEPTS
+            .iter()
+            .fold(token.concepts, |concepts, &concept| {
+                concepts.without(concept)
+            })
+            .is_empty();
         token.is_word() && 2 * letter_count >= token.text.len() && !is_label
     };
     let is_legal_name = tokens.len() > 1 && tokens.last().is_some_and(is_legal_form);
     tokens.len() <= MAX_TOKEN_COUNT
-        && !tokens.iter().any(is_value)
+        && !tokens
+            .iter()
+            .any(|token| is_value(token) || token.text.ends_with(':'))
         && (is_legal_name || tokens.iter().any(is_distinctive))
 }
 

@@ -3,6 +3,7 @@
 use super::{Amount, AmountRole, Candidate};
 use crate::layout::{Layout, compute_horizontal_overlap};
 use crate::tax_rates::find_row_rate;
+use crate::vocabulary::Concept;
 
 const MAX_ROW_DISTANCE: usize = 3;
 const MAX_PART_COUNT: usize = 6;
@@ -41,7 +42,10 @@ pub fn build_tax_sums(layout: &Layout, amounts: &[Candidate<Amount>]) -> Vec<Can
 fn is_tax_part(layout: &Layout, amounts: &[Candidate<Amount>], index: usize) -> bool {
     let Candidate { value, labels, .. } = &amounts[index];
     let has_tax_label = matches!(value.role, AmountRole::Tax | AmountRole::Withholding)
-        || labels.above.role == AmountRole::Tax;
+        || labels.above.role == AmountRole::Tax
+        || (labels.left.concepts.contains(Concept::Tax)
+            && labels.left.text.contains('%')
+            && labels.left.skipped_count == 0);
     let has_rate =
         || value.role != AmountRole::Discount && find_row_rate(layout, amounts, index).is_some();
     value.cents > 0 && (has_tax_label || has_rate())

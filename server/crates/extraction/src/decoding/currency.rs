@@ -4,7 +4,7 @@ use std::collections::BTreeMap;
 
 use super::DOUBTFUL_CONFIDENCE;
 use crate::layout::{Token, TokenKind};
-use crate::values::CurrencyMark;
+use crate::values::{CurrencyMark, is_ambiguous_code};
 use crate::vocabulary::Language;
 use crate::{Analysis, ExtractedInvoice, ExtractionOptions, Field};
 
@@ -102,12 +102,17 @@ fn weigh_marks(analysis: &Analysis, total_index: Option<usize>) -> BTreeMap<Curr
             .get_number()
             .is_some_and(|number| number.value.scale() == 2);
         // "Fr", "kr" and "Rs" are also abbreviations of other words.
-        let is_doubtful =
-            !has_cents && token.text.trim_matches(|c: char| !c.is_alphabetic()).len() == 2;
-        let weight = match (has_cents, is_doubtful) {
-            (true, _) => AMOUNT_MARK_WEIGHT,
-            (false, false) => OTHER_MARK_WEIGHT,
-            (false, true) => UNSEEN_CURRENCY_WEIGHT,
+        let is_abbreviation = !has_cents
+            && !token.text.starts_with('(')
+            && token.text.trim_matches(|c: char| !c.is_alphabetic()).len() == 2;
+        if is_abbreviation || is_ambiguous_code(&mark[0]) {
+            weights.entry(mark).or_insert(UNSEEN_CURRENCY_WEIGHT);
+            continue;
+        }
+        let weight = if has_cents {
+            AMOUNT_MARK_WEIGHT
+        } else {
+            OTHER_MARK_WEIGHT
         };
         let sum = weights.entry(mark).or_default();
         *sum = (*sum + weight).min(MAX_MARK_WEIGHT);
@@ -122,10 +127,20 @@ fn weigh_marks(analysis: &Analysis, total_index: Option<usize>) -> BTreeMap<Curr
         .into_iter()
         .chain(same_values)
         .find_map(|amount| amount.number.currency)
+        .or_else(|| find_row_mark(analysis, total_index?))
     {
         *weights.entry(mark).or_default() += TOTAL_MARK_WEIGHT;
     }
     weights
+}
+
+/// Returns the currency in the label of the amount at `index`, as in "Total (EUR)".
+fn find_row_mark(analysis: &Analysis, index: usize) -> Option<CurrencyMark> {
+    let row = &analysis.layout.rows[analysis.candidates.amounts[index].span.get_row_index()];
+    row.iter_tokens()
+        .filter(|token| token.get_number().is_none())
+        .filter_map(get_mark)
+        .next_back()
 }
 
 fn weigh_locale(analysis: &Analysis) -> Weights<'static> {

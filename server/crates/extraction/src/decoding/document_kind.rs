@@ -6,7 +6,7 @@ use crate::vocabulary::Concept;
 const INVOICE_TITLES: [Concept; 3] = [Concept::Invoice, Concept::Receipt, Concept::CreditNote];
 const MAX_TITLE_WORD_COUNT: usize = 4;
 /// The least probability of a printed total, for a document with and without an invoice title.
-const MIN_TITLED_TOTAL_PRESENCE: f32 = 0.02;
+const MIN_TITLED_TOTAL_PRESENCE: f32 = 0.1;
 const MIN_UNTITLED_TOTAL_PRESENCE: f32 = 0.4;
 
 pub fn is_invoice(layout: &Layout, total_presence: f32) -> bool {
@@ -39,7 +39,14 @@ pub fn has_credit_note_title(layout: &Layout) -> bool {
             largest
         }
     });
-    largest.is_some_and(|title| title.concepts.contains(Concept::CreditNote))
+    // "Invoice / Credit note" is the title of a form that serves both.
+    let first_word = largest.and_then(|title| {
+        title
+            .tokens
+            .iter()
+            .find(|token| token.concepts.contains_any(&INVOICE_TITLES))
+    });
+    first_word.is_some_and(|token| token.concepts.contains(Concept::CreditNote))
 }
 
 /// Iterates over the short segments of the first page, outside rows with amounts.

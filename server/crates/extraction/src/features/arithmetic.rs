@@ -38,9 +38,18 @@ enum Relation {
     PaymentMinusChange,
     TaxRowSum,
     TaxRowTerm,
+    /// The amounts before and after a row with this label, which is their difference.
+    BeforePayment,
+    AfterPayment,
+    BeforeRounding,
+    AfterRounding,
+    BeforeDiscount,
+    AfterDiscount,
+    BeforeSurcharge,
+    AfterSurcharge,
 }
 
-const RELATIONS: [Relation; 19] = {
+const RELATIONS: [Relation; 27] = {
     use Relation::*;
     [
         NetAtPrintedRate,
@@ -62,6 +71,27 @@ const RELATIONS: [Relation; 19] = {
         PaymentMinusChange,
         TaxRowSum,
         TaxRowTerm,
+        BeforePayment,
+        AfterPayment,
+        BeforeRounding,
+        AfterRounding,
+        BeforeDiscount,
+        AfterDiscount,
+        BeforeSurcharge,
+        AfterSurcharge,
+    ]
+};
+
+/// The relations by which another value has a better claim.
+const RIVAL_RELATIONS: [Relation; 6] = {
+    use Relation::*;
+    [
+        GrossAtPrintedRate,
+        GrossOfLabelledTax,
+        SummarySum,
+        PaymentMinusChange,
+        BeforePayment,
+        AfterRounding,
     ]
 };
 
@@ -89,6 +119,7 @@ impl<'a> Arithmetic<'a> {
         arithmetic.relate_by_rate();
         arithmetic.relate_by_label();
         arithmetic.relate_by_column();
+        arithmetic.relate_by_difference();
         arithmetic
     }
 
@@ -101,6 +132,14 @@ impl<'a> Arithmetic<'a> {
             .unwrap_or_default();
         table.add_flags("relation", &RELATIONS, |relation| {
             bits & 1 << relation as u32 != 0
+        });
+        let other_bits = self
+            .relations
+            .iter()
+            .filter(|&(&cents, _)| cents != amount.cents)
+            .fold(0, |all, (_, bits)| all | bits);
+        table.add_flags("other_value.relation", &RIVAL_RELATIONS, |relation| {
+            other_bits & 1 << relation as u32 != 0
         });
         let row_index = amount.part_indices.first().copied().unwrap_or(index);
         table.add_flag(
@@ -211,6 +250,40 @@ impl<'a> Arithmetic<'a> {
                 pair[0].value.cents - pair[1].value.cents,
                 Relation::PaymentMinusChange,
             );
+        }
+    }
+
+    fn relate_by_difference(&mut self) {
+        use Relation::*;
+        for (index, candidate) in self
+            .printed
+            .iter()
+            .enumerate()
+            .filter(|(_, candidate)| candidate.value.cents > 0)
+        {
+            let cents = candidate.value.cents;
+            let (differences, before, after): (&[Cents], _, _) = match candidate.value.role {
+                AmountRole::Payment => (&[-cents], BeforePayment, AfterPayment),
+                AmountRole::Rounding => (&[cents, -cents], BeforeRounding, AfterRounding),
+                AmountRole::Discount => (&[-cents], BeforeDiscount, AfterDiscount),
+                AmountRole::Surcharge => (&[cents], BeforeSurcharge, AfterSurcharge),
+                _ => continue,
+            };
+            for earlier in self.printed[..index]
+                .iter()
+                .rev()
+                .take(MAX_SUMMARY_TERM_COUNT)
+            {
+                for later in self.printed[index + 1..]
+                    .iter()
+                    .take(MAX_SUMMARY_TERM_COUNT)
+                {
+                    if differences.contains(&(later.value.cents - earlier.value.cents)) {
+                        self.record(earlier.value.cents, before);
+                        self.record(later.value.cents, after);
+                    }
+                }
+            }
         }
     }
 

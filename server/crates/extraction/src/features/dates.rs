@@ -141,6 +141,12 @@ fn add_labels(table: &mut FeatureTable, layout: &Layout, candidate: &Candidate<P
         "row_has_time",
         row.iter_tokens().any(|token| is_time(&token.text)),
     );
+    table.add_flag(
+        "is_within_word",
+        tokens
+            .get(span.token_range.end)
+            .is_some_and(|next| next.is_attached && next.text.len() > 2),
+    );
     table.add_flag("has_month_name", value.has_month_name);
     table.add_count("row_index", span.get_row_index());
 }

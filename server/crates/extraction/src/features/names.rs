@@ -1,5 +1,7 @@
 //! Features of vendor name candidates.
 
+use std::collections::HashMap;
+
 use super::FeatureTable;
 use super::context::{add_context, compute_share, count_amounts};
 use crate::candidates::{Candidate, Name, NameOrigin};
@@ -8,7 +10,9 @@ use crate::parties::{Party, find_party, list_domains};
 use crate::vocabulary::Concept::{self, *};
 use crate::vocabulary::{ConceptSet, Language, split_words};
 
-const OWN_CONCEPTS: [Concept; 12] = [
+const OWN_CONCEPTS: [Concept; 14] = [
+    Heading,
+    Seller,
     LegalForm,
     BusinessType,
     Street,
@@ -91,6 +95,7 @@ pub fn describe_names(layout: &Layout, candidates: &[Candidate<Name>]) -> Featur
         .iter()
         .map(|(_, domain)| split_words(domain.rsplit_once('.').unwrap_or_default().0).concat())
         .collect();
+    let word_counts = count_words(layout);
     let first_amount_row_index = layout
         .rows
         .iter()
@@ -110,6 +115,10 @@ pub fn describe_names(layout: &Layout, candidates: &[Candidate<Name>]) -> Featur
                 .fold(0.0, f32::max),
         );
         table.add_count("domain_count", domains.len());
+        table.add_count(
+            "mention_count",
+            count_mentions(layout, candidate, &word_counts),
+        );
         table.add_flag(
             "is_above_amounts",
             candidate.span.get_row_index() < first_amount_row_index,
@@ -159,8 +168,8 @@ fn add_shape(table: &mut FeatureTable, layout: &Layout, candidate: &Candidate<Na
         text.contains([',', ':', '|', '·', '•', '(']) || text.contains(" - "),
     );
     table.add_flag(
-        "ends_with_colon",
-        tokens[tokens.len() - 1].text.ends_with(':'),
+        "ends_sentence",
+        tokens[tokens.len() - 1].text.ends_with(['.', '!', '?']),
     );
     table.add(
         "ocr_confidence",
@@ -365,4 +374,34 @@ fn compute_domain_match(name: &Name, domain: &str) -> f32 {
     } else {
         0.0
     }
+}
+
+fn count_words(layout: &Layout) -> HashMap<String, usize> {
+    let mut word_counts = HashMap::new();
+    for word in layout
+        .iter_tokens()
+        .filter(|token| token.is_word())
+        .flat_map(|token| split_words(&token.text))
+    {
+        *word_counts.entry(word).or_default() += 1;
+    }
+    word_counts
+}
+
+/// Returns how often the document has the first distinctive word of the name.
+fn count_mentions(
+    layout: &Layout,
+    candidate: &Candidate<Name>,
+    word_counts: &HashMap<String, usize>,
+) -> usize {
+    let tokens = candidate
+        .span
+        .get_tokens(layout)
+        .iter()
+        .filter(|token| token.concepts.is_empty());
+    let word = tokens
+        .flat_map(|token| split_words(&token.text))
+        .find(|word| word.len() > 2);
+    word.and_then(|word| word_counts.get(&word).copied())
+        .unwrap_or_default()
 }

@@ -13,6 +13,8 @@ const MAX_WORD_GAP: f32 = 0.9;
 const MAX_WORD_OFFSET: f32 = 0.4;
 const MAX_SEGMENT_OFFSET: f32 = 0.55;
 const MAX_HEIGHT_RATIO: f32 = 1.9;
+/// In character widths.
+const MAX_SPACE_WIDTH: f32 = 1.7;
 
 /// These limits bound the work per word, so that any page takes linear time.
 const MAX_WORD_LENGTH: usize = 200;
@@ -88,8 +90,9 @@ fn chain_words(mut words: Vec<&Word>) -> Vec<Vec<&Word>> {
             .collect();
         let mut chain_index = chains.len();
         for neighbor @ (_, index) in neighbors {
-            let end = chains[index][chains[index].len() - 1].bounds;
-            let is_closed = word.bounds.left - end.right > MAX_WORD_GAP * end.height()
+            let last_word = chains[index][chains[index].len() - 1];
+            let end = last_word.bounds;
+            let is_closed = word.bounds.left - end.right > compute_max_gap(last_word, word)
                 || chains[index].len() == MAX_SEGMENT_WORD_COUNT;
             if is_closed {
                 chain_ends.remove(&neighbor);
@@ -105,6 +108,18 @@ fn chain_words(mut words: Vec<&Word>) -> Vec<Vec<&Word>> {
         chain_ends.insert((to_key(y), chain_index));
     }
     chains
+}
+
+/// The space of a double-width till font is wider than its text is high.
+fn compute_max_gap(previous: &Word, next: &Word) -> f32 {
+    let max_gap = MAX_WORD_GAP * previous.bounds.height();
+    if !previous.text.ends_with(char::is_alphabetic) || !next.text.starts_with(char::is_alphabetic)
+    {
+        return max_gap;
+    }
+    let character_count = previous.text.chars().count() + next.text.chars().count();
+    let character_width = (previous.bounds.width() + next.bounds.width()) / character_count as f32;
+    max_gap.max(MAX_SPACE_WIDTH * character_width)
 }
 
 fn continues_line(end: &Rect, next: &Rect) -> bool {

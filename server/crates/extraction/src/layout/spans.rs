@@ -55,6 +55,9 @@ impl<'a> SegmentText<'a> {
             if character == ' ' && !self.inner_spaces.contains(&index) {
                 chunks.push(start..index);
                 start = end;
+            } else if character == '(' && self.text[start..index].ends_with(char::is_alphabetic) {
+                chunks.push(start..index);
+                start = index;
             } else if ends_label(&self.text[start..index], character) {
                 chunks.push(start..end);
                 start = end;

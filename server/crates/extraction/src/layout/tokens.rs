@@ -10,7 +10,13 @@ use crate::values::{
     CurrencyMark, DecimalSeparator, Number, PrintedDate, find_dates, find_number,
     read_currency_mark,
 };
-use crate::vocabulary::{ConceptSet, Language, match_phrases, split_words};
+use crate::vocabulary::{
+    Concept, ConceptSet, Language, correct_word, find_concepts, fold_text, match_phrases,
+    split_words,
+};
+
+/// "Tax1" is a label, and "RG6" is not.
+const MIN_NUMBERED_WORD_LENGTH: usize = 4;
 
 #[derive(Debug, Clone, Copy, PartialEq)]
 pub enum TokenKind {
@@ -104,6 +110,7 @@ pub fn build_tokens(words: &[&Word], separator: Option<DecimalSeparator>) -> Vec
     let mut tokens: Vec<Token> = spans
         .map(|(range, kind)| segment_text.build_token(range, kind))
         .collect();
+    demote_legal_forms(&mut tokens);
     for run in tokens.split_mut(|token| token.kind != TokenKind::Text) {
         assign_concepts(run);
     }
@@ -134,12 +141,28 @@ fn read_chunk(
     spans
 }
 
+/// A currency code that is also a legal form is text, unless an amount follows or precedes it.
+fn demote_legal_forms(tokens: &mut [Token]) {
+    let has_amount = tokens
+        .iter()
+        .filter_map(Token::get_number)
+        .any(|number| number.value.scale() > 1);
+    for token in tokens
+        .iter_mut()
+        .filter(|token| matches!(token.kind, TokenKind::Currency(_)))
+    {
+        if !has_amount && find_concepts(&token.text).contains(Concept::LegalForm) {
+            token.kind = TokenKind::Text;
+        }
+    }
+}
+
 fn assign_concepts(tokens: &mut [Token]) {
     let (token_indices, words): (Vec<usize>, Vec<String>) = tokens
         .iter()
         .enumerate()
         .flat_map(|(index, token)| {
-            split_label_words(&token.text)
+            split_label_words(token)
                 .into_iter()
                 .map(move |word| (index, word))
         })
@@ -150,15 +173,38 @@ fn assign_concepts(tokens: &mut [Token]) {
     }
 }
 
-/// The letters of an identifier or an e-mail address are not label words.
-fn split_label_words(text: &str) -> Vec<String> {
+/// Returns the words of `token` for matching against the vocabulary.
+fn split_label_words(token: &Token) -> Vec<String> {
+    let text = &token.text;
+    let is_ocr = token.confidence < 1.0;
+    let digit_count = text.bytes().filter(u8::is_ascii_digit).count();
     if text.contains('@') && text.contains('.') {
-        vec!["email".to_owned()]
-    } else if text.bytes().filter(u8::is_ascii_digit).count() > 1 {
-        vec!["0".to_owned()]
-    } else {
-        split_words(text)
+        return vec!["email".to_owned()];
     }
+    if digit_count > 0 {
+        let folded = fold_text(text.trim_matches(|character: char| !character.is_alphanumeric()));
+        if let Some(word) =
+            correct_word(&folded).filter(|_| is_ocr && text.starts_with(char::is_alphabetic))
+        {
+            return [word]
+                .into_iter()
+                .chain(text.ends_with('#').then_some("#"))
+                .map(str::to_owned)
+                .collect();
+        }
+        // The letters of an identifier are not label words, and the placeholder ends any phrase.
+        if digit_count > 1 || text.len() < MIN_NUMBERED_WORD_LENGTH {
+            return vec!["0".to_owned()];
+        }
+    }
+    let correct = |word: String| {
+        if is_ocr {
+            correct_word(&word).map_or(word, str::to_owned)
+        } else {
+            word
+        }
+    };
+    split_words(text).into_iter().map(correct).collect()
 }
 
 /// Gives each number of a row the currency that is printed directly before or after it.

@@ -11,6 +11,7 @@ pub type CurrencyMark = &'static [String];
 #[derive(Deserialize)]
 struct Currencies {
     codes: Vec<String>,
+    ambiguous_codes: Vec<String>,
     three_decimal_codes: Vec<String>,
     symbols: HashMap<String, Vec<String>>,
 }
@@ -30,6 +31,11 @@ pub fn read_currency_mark(text: &str) -> Option<CurrencyMark> {
             .get(&text.to_lowercase())
             .map(Vec::as_slice)
     })
+}
+
+/// Whether the currency `code` is also a word, as `PEN` is.
+pub fn is_ambiguous_code(code: &str) -> bool {
+    CURRENCIES.ambiguous_codes.iter().any(|known| known == code)
 }
 
 /// Whether the minor unit of the currency `code` is a thousandth.

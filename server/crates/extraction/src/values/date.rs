@@ -8,7 +8,7 @@ use regex::{Captures, Regex};
 
 use crate::vocabulary::find_month;
 
-const YEAR_RANGE: RangeInclusive<i32> = 1980..=2079;
+const YEAR_RANGE: RangeInclusive<i32> = 1970..=2069;
 const MONTH_NAME: &str = "([A-Za-zÀ-ÿ]{3,10})";
 const ORDINAL_SUFFIX: &str = "(?:st|nd|rd|th|ST|ND|RD|TH|er|º|°)?";
 const YEAR: &str = "((?:19|20)[0-9]{2}|[0-9]{2})";

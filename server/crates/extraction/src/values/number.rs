@@ -11,6 +11,7 @@ use super::{CurrencyMark, has_three_decimals, read_currency_mark};
 /// With these limits, sums of numbers and the product of two cannot overflow `Decimal`.
 const MAX_INTEGER_DIGIT_COUNT: usize = 11;
 const MAX_DECIMAL_PLACES: usize = 6;
+const MAX_MARK_LENGTH: usize = 5;
 const MINUS_SIGNS: [char; 4] = ['-', '−', '–', '‐'];
 const GROUP_SEPARATORS: [char; 5] = ['.', ',', '\'', '’', ' '];
 
@@ -173,13 +174,11 @@ struct Affix {
 fn read_prefix(text: &str) -> Affix {
     let is_sign = |character| MINUS_SIGNS.contains(&character) || "(+ ".contains(character);
     let unsigned = text.trim_end_matches(is_sign);
-    let mark_start = unsigned.rfind(|character| is_sign(character) || character == '@');
-    let mark = unsigned[mark_start.unwrap_or(0)..].trim_start_matches(|c| is_sign(c) || c == '@');
-    let currency = read_currency_mark(mark);
-    let remainder = match currency {
-        Some(_) => unsigned[..unsigned.len() - mark.len()].trim_end_matches(is_sign),
-        None => unsigned,
-    };
+    let mark = find_trailing_mark(unsigned);
+    let currency = mark.and_then(read_currency_mark);
+    let remainder = mark.map_or(unsigned, |mark| {
+        unsigned[..unsigned.len() - mark.len()].trim_end_matches(is_sign)
+    });
     let affix = &text[remainder.len()..];
     let is_hyphenated =
         remainder.ends_with(char::is_alphanumeric) && affix.starts_with(MINUS_SIGNS);
@@ -193,6 +192,24 @@ fn read_prefix(text: &str) -> Affix {
         has_parenthesis: affix.contains('('),
         ..Affix::default()
     }
+}
+
+/// Returns the currency mark that ends `text`. OCR can join it to a label, as in `TotalRM`.
+fn find_trailing_mark(text: &str) -> Option<&str> {
+    let mut suffixes = text
+        .char_indices()
+        .map(|(index, _)| text.split_at(index))
+        .filter(|(_, mark)| mark.len() <= MAX_MARK_LENGTH);
+    suffixes.find_map(|(before, mark)| {
+        let is_inside_word =
+            before.ends_with(char::is_alphabetic) && mark.starts_with(char::is_alphabetic);
+        let starts_word = !is_inside_word
+            || (before.ends_with(char::is_lowercase) && mark.starts_with(char::is_uppercase));
+        (starts_word
+            && !mark.starts_with(['(', ' ', ':', '*', '.'])
+            && read_currency_mark(mark).is_some())
+        .then_some(mark)
+    })
 }
 
 fn read_suffix(text: &str) -> Affix {

@@ -78,6 +78,8 @@ pub enum Concept {
     TaxId,
     Registration,
     Bank,
+    /// A common word of invoices that labels no field, such as "Notes".
+    Heading,
     FunctionWord,
 }
 

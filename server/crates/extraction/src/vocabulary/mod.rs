@@ -1,8 +1,9 @@
 //! Label phrases and month names, loaded from one data file per language.
 
 mod concept;
+mod spelling;
 
-use std::collections::HashMap;
+use std::collections::{BTreeSet, HashMap};
 use std::sync::LazyLock;
 
 use serde::Deserialize;
@@ -10,6 +11,7 @@ use unicode_normalization::UnicodeNormalization;
 use unicode_normalization::char::is_combining_mark;
 
 pub use concept::{Concept, ConceptSet};
+pub use spelling::correct_word;
 
 const MAX_PHRASE_WORD_COUNT: usize = 5;
 /// A compound word is split only into parts of at least this many bytes.
@@ -59,6 +61,8 @@ pub struct Meaning {
 struct Vocabulary {
     /// Keyed without spaces, so that "sub total", "sub-total" and "subtotal" are one entry.
     phrases: HashMap<String, Meaning>,
+    /// The words of all phrases.
+    words: BTreeSet<String>,
     months: HashMap<String, u32>,
 }
 
@@ -79,15 +83,14 @@ impl Vocabulary {
         }
         for (concept, phrases) in file.concepts {
             for phrase in phrases {
-                let meaning =
-                    self.phrases
-                        .entry(split_words(&phrase).concat())
-                        .or_insert(Meaning {
-                            concepts: ConceptSet::default(),
-                            language: Some(language),
-                        });
+                let words = split_words(&phrase);
+                let meaning = self.phrases.entry(words.concat()).or_insert(Meaning {
+                    concepts: ConceptSet::default(),
+                    language: Some(language),
+                });
                 meaning.concepts = meaning.concepts.union(concept.into());
                 meaning.language = meaning.language.filter(|&known| known == language);
+                self.words.extend(words);
             }
         }
     }

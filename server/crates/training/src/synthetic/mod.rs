@@ -61,7 +61,9 @@ fn read_sheets(sheets: Sheets, source: TextSource, random: &Random) -> Sample {
     let scale = if is_ocr { random.draw(1.8..3.5) } else { 1.0 };
     let severity = random.draw(0.0..1.0);
     let mut sample = Sample::default();
-    for (page_index, block) in sheets.pages.into_iter().enumerate() {
+    let obscured_share = random.choose(&[0.0, 0.0, 0.04, 0.15]);
+    for (page_index, mut block) in sheets.pages.into_iter().enumerate() {
+        noise::obscure_labels(&mut block.words, obscured_share, random);
         let placed_words = if is_ocr {
             noise::add_ocr_noise(block.words, severity, random)
         } else {

@@ -20,6 +20,9 @@ const CONFUSIONS: [(char, char); 14] = [
     ('T', 'I'),
 ];
 
+const DIGIT_CONFUSIONS: [(char, &str); 5] =
+    [('8', "6"), ('5', "6"), ('0', "8"), ('8', "3"), ('.', "")];
+
 /// Degrades the words of one page. `severity` runs from 0 (a clean scan) to 1 (a poor photo).
 pub fn add_ocr_noise(words: Vec<PlacedWord>, severity: f64, random: &Random) -> Vec<PlacedWord> {
     let slope = random.draw(-0.008..0.008) * severity as f32;
@@ -30,7 +33,11 @@ pub fn add_ocr_noise(words: Vec<PlacedWord>, severity: f64, random: &Random) -> 
         if is_isolated_character && random.draw_bool(0.15 * severity) {
             continue;
         }
-        // Digits stay intact, so that the labels remain true.
+        // Only the digits of values without a role change, so that the labels remain true.
+        if word.role.is_none() && random.draw_bool(0.04 * severity) {
+            let (printed, misread) = random.choose(&DIGIT_CONFUSIONS);
+            word.text = word.text.replacen(printed, misread, 1);
+        }
         if !word
             .text
             .contains(|character: char| character.is_ascii_digit())
@@ -60,6 +67,28 @@ pub fn add_ocr_noise(words: Vec<PlacedWord>, severity: f64, random: &Random) -> 
         bounds.right += draw_error(0.07);
     }
     degraded
+}
+
+/// Scrambles some words that are not values, so that the models also learn from position and
+/// arithmetic: real documents use labels that no vocabulary has.
+pub fn obscure_labels(words: &mut [PlacedWord], probability: f64, random: &Random) {
+    let is_label = |word: &&mut PlacedWord| {
+        word.role.is_none()
+            && word.text.len() > 3
+            && !word
+                .text
+                .contains(|character: char| character.is_ascii_digit())
+    };
+    for word in words.iter_mut().filter(is_label) {
+        if random.draw_bool(probability) {
+            let scramble = |character: char| match character {
+                'a'..='z' => random.draw('a'..='z'),
+                'A'..='Z' => random.draw('A'..='Z'),
+                _ => character,
+            };
+            word.text = word.text.chars().map(scramble).collect();
+        }
+    }
 }
 
 fn can_merge(left: &PlacedWord, right: &PlacedWord) -> bool {

@@ -73,7 +73,12 @@ pub fn add_footers(writer: &Writer, style: &Style, needs_vendor: bool, sheets: &
     let font = style.font.scale(random.draw(0.7..0.9));
     let mut groups = Vec::new();
     if needs_vendor || random.draw_bool(0.35) {
-        groups.push(writer.expand("{vendor}\n{address}"));
+        groups.push(writer.expand(random.choose(&[
+            "{vendor}\n{address}",
+            "{vendor}\n{address}",
+            "{vendor}\n{address}",
+            "© {year} {vendor}\n{address}",
+        ])));
         groups.push(Text::join(writer.write_distinct("contact", 0, 3), "\n"));
         groups.push(writer.write_optional("bank_lines", 0.6));
         groups.push(Text::join(

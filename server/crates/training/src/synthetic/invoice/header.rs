@@ -29,7 +29,11 @@ enum Part {
 use Part::*;
 
 /// Rows of parts. An arrangement without a vendor part names the vendor only in the footer.
-const ARRANGEMENTS: [&[&[Part]]; 20] = [
+const ARRANGEMENTS: [&[&[Part]]; 24] = [
+    &[&[Title, Logo], &[Vendor, Fields], &[Customer, Empty]],
+    &[&[Logo, Fields], &[Customer, Empty], &[Title]],
+    &[&[Title], &[Fields, Empty], &[Customer, Vendor]],
+    &[&[Logo, Vendor], &[Customer, Fields]],
     &[&[Title, Logo], &[Fields, Empty], &[Vendor, Customer]],
     &[&[Vendor, Logo], &[Title], &[Customer, Fields]],
     &[&[Vendor, TitleAndFields], &[Customer, ShippingAddress]],
@@ -147,9 +151,17 @@ impl<'a> Header<'a> {
         let (writer, style) = (self.writer, self.style);
         let random = &writer.random;
         match part {
-            Empty => Block::default(),
+            Empty => Block::create_paragraph(
+                &writer.write_optional("stamp", 0.15),
+                frame,
+                style.font.scale(random.draw(1.0..2.0)),
+            ),
             Logo => self.lay_out_logo(frame),
             Vendor => self.lay_out_vendor(frame, random.choose(&[1.0, 1.0, 1.2, 1.5, 2.0])),
+            LabelledVendor if random.draw_bool(0.25) => {
+                let text = writer.expand("{vendor_label}: {vendor}\n{address}\n{contact}");
+                Block::create_paragraph(&text, frame, style.font)
+            }
             LabelledVendor => Block::stack([
                 self.lay_out_label("vendor_label", 1.0, frame),
                 self.lay_out_vendor(frame, 1.0),
@@ -220,7 +232,16 @@ impl<'a> Header<'a> {
             writer.write("address").split('\n'),
             random.choose(&["\n", "\n", "\n", ", "]),
         );
-        let mut lines = vec![writer.write_optional("person", 0.06), address];
+        let address = if random.draw_bool(0.9) {
+            address
+        } else {
+            Text::default()
+        };
+        let mut lines = vec![
+            writer.write_optional("tagline", 0.1),
+            writer.write_optional("person", 0.06),
+            address,
+        ];
         lines.extend(writer.write_distinct("contact", 0, 3));
         lines.push(writer.write_optional("tax_id_line", 0.45));
         let name = writer.write("vendor");
@@ -244,6 +265,11 @@ impl<'a> Header<'a> {
         let random = &writer.random;
         let mut lines = self.customer.split('\n');
         let name = lines.remove(0);
+        let name = if random.draw_bool(0.12) {
+            name.to_uppercase()
+        } else {
+            name
+        };
         lines.push(writer.write_optional("tax_id_line", 0.25));
         if random.draw_bool(0.2) {
             let address = writer.expand("{first_name}@{brand}.com").to_string();
@@ -252,6 +278,14 @@ impl<'a> Header<'a> {
         let name_font = font
             .scale(random.choose(&[1.0, 1.0, 1.0, 1.2]))
             .with_bold(random.draw_bool(0.4));
+        if random.draw_bool(0.12) {
+            let label = writer.write(label_key).append(": ").append(name);
+            return Block::create_paragraph(
+                &Text::join([label].into_iter().chain(lines), "\n"),
+                frame,
+                font,
+            );
+        }
         Block::stack([
             self.lay_out_label(label_key, label_probability, frame),
             Block::create_paragraph(&name, frame, name_font),

@@ -153,7 +153,11 @@ fn list_rows(writer: &Writer, bill: &Bill, has_tax_table: bool) -> Vec<SummaryRo
         None,
     );
     let mut tax_rows = if has_tax_table {
-        vec![create_tax_sum_row(writer, bill)]
+        Vec::from_iter(
+            random
+                .draw_bool(0.6)
+                .then(|| create_tax_sum_row(writer, bill)),
+        )
     } else {
         list_tax_rows(writer, bill)
     };
@@ -164,7 +168,7 @@ fn list_rows(writer: &Writer, bill: &Bill, has_tax_table: bool) -> Vec<SummaryRo
         tax_rows.insert(0, net_row);
     }
     let has_payment_rows =
-        !bill.is_credit_note && random.draw_bool(if bill.is_paid { 0.7 } else { 0.12 });
+        !bill.is_credit_note && random.draw_bool(if bill.is_paid { 0.7 } else { 0.2 });
     let total_key = if bill.is_paid || has_payment_rows {
         "paid_total_label"
     } else {
@@ -207,7 +211,7 @@ fn list_payment_rows(writer: &Writer, bill: &Bill) -> Vec<SummaryRow> {
     let paid = if bill.is_paid {
         total
     } else {
-        compute_share(total, random.choose(&[0, 0, 30, 50]).into())
+        compute_share(total, random.choose(&[0, 0, 10, 30, 50]).into())
     };
     let mut rows = vec![create_row("paid_label", random.choose(&[paid, -paid]))];
     if !bill.is_paid || random.draw_bool(0.7) {

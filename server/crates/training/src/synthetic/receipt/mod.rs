@@ -37,10 +37,19 @@ fn print_vendor(writer: &Writer, roll: &Roll, bill: &Bill) -> Block {
     let random = &writer.random;
     // A handwritten name, a slogan or a title can precede the vendor.
     let preface = writer.write_optional(
-        random.choose(&["person", "receipt_title", "receipt_note", "d4"]),
-        0.14,
+        random.choose(&[
+            "person",
+            "receipt_title",
+            "receipt_note",
+            "d4",
+            "stamp",
+            "tagline",
+            "id",
+        ]),
+        0.25,
     );
     let mut details = vec![
+        writer.write_optional(random.choose(&["tagline", "branch"]), 0.25),
         writer.write_optional("registration", 0.25),
         writer.write_optional("address", 0.95),
     ];
@@ -57,7 +66,17 @@ fn print_vendor(writer: &Writer, roll: &Roll, bill: &Bill) -> Block {
     Block::stack([
         roll.print_centered(&preface, 1.0),
         roll.print_centered(
-            &writer.write("vendor"),
+            &writer.expand(random.choose(&[
+                "{vendor}",
+                "{vendor}",
+                "{vendor}",
+                "{vendor}",
+                "{vendor}",
+                "{vendor}",
+                "{vendor} {registration}",
+                "{vendor} #{d4}",
+                "{welcome} {vendor}",
+            ])),
             random.choose(&[1.0, 1.0, 1.2, 1.5, 2.0]),
         ),
         roll.print_centered(&Text::join(details, "\n"), 1.0),
