@@ -4,7 +4,7 @@
 //! charges, refunds and stores a result only once.
 
 mod conversion;
-mod transitions;
+pub mod transitions;
 
 use bytes::Bytes;
 use sqlx::PgConnection;

@@ -1,0 +1,36 @@
+//! Support code for the API tests, the fault tests and the benchmark. Each uses a part of it.
+#![allow(dead_code, unused_imports)]
+
+mod app;
+mod client;
+mod database;
+mod fake_parser;
+mod mailbox;
+mod socket;
+
+use std::time::{Duration, Instant};
+
+pub use app::*;
+pub use client::*;
+pub use database::*;
+pub use fake_parser::*;
+pub use mailbox::*;
+pub use socket::*;
+
+pub const WAIT_TIMEOUT: Duration = Duration::from_secs(60);
+const POLL_INTERVAL: Duration = Duration::from_millis(25);
+
+/// Polls `check` until it returns a value.
+pub async fn wait_until<T>(description: &str, mut check: impl AsyncFnMut() -> Option<T>) -> T {
+    let deadline = Instant::now() + WAIT_TIMEOUT;
+    loop {
+        if let Some(value) = check().await {
+            return value;
+        }
+        assert!(
+            Instant::now() < deadline,
+            "timed out waiting until {description}"
+        );
+        tokio::time::sleep(POLL_INTERVAL).await;
+    }
+}
