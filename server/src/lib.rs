@@ -1,7 +1,9 @@
 //! The Tallyfold HTTP API and its background worker.
 
 pub mod access;
+pub mod account;
 pub mod auth;
+pub mod billing;
 pub mod changes;
 pub mod cli;
 pub mod config;
@@ -9,13 +11,17 @@ pub mod database;
 pub mod decimal;
 pub mod error;
 pub mod events;
+pub mod export;
 pub mod health;
 pub mod http;
+pub mod identity;
 pub mod invoices;
 pub mod jobs;
 pub mod mail;
 pub mod maintenance;
+pub mod members;
 pub mod openapi;
+pub mod pages;
 pub mod processing;
 pub mod quota;
 pub mod rate_limit;

@@ -2,8 +2,10 @@
 
 use std::sync::Arc;
 
+use tallyfold_server::billing::Stores;
 use tallyfold_server::cli;
 use tallyfold_server::config::{Config, Variables};
+use tallyfold_server::identity::IdentityProviders;
 use tallyfold_server::mail::SmtpMailer;
 use tallyfold_server::server::{self, ServerRole};
 use tallyfold_server::state::{AppState, Services};
@@ -19,6 +21,8 @@ async fn serve(role: ServerRole) -> anyhow::Result<()> {
     config.require_secure_transport()?;
     let services = Services {
         mailer: Arc::new(SmtpMailer::from_variables(&variables)?),
+        identity_providers: IdentityProviders::from_variables(&variables)?,
+        stores: Stores::from_variables(&variables)?,
         parser: cli::start_parser(&variables, &config, role).await?,
     };
     server::serve(AppState::connect(config, services).await?, role, None).await

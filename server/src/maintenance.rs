@@ -1,4 +1,4 @@
-//! Periodic removal of purged and expired data. Several workers can run it at the same time.
+//! Periodic work on purged, expired and due records. Several workers can run it at the same time.
 
 use std::time::Duration;
 
@@ -7,7 +7,7 @@ use crate::error::ApiResult;
 use crate::invoices::purge;
 use crate::state::AppState;
 use crate::storage::deletions;
-use crate::{jobs, rate_limit};
+use crate::{billing, identity, jobs, rate_limit};
 
 const INTERVAL: Duration = Duration::from_secs(30);
 
@@ -27,6 +27,10 @@ pub async fn run_once(state: &AppState) -> ApiResult<()> {
     codes::delete_expired_codes(database).await?;
     sessions::delete_expired_sessions(database).await?;
     rate_limit::delete_expired_windows(database).await?;
+    identity::delete_expired_nonces(database).await?;
+    identity::delete_abandoned_revocations(database).await?;
+    billing::enqueue_due_rechecks(database).await?;
+    billing::expire_plans(database).await?;
     jobs::delete_finished_jobs(database).await?;
     deletions::delete_due_files(state).await
 }

@@ -5,9 +5,11 @@ use std::sync::Arc;
 use sqlx::PgPool;
 use tallyfold_parser::Parser;
 
+use crate::billing::Stores;
 use crate::config::Config;
 use crate::database;
 use crate::events::EventHub;
+use crate::identity::IdentityProviders;
 use crate::mail::Mailer;
 use crate::storage::Storage;
 use crate::tokens::TokenSigner;
@@ -16,6 +18,8 @@ use crate::tokens::TokenSigner;
 pub struct Services {
     pub mailer: Arc<dyn Mailer>,
     pub parser: Arc<dyn Parser>,
+    pub identity_providers: IdentityProviders,
+    pub stores: Stores,
 }
 
 pub struct AppState {
@@ -26,6 +30,8 @@ pub struct AppState {
     pub events: EventHub,
     pub mailer: Arc<dyn Mailer>,
     pub parser: Arc<dyn Parser>,
+    pub identity_providers: IdentityProviders,
+    pub stores: Stores,
 }
 
 impl AppState {
@@ -39,6 +45,8 @@ impl AppState {
             events: EventHub::default(),
             mailer: services.mailer,
             parser: services.parser,
+            identity_providers: services.identity_providers,
+            stores: services.stores,
             config,
             database,
             storage,

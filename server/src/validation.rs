@@ -8,8 +8,9 @@ use crate::error::{ApiError, ApiResult};
 const MAX_EMAIL_LENGTH: usize = 254;
 
 /// A trimmed, lowercased e-mail address.
-#[derive(Debug, Clone, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
+#[derive(Debug, Clone, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(try_from = "String")]
+#[sqlx(transparent)]
 #[schema(value_type = String, format = Email, example = "ada@example.com")]
 pub struct EmailAddress(String);
 

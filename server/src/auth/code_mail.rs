@@ -1,10 +1,13 @@
 //! The text of the e-mail that carries a sign-in code.
 
+use serde::{Deserialize, Serialize};
+
 use super::codes::CODE_LIFETIME_MINUTES;
 use crate::mail::Mail;
 use crate::validation::EmailAddress;
 
-#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize)]
+#[serde(rename_all = "snake_case")]
 pub enum Language {
     English,
     Spanish,

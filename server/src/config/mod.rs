@@ -7,6 +7,7 @@ use std::net::SocketAddr;
 use std::num::NonZero;
 
 use anyhow::ensure;
+use lettre::message::Mailbox;
 use sqlx::postgres::PgConnectOptions;
 use url::Url;
 
@@ -24,6 +25,8 @@ pub struct Config {
     pub database_pool_size: u32,
     pub bind_address: SocketAddr,
     pub public_url: Url,
+    /// The address on the public pages.
+    pub contact_email: Option<lettre::Address>,
     pub secret_key: String,
     pub storage_url: Url,
     /// The `AWS_*` variables, for an `s3://` store.
@@ -51,6 +54,7 @@ impl Config {
                 .get_or("DATABASE_POOL_SIZE", DEFAULT_DATABASE_POOL_SIZE)?,
             bind_address: variables.get_required("BIND_ADDRESS")?,
             public_url: variables.get_required("PUBLIC_URL")?,
+            contact_email: get_contact_email(variables)?,
             secret_key: variables.get_required("SECRET_KEY")?,
             storage_url: variables.get_required("STORAGE_URL")?,
             storage_options: variables.list_with_prefix("AWS_"),
@@ -102,4 +106,11 @@ impl Config {
 fn get_default_ocr_process_count() -> NonZero<usize> {
     let core_count = std::thread::available_parallelism().map_or(1, NonZero::get);
     NonZero::new(core_count / 2).unwrap_or(NonZero::<usize>::MIN)
+}
+
+fn get_contact_email(variables: &Variables) -> anyhow::Result<Option<lettre::Address>> {
+    let sender: Option<Mailbox> = variables.get_optional("MAIL_FROM")?;
+    Ok(variables
+        .get_optional("CONTACT_EMAIL")?
+        .or(sender.map(|sender| sender.email)))
 }

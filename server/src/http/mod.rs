@@ -1,9 +1,11 @@
 //! Extractors and middleware that are not specific to a domain.
 
+mod client;
 mod client_address;
 mod input;
 pub mod middleware;
 
+pub use client::build_http_client;
 pub use client_address::ClientAddress;
 pub use input::{JsonBody, QueryParams, WorkspaceQuery};
 

@@ -8,9 +8,10 @@ use std::time::Duration;
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
+use crate::auth::Language;
 use crate::error::ApiResult;
-use crate::processing;
 use crate::state::AppState;
+use crate::{billing, identity, members, processing};
 
 pub use queue::{delete_finished_jobs, enqueue, enqueue_after, enqueue_behind, migrate};
 pub use worker::run_queues;
@@ -29,6 +30,16 @@ pub enum Job {
     ParseImage {
         invoice_id: Uuid,
     },
+    SendInvitation {
+        invitation_id: Uuid,
+        language: Language,
+    },
+    RevokeToken {
+        revocation_id: Uuid,
+    },
+    RecheckPurchase {
+        purchase_id: Uuid,
+    },
 }
 
 impl Job {
@@ -37,6 +48,9 @@ impl Job {
             Self::ParseText { .. } => Queue::Text,
             Self::ParseScan { .. } => Queue::Scan,
             Self::ParseImage { .. } => Queue::Image,
+            Self::SendInvitation { .. }
+            | Self::RevokeToken { .. }
+            | Self::RecheckPurchase { .. } => Queue::Background,
         }
     }
 
@@ -46,6 +60,16 @@ impl Job {
             Self::ParseText { invoice_id } => processing::parse_text(state, invoice_id).await,
             Self::ParseScan { invoice_id } | Self::ParseImage { invoice_id } => {
                 processing::parse_with_ocr(state, invoice_id).await
+            }
+            Self::SendInvitation {
+                invitation_id,
+                language,
+            } => members::send_invitation(state, invitation_id, language).await,
+            Self::RevokeToken { revocation_id } => {
+                identity::revoke_token(state, revocation_id).await
+            }
+            Self::RecheckPurchase { purchase_id } => {
+                billing::recheck_purchase(state, purchase_id).await
             }
         }
     }

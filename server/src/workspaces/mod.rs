@@ -1,9 +1,15 @@
-//! Workspaces, their members and their invitations.
+//! Workspaces and their ownership.
 
+mod locking;
 mod model;
-pub mod repository;
+mod ownership;
+mod repository;
 mod routes;
 
+pub use locking::{begin_as_owner, commit_change, lock_user, lock_workspaces, notify_members};
 pub use model::{Plan, Workspace};
-pub use repository::{create_personal_workspace, create_workspace};
+pub use ownership::ensure_workspace;
+pub use repository::{
+    create_personal_workspace, create_workspace, delete_workspace, list_workspaces, load_workspace,
+};
 pub use routes::configure;

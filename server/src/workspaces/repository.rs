@@ -1,8 +1,8 @@
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
-use super::Workspace;
-use crate::error::ApiResult;
+use super::{Workspace, notify_members};
+use crate::error::{ApiError, ApiResult};
 
 const PERSONAL_WORKSPACE_NAME: &str = "Personal";
 
@@ -52,4 +52,50 @@ pub async fn list_workspaces(
     .fetch_all(executor)
     .await?;
     Ok(workspaces)
+}
+
+/// A workspace that the user has not joined is "not found".
+pub async fn load_workspace(
+    executor: impl PgExecutor<'_>,
+    user_id: Uuid,
+    workspace_id: Uuid,
+) -> ApiResult<Workspace> {
+    let workspaces = list_workspaces(executor, user_id).await?;
+    workspaces
+        .into_iter()
+        .find(|workspace| workspace.id == workspace_id)
+        .ok_or_else(|| ApiError::not_found("workspace"))
+}
+
+pub async fn rename_workspace(
+    transaction: &mut PgConnection,
+    workspace_id: Uuid,
+    name: &str,
+) -> ApiResult<()> {
+    sqlx::query!(
+        "UPDATE workspaces SET name = $2 WHERE id = $1",
+        workspace_id,
+        name
+    )
+    .execute(transaction)
+    .await?;
+    Ok(())
+}
+
+/// Deletes the workspace with all its rows, and returns its former members' user ids in order.
+/// A database trigger schedules the deletion of its files.
+pub async fn delete_workspace(
+    transaction: &mut PgConnection,
+    workspace_id: Uuid,
+) -> ApiResult<Vec<Uuid>> {
+    notify_members(transaction, workspace_id).await?;
+    let user_ids = sqlx::query_scalar!(
+        r#"WITH workspace AS (DELETE FROM workspaces WHERE id = $1)
+           SELECT user_id AS "user_id!" FROM memberships
+           WHERE workspace_id = $1 AND status = 'active' ORDER BY user_id"#,
+        workspace_id,
+    )
+    .fetch_all(transaction)
+    .await?;
+    Ok(user_ids)
 }
