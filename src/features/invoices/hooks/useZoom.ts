@@ -11,10 +11,12 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { ANIMATION_DURATION_MS } from '../../../theme';
-import type { Size } from '../utils/pageGeometry';
+import type { Bounds, Size } from '../utils/pageGeometry';
 
 const MAX_SCALE = 8;
 const DOUBLE_TAP_SCALE = 2.5;
+const TIMING = { duration: ANIMATION_DURATION_MS };
+const WHOLE_PAGE: Bounds = { left: 0, top: 0, right: 1, bottom: 1 };
 
 /** The offsets are those of the page's center from the frame's center. */
 interface Transform {
@@ -44,8 +46,8 @@ function keepInFrame(
 interface Zoom {
   gesture: ReturnType<typeof useCompetingGestures>;
   pageStyle: ReturnType<typeof useAnimatedStyle>;
-  /** Zooms around the frame's center, for users who cannot pinch. */
-  zoomBy: (factor: number) => void;
+  /** Zooms around `bounds`, or else the page's center, for users who cannot pinch. */
+  zoomBy: (factor: number, bounds?: Bounds) => void;
 }
 
 /** Pinch, drag and double-tap for a `page` that is centered in `frame`. */
@@ -88,11 +90,7 @@ export function useZoom(page: Size, frame: Size): Zoom {
     numberOfTaps: 2,
     onActivate: event => {
       const factor = transform.get().scale > 1 ? 0 : DOUBLE_TAP_SCALE;
-      transform.set(
-        withTiming(scaleAround(factor, event.x, event.y), {
-          duration: ANIMATION_DURATION_MS,
-        }),
-      );
+      transform.set(withTiming(scaleAround(factor, event.x, event.y), TIMING));
     },
   });
 
@@ -105,11 +103,12 @@ export function useZoom(page: Size, frame: Size): Zoom {
       const { scale, x, y } = transform.get();
       return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
     }),
-    zoomBy: factor =>
-      transform.set(
-        withTiming(scaleAround(factor, frame.width / 2, frame.height / 2), {
-          duration: ANIMATION_DURATION_MS,
-        }),
-      ),
+    zoomBy: (factor, bounds = WHOLE_PAGE) => {
+      const focalX =
+        (frame.width + (bounds.left + bounds.right - 1) * page.width) / 2;
+      const focalY =
+        (frame.height + (bounds.top + bounds.bottom - 1) * page.height) / 2;
+      transform.set(withTiming(scaleAround(factor, focalX, focalY), TIMING));
+    },
   };
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import type { Invoice, ReviewReason } from '../../../services/api';
 import { Screen, TabHeader } from '../../../shared/components/layout';
 import {
   Button,
@@ -16,21 +15,7 @@ import type { TabScreenProps } from '../../../shared/navigation';
 import { spacing } from '../../../theme';
 import { ConnectionNotice, InvoiceRow } from '../../invoices';
 import { useReviewQueueScreen } from '../hooks/useReviewQueueScreen';
-
-const REASONS_BY_PRIORITY: ReviewReason[] = [
-  'possible_duplicate',
-  'missing_total',
-  'total_mismatch',
-  'line_sum_mismatch',
-];
-
-function getMainReason(invoice: Invoice): ReviewReason {
-  return (
-    REASONS_BY_PRIORITY.find(reason =>
-      invoice.reviewReasons.includes(reason),
-    ) ?? 'low_confidence'
-  );
-}
+import { getMainReason } from '../utils/mainReason';
 
 export function ReviewQueueScreen({
   navigation,

@@ -16,7 +16,6 @@ export const invoices = {
     reading: 'Reading your invoice…',
     totals: 'Totals',
     tax: 'Tax {{amount}}',
-    refreshFailed: 'Couldn’t update. Showing saved invoices.',
   },
   sort: {
     title: 'Sort by',
@@ -112,8 +111,6 @@ export const invoices = {
   details: {
     title: 'Invoice',
     queueTitle: '{{count}} to review',
-    due: 'due {{date}}',
-    notFound: 'Not found',
     assumed: '{{currency}} (assumed)',
     showOnPage: 'Shows where this was read',
     addsUp: 'Adds up',
@@ -124,7 +121,6 @@ export const invoices = {
     showAllLines: 'Show all {{count}} lines',
     added: 'Added {{date}}',
     addedBy: 'Added {{date}} by {{email}}',
-    edited: 'Checked by hand',
     looksRight: 'Looks right',
     confirmed: 'Invoice confirmed',
     complete: 'Add what’s missing',
@@ -138,7 +134,6 @@ export const invoices = {
     goneMessage: 'It was deleted, or you no longer have access to it.',
   },
   original: {
-    title: 'Original',
     open: 'Open the original',
     page: 'Page {{page}} of {{pageCount}}',
     previous: 'Previous page',
@@ -227,7 +222,6 @@ export const invoices = {
     clearDate: 'Clear {{field}}',
     saved: 'Changes saved',
     offline: 'You’re offline. Your changes stay here until you can save them.',
-    invalid: 'Check the fields marked in red.',
     conflictTitle: 'Someone changed this invoice meanwhile',
     conflictMessage:
       'Your input is still here. Save again to apply it on top of these changes.',

@@ -10,7 +10,12 @@ export const review = {
     possible_duplicate: 'Duplicate?',
     missing_total: 'No total',
     line_sum_mismatch: 'Check the lines',
-    total_mismatch: 'Check the total',
+    total_mismatch: 'Check the sums',
+    vendorName: 'Check the vendor',
+    invoiceDate: 'Check the date',
+    currency: 'Check the currency',
+    tax: 'Check the tax',
+    total: 'Check the total',
     low_confidence: 'Hard to read',
   },
   duplicate: {

@@ -18,8 +18,6 @@ export const invoices: typeof english = {
     reading: 'Leyendo tu factura…',
     totals: 'Totales',
     tax: 'Impuestos {{amount}}',
-    refreshFailed:
-      'No se ha podido actualizar. Se muestran las facturas guardadas.',
   },
   sort: {
     title: 'Ordenar por',
@@ -116,8 +114,6 @@ export const invoices: typeof english = {
   details: {
     title: 'Factura',
     queueTitle: '{{count}} por revisar',
-    due: 'vence el {{date}}',
-    notFound: 'No consta',
     assumed: '{{currency}} (supuesta)',
     showOnPage: 'Muestra dónde se ha leído',
     addsUp: 'Cuadra',
@@ -128,7 +124,6 @@ export const invoices: typeof english = {
     showAllLines: 'Ver las {{count}} líneas',
     added: 'Añadida el {{date}}',
     addedBy: 'Añadida el {{date}} por {{email}}',
-    edited: 'Revisada a mano',
     looksRight: 'Todo correcto',
     confirmed: 'Factura confirmada',
     complete: 'Añadir lo que falta',
@@ -142,7 +137,6 @@ export const invoices: typeof english = {
     goneMessage: 'Se ha eliminado o ya no tienes acceso.',
   },
   original: {
-    title: 'Original',
     open: 'Abrir el original',
     page: 'Página {{page}} de {{pageCount}}',
     previous: 'Página anterior',
@@ -232,7 +226,6 @@ export const invoices: typeof english = {
     saved: 'Cambios guardados',
     offline:
       'Estás sin conexión. Tus cambios seguirán aquí hasta que puedas guardarlos.',
-    invalid: 'Revisa los campos marcados en rojo.',
     conflictTitle: 'Alguien ha cambiado esta factura mientras tanto',
     conflictMessage:
       'Lo que has escrito sigue aquí. Guarda de nuevo para aplicarlo sobre estos cambios.',

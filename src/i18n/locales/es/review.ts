@@ -12,7 +12,12 @@ export const review: typeof english = {
     possible_duplicate: '¿Duplicada?',
     missing_total: 'Sin total',
     line_sum_mismatch: 'Revisa las líneas',
-    total_mismatch: 'Revisa el total',
+    total_mismatch: 'Revisa las sumas',
+    vendorName: 'Revisa el proveedor',
+    invoiceDate: 'Revisa la fecha',
+    currency: 'Revisa la moneda',
+    tax: 'Revisa los impuestos',
+    total: 'Revisa el total',
     low_confidence: 'Difícil de leer',
   },
   duplicate: {

@@ -18,8 +18,6 @@ export const invoices: typeof english = {
     reading: 'Lecture de votre facture…',
     totals: 'Totaux',
     tax: 'Taxes {{amount}}',
-    refreshFailed:
-      'Mise à jour impossible. Affichage des factures enregistrées.',
   },
   sort: {
     title: 'Trier par',
@@ -120,8 +118,6 @@ export const invoices: typeof english = {
   details: {
     title: 'Facture',
     queueTitle: '{{count}} à vérifier',
-    due: 'échéance le {{date}}',
-    notFound: 'Non trouvé',
     assumed: '{{currency}} (supposée)',
     showOnPage: 'Montre où cette valeur a été lue',
     addsUp: 'Le compte est bon',
@@ -132,7 +128,6 @@ export const invoices: typeof english = {
     showAllLines: 'Voir les {{count}} lignes',
     added: 'Ajoutée le {{date}}',
     addedBy: 'Ajoutée le {{date}} par {{email}}',
-    edited: 'Vérifiée à la main',
     looksRight: 'C’est correct',
     confirmed: 'Facture confirmée',
     complete: 'Compléter la facture',
@@ -146,7 +141,6 @@ export const invoices: typeof english = {
     goneMessage: 'Elle a été supprimée ou vous n’y avez plus accès.',
   },
   original: {
-    title: 'Original',
     open: 'Ouvrir l’original',
     page: 'Page {{page}} sur {{pageCount}}',
     previous: 'Page précédente',
@@ -238,7 +232,6 @@ export const invoices: typeof english = {
     saved: 'Modifications enregistrées',
     offline:
       'Vous êtes hors ligne. Vos modifications restent ici jusqu’à l’enregistrement.',
-    invalid: 'Vérifiez les champs signalés en rouge.',
     conflictTitle: 'Quelqu’un a modifié cette facture entre-temps',
     conflictMessage:
       'Votre saisie est conservée. Enregistrez à nouveau pour l’appliquer par-dessus ces changements.',

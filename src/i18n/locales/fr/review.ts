@@ -12,7 +12,12 @@ export const review: typeof english = {
     possible_duplicate: 'Doublon ?',
     missing_total: 'Sans total',
     line_sum_mismatch: 'Lignes à vérifier',
-    total_mismatch: 'Total à vérifier',
+    total_mismatch: 'Sommes à vérifier',
+    vendorName: 'Fournisseur à vérifier',
+    invoiceDate: 'Date à vérifier',
+    currency: 'Devise à vérifier',
+    tax: 'Taxes à vérifier',
+    total: 'Total à vérifier',
     low_confidence: 'Lecture incertaine',
   },
   duplicate: {

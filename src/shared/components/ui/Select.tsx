@@ -39,6 +39,8 @@ export function Select<Value extends string>({
   // The iOS wheel reports every value that it passes, so it commits only when it closes.
   const [wheelValue, setWheelValue] = useState<Value>();
 
+  const valueLabel = options.find(option => option.value === value)?.label;
+
   function commitWheelValue(): void {
     if (wheelValue !== undefined && wheelValue !== value) {
       onChange(wheelValue);
@@ -53,7 +55,7 @@ export function Select<Value extends string>({
           <FieldFrame label={label} error={error} hint={hint}>
             <View style={styles.fieldContent}>
               <Text numberOfLines={1} style={styles.fieldValue}>
-                {options.find(option => option.value === value)?.label}
+                {valueLabel}
               </Text>
               <Icon name="chevron-down" size={20} color="textSecondary" />
             </View>
@@ -68,9 +70,10 @@ export function Select<Value extends string>({
         onClose={commitWheelValue}
         darkTheme={isDark}
         doneText={t('common.done')}
-        pickerProps={{ accessibilityLabel: label }}
+        pickerProps={{ accessibilityLabel: label, prompt: label }}
         touchableWrapperProps={{
           accessibilityLabel: label,
+          accessibilityValue: { text: valueLabel },
           role: 'combobox',
           style: styles.fill,
         }}
@@ -92,7 +95,12 @@ const styles = StyleSheet.create({
   fieldValue: { flex: 1 },
 });
 
-const invisibleInput = { width: '100%', height: '100%', opacity: 0 } as const;
+// Screen readers skip a view whose opacity is exactly 0.
+const invisibleInput = {
+  width: '100%',
+  height: '100%',
+  opacity: 0.01,
+} as const;
 
 const pickerStyles = StyleSheet.create({
   viewContainer: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },

@@ -54,6 +54,11 @@ export function AmountsCard({
     : items.slice(0, COLLAPSED_ITEM_COUNT);
   const isTaxIncluded = draft.subtotal === null && draft.tax !== null;
 
+  // A single line without a rate would only repeat the tax.
+  const taxLines = draft.taxLines.filter(
+    line => line.rate !== null || draft.taxLines.length > 1,
+  );
+
   const taxRows = (
     <>
       <FieldLine
@@ -61,14 +66,16 @@ export function AmountsCard({
         field="tax"
         label={isTaxIncluded ? t('invoices.details.includedTax') : undefined}
       />
-      {draft.taxLines.map((line, index) => (
+      {taxLines.map((line, index) => (
         <View key={index} accessible style={[styles.row, styles.taxLine]}>
           <Text variant="caption" color="textSecondary" style={styles.fill}>
             {describeTaxLine(line, currency)}
           </Text>
-          <Text variant="caption" color="textSecondary" isTabular>
-            {formatMoney(line.taxAmount, currency)}
-          </Text>
+          {taxLines.length > 1 && (
+            <Text variant="caption" color="textSecondary" isTabular>
+              {formatMoney(line.taxAmount, currency)}
+            </Text>
+          )}
         </View>
       ))}
     </>

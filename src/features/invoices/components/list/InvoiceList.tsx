@@ -26,6 +26,7 @@ export function InvoiceList({
   const navigation = useNavigation();
   const { totals, entries } = list;
   const { isSelecting, selectedIds, toggleInvoice } = list.selection;
+  const hasMonthSections = entries[0]?.type === 'month';
   const listRef = useRef<FlatList<ListEntry>>(null);
   useScrollToTop(listRef);
 
@@ -67,6 +68,7 @@ export function InvoiceList({
         invoice={entry.invoice}
         isFirst={entry.isFirst}
         isLast={entry.isLast}
+        omitsYear={hasMonthSections}
         isSelected={isSelecting ? selectedIds.has(entry.invoice.id) : undefined}
         onPress={isSelecting ? selectInvoice : openInvoice}
         onLongPress={selectInvoice}
@@ -93,7 +95,7 @@ export function InvoiceList({
         <View
           style={[
             styles.header,
-            entries[0]?.type === 'invoice' && styles.headerAboveRow,
+            entries.length > 0 && !hasMonthSections && styles.headerAboveRow,
           ]}
         >
           {totals && <CurrencyTotals totals={totals.currencies} />}

@@ -14,7 +14,11 @@ import {
   Touchable,
 } from '../../../../shared/components/ui';
 import { useIsCramped } from '../../../../shared/hooks';
-import { formatShortDate, joinDetails } from '../../../../shared/utils';
+import {
+  formatDate,
+  formatShortDate,
+  joinDetails,
+} from '../../../../shared/utils';
 import { createStyles, radii, sizes, spacing } from '../../../../theme';
 import type { Tone } from '../../../../theme';
 import {
@@ -36,6 +40,8 @@ interface InvoiceRowProps {
   invoice: InvoiceListItem;
   isFirst: boolean;
   isLast: boolean;
+  /** True under a month heading, which already names the year. */
+  omitsYear?: boolean;
   /** Replaces the status in the chip. */
   chipLabel?: string;
   /** Defined only while rows are being selected. */
@@ -44,7 +50,7 @@ interface InvoiceRowProps {
   onLongPress?: (invoice: Invoice) => void;
 }
 
-function getSubtitle(invoice: InvoiceListItem): string {
+function getSubtitle(invoice: InvoiceListItem, omitsYear: boolean): string {
   if (invoice.status === 'failed') {
     return getFailureMessage(invoice);
   }
@@ -53,7 +59,9 @@ function getSubtitle(invoice: InvoiceListItem): string {
   }
   const isCreditNote = invoice.total?.startsWith('-');
   return joinDetails([
-    formatShortDate(invoice.effectiveDate),
+    omitsYear
+      ? formatDate(invoice.effectiveDate, 'dayMonth')
+      : formatShortDate(invoice.effectiveDate),
     isCreditNote ? i18n.t('invoices.creditNote') : invoice.invoiceNumber,
   ]);
 }
@@ -62,6 +70,7 @@ export const InvoiceRow = memo(function InvoiceRow({
   invoice,
   isFirst,
   isLast,
+  omitsYear = false,
   chipLabel,
   isSelected,
   onPress,
@@ -71,7 +80,7 @@ export const InvoiceRow = memo(function InvoiceRow({
   const styles = useStyles();
   const isCramped = useIsCramped();
   const title = getInvoiceTitle(invoice);
-  const subtitle = getSubtitle(invoice);
+  const subtitle = getSubtitle(invoice, omitsYear);
   const amount =
     invoice.total === null ? undefined : formatField(invoice, 'total');
   const status = chipLabel ?? t(`common.statuses.${invoice.status}`);

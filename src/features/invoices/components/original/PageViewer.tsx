@@ -115,13 +115,13 @@ function ZoomablePage({
           icon="minus"
           color="onDocumentBadge"
           accessibilityLabel={t('invoices.original.zoomOut')}
-          onPress={() => zoomBy(1 / ZOOM_STEP)}
+          onPress={() => zoomBy(1 / ZOOM_STEP, highlight?.bounds)}
         />
         <IconButton
           icon="plus"
           color="onDocumentBadge"
           accessibilityLabel={t('invoices.original.zoomIn')}
-          onPress={() => zoomBy(ZOOM_STEP)}
+          onPress={() => zoomBy(ZOOM_STEP, highlight?.bounds)}
         />
       </View>
     </>
