@@ -1,7 +1,9 @@
 //! The development entry point: the real server and parser, with stand-ins for outside services.
 
+mod identity;
 mod mailer;
 mod seed;
+mod store;
 
 use std::sync::Arc;
 
@@ -20,10 +22,11 @@ use mailer::TerminalMailer;
 const SERVER_DIRECTORY: &str = concat!(env!("CARGO_MANIFEST_DIR"), "/..");
 const DEFAULT_LOG_FILTER: &str = "warn,sqlx=error";
 
-const DEFAULT_VARIABLES: [(&str, &str); 9] = [
+const DEFAULT_VARIABLES: [(&str, &str); 10] = [
     ("DATABASE_URL", "postgres://localhost/tallyfold"),
     ("BIND_ADDRESS", "127.0.0.1:8080"),
     ("SECRET_KEY", "a-secret-key-for-development-only"),
+    ("CONTACT_EMAIL", "support@tallyfold.test"),
     ("CORS_ORIGINS", "http://localhost:*,http://127.0.0.1:*"),
     ("OCR_MODEL_DIRECTORY", env!("OCR_MODEL_DIRECTORY")),
     ("OCR_RUNTIME_DIRECTORY", env!("OCR_RUNTIME_DIRECTORY")),
@@ -48,6 +51,8 @@ async fn serve(role: ServerRole) -> anyhow::Result<()> {
     let services = Services {
         mailer: mailer.clone(),
         parser: cli::start_parser(&variables, &config, role).await?,
+        identity_providers: identity::create_identity_providers(),
+        stores: store::create_stores(),
     };
     let state = AppState::connect(config, services).await?;
     seed::create_demo_account(&state)

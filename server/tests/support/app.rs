@@ -113,6 +113,8 @@ impl TestApp {
         let mut services = Services {
             mailer: mailbox.clone(),
             parser: parser.clone(),
+            identity_providers: Default::default(),
+            stores: Default::default(),
         };
         if let Some(edit_services) = options.edit_services {
             edit_services(&mut services);
