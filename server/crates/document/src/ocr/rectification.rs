@@ -13,7 +13,7 @@ use crate::geometry::{UprightFrame, compute_median, normalize_rect};
 use crate::{Page, TextSource, Word};
 
 /// The font size as a fraction of the text box's height.
-const FONT_SIZE_RATIO: f64 = 0.85;
+const FONT_SIZE_RATIO: f64 = 0.78;
 
 pub fn build_page(reading: &Reading, slope_field: &SlopeField, image_size: Size) -> Page {
     let lines = &reading.lines;
