@@ -2,6 +2,8 @@
 
 use std::io::Cursor;
 
+use fast_image_resize::images::{TypedImage, TypedImageRef};
+use fast_image_resize::pixels::U8x3;
 use fast_image_resize::{FilterType, ResizeAlg, ResizeOptions, Resizer};
 use image::codecs::jpeg::JpegEncoder;
 use image::{DynamicImage, ImageDecoder, ImageFormat, ImageReader, Rgb, RgbImage};
@@ -65,9 +67,14 @@ pub fn compute_max_scale(size: Size) -> f64 {
 pub fn resize_image(image: &RgbImage, size: Size) -> RgbImage {
     let mut resized = RgbImage::new((size.width as u32).max(1), (size.height as u32).max(1));
     let options = ResizeOptions::new().resize_alg(ResizeAlg::Convolution(FilterType::CatmullRom));
+    // The typed interface compiles the resizer for one pixel type instead of thirteen.
+    let source = TypedImageRef::<U8x3>::from_buffer(image.width(), image.height(), image)
+        .expect("the buffer matches its dimensions");
+    let mut target = TypedImage::from_buffer(resized.width(), resized.height(), &mut resized)
+        .expect("the buffer matches its dimensions");
     Resizer::new()
-        .resize(image, &mut resized, &options)
-        .expect("both images have the RGB8 pixel type");
+        .resize_typed(&source, &mut target, &options)
+        .expect("the options name no crop box");
     resized
 }
 

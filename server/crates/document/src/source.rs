@@ -29,14 +29,26 @@ impl<'a> Source<'a> {
     pub fn read_document(&self, engine: Option<&mut OcrEngine>) -> Result<Document, ReadError> {
         match &self.0 {
             Content::Pdf(pdf) => pdf.read_document(engine),
-            Content::Image(file) => {
-                let engine = engine.ok_or(ReadError::OcrRequired { page_count: 1 })?;
-                Ok(Document {
-                    pages: vec![engine.read_page(&raster::decode_image(file)?)?],
-                    embedded_xml: Vec::new(),
-                })
-            }
+            Content::Image(_) => self.recognize_document(engine),
         }
+    }
+
+    /// Reads every page by OCR, and ignores text layers and attachments.
+    pub fn recognize_document(
+        &self,
+        engine: Option<&mut OcrEngine>,
+    ) -> Result<Document, ReadError> {
+        let page_count = match &self.0 {
+            Content::Pdf(pdf) => pdf.get_page_count(),
+            Content::Image(_) => 1,
+        };
+        let engine = engine.ok_or(ReadError::OcrRequired { page_count })?;
+        let pages =
+            (0..page_count).map(|page_index| engine.read_page(&self.rasterize_page(page_index)?));
+        Ok(Document {
+            pages: pages.collect::<Result<_, _>>()?,
+            embedded_xml: Vec::new(),
+        })
     }
 
     /// Reads the words that the first page shows only as graphics, such as a logo, in the units of

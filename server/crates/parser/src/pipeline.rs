@@ -1,9 +1,12 @@
 //! Reads a file and extracts its invoice, in the calling process and without resource limits.
 
-use tallyfold_document::{Document, OcrEngine, ReadError, Source};
+use tallyfold_document::{Document, OcrEngine, Page, ReadError, Source, TextSource};
 use tallyfold_extraction::{
     CONFIDENCE_THRESHOLD, ExtractedInvoice, ExtractionOptions, extract_invoice,
 };
+
+/// A longer PDF whose text has no total is most likely not an invoice.
+const MAX_SECOND_READING_PAGE_COUNT: usize = 2;
 
 pub struct ParsedFile {
     /// The words from which `invoice` was extracted, including those of the letterhead.
@@ -20,7 +23,13 @@ pub fn parse_file(
     let source = Source::open(file)?;
     let mut document = source.read_document(engine.as_deref_mut())?;
     let mut invoice = extract_invoice(&document, options);
-    if needs_letterhead(&invoice) {
+    if needs_second_reading(&document, &invoice) {
+        let recognized = source.recognize_document(engine)?;
+        let candidate = extract_invoice(&recognized, options);
+        if candidate.total.value.is_some() {
+            (document, invoice) = (recognized, candidate);
+        }
+    } else if needs_letterhead(&invoice) {
         let words = source.read_letterhead(engine)?;
         if !words.is_empty() {
             document.pages[0].words.extend(words);
@@ -28,6 +37,15 @@ pub fn parse_file(
         }
     }
     Ok(ParsedFile { document, invoice })
+}
+
+/// A text layer without a total can have a wrong Unicode map, or surround a picture of the invoice.
+fn needs_second_reading(document: &Document, invoice: &ExtractedInvoice) -> bool {
+    let has_text_layer =
+        |page: &Page| page.source == TextSource::TextLayer && !page.words.is_empty();
+    invoice.total.value.is_none()
+        && document.pages.len() <= MAX_SECOND_READING_PAGE_COUNT
+        && document.pages.iter().any(has_text_layer)
 }
 
 fn needs_letterhead(invoice: &ExtractedInvoice) -> bool {

@@ -10,6 +10,7 @@ use hayro_syntax::page::Page;
 use kurbo::{BezPath, PathEl, Rect, Shape, Size};
 
 use super::fonts::FontWeights;
+use super::form_fields::read_undrawn_fields;
 use super::glyph::{Glyph, UNMAPPED, convert_run};
 use super::render::get_page_size;
 use super::text_string::get_text_string;
@@ -60,6 +61,10 @@ pub fn read_page_content<'a>(
     let mut recorder = Recorder::default();
     recorder.content.size = size;
     interpret_page(page, &mut context, &mut recorder);
+    recorder
+        .content
+        .glyphs
+        .extend(read_undrawn_fields(page).take(MAX_GLYPH_COUNT));
     if recorder.content.glyphs.len() > MAX_GLYPH_COUNT {
         return Err(ReadError::TooComplex);
     }

@@ -21,7 +21,7 @@ enum Weight {
     Declared {
         is_bold: bool,
     },
-    /// The interpreter exposes no name for Type 1 fonts, so their outlines are measured.
+    /// For Type 1 fonts, of which the interpreter exposes no name, and for inconclusive names.
     Measured {
         stroke_widths: Vec<f64>,
     },
@@ -76,7 +76,7 @@ impl FontWeights {
     }
 }
 
-/// Returns `None` if the font states neither a weight nor a bold name.
+/// Returns `None` if only the outlines can tell: some regular fonts state a bold weight.
 fn is_declared_bold(font: &OutlineFontData) -> Option<bool> {
     let name = font
         .postscript_name
@@ -86,7 +86,9 @@ fn is_declared_bold(font: &OutlineFontData) -> Option<bool> {
     if BOLD_NAME_PARTS.iter().any(|part| name.contains(part)) {
         return Some(true);
     }
-    font.weight.map(|weight| weight >= MIN_BOLD_WEIGHT)
+    font.weight
+        .is_some_and(|weight| weight < MIN_BOLD_WEIGHT)
+        .then_some(false)
 }
 
 /// The area of a thin shape is its stroke width times half its perimeter.

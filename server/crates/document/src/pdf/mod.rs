@@ -3,6 +3,7 @@
 mod attachments;
 mod content;
 mod fonts;
+mod form_fields;
 mod glyph;
 mod letterhead;
 mod reliability;
@@ -58,6 +59,10 @@ impl PdfFile {
             pages,
             embedded_xml: attachments::read_xml_attachments(&self.0),
         })
+    }
+
+    pub fn get_page_count(&self) -> usize {
+        self.0.pages().len()
     }
 
     pub fn read_letterhead(&self, engine: Option<&mut OcrEngine>) -> Result<Vec<Word>, ReadError> {

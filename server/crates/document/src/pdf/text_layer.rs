@@ -8,7 +8,9 @@ use unicode_normalization::UnicodeNormalization;
 
 use super::content::PageContent;
 use super::glyph::{Glyph, UNMAPPED};
-use super::words::{MAX_OVERPRINT_DISTANCE, group_words, merge_overprinted_glyphs};
+use super::words::{
+    MAX_OVERPRINT_DISTANCE, combine_accents, group_words, merge_overprinted_glyphs,
+};
 use crate::geometry::{UprightFrame, count_quarter_turns, normalize_rect};
 use crate::{Page, TextSource, Word};
 
@@ -34,6 +36,7 @@ impl TextLayer {
         let mut glyphs = content.glyphs.clone();
         glyphs.retain(|glyph| glyph.direction.dot(row_direction) > MIN_ROW_ALIGNMENT);
         merge_overprinted_glyphs(&mut glyphs);
+        combine_accents(&mut glyphs);
         let words = group_words(&glyphs).filter_map(|glyphs| build_word(glyphs, content, &frame));
         Self {
             page: Page {

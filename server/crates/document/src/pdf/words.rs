@@ -5,7 +5,7 @@ use crate::geometry::compute_median;
 
 const MAX_OVERLAP: f64 = 0.5;
 const MAX_BASELINE_OFFSET: f64 = 0.2;
-const MAX_LETTER_GAP: f64 = 0.15;
+const MAX_LETTER_GAP: f64 = 0.13;
 
 /// The widest letter spacing of a heading such as `I N V O I C E`.
 const MAX_LETTER_SPACING: f64 = 0.7;
@@ -13,6 +13,16 @@ const MIN_LETTER_SPACED_LENGTH: usize = 4;
 
 /// A character that is drawn again within this distance simulates a bold font.
 pub const MAX_OVERPRINT_DISTANCE: f64 = 0.1;
+
+const MAX_ACCENT_DISTANCE: f64 = 0.3;
+const COMBINING_MARKS: [(char, char); 6] = [
+    ('`', '\u{300}'),
+    ('´', '\u{301}'),
+    ('ˆ', '\u{302}'),
+    ('˜', '\u{303}'),
+    ('¨', '\u{308}'),
+    ('¸', '\u{327}'),
+];
 
 /// Splits `glyphs`, which are in drawing order, at spaces and gaps.
 pub fn group_words(glyphs: &[Glyph]) -> impl Iterator<Item = &[Glyph]> {
@@ -31,6 +41,28 @@ pub fn merge_overprinted_glyphs(glyphs: &mut Vec<Glyph>) {
         previous.is_stroked |= is_overprint;
         is_overprint
     });
+}
+
+/// TeX draws `ü` as `¨` with `u` over it. Replaces such an accent with a combining mark.
+pub fn combine_accents(glyphs: &mut [Glyph]) {
+    for index in 1..glyphs.len() {
+        let (accent, letter) = (glyphs[index - 1], glyphs[index]);
+        let mark = COMBINING_MARKS
+            .iter()
+            .find(|pair| pair.0 == accent.character);
+        if let Some(&(_, character)) = mark
+            && accent.get_center().distance(letter.get_center())
+                < MAX_ACCENT_DISTANCE * letter.font_size
+        {
+            glyphs[index - 1] = letter;
+            glyphs[index] = Glyph {
+                character,
+                origin: letter.get_end(),
+                advance: 0.0,
+                ..letter
+            };
+        }
+    }
 }
 
 fn split_at_gaps(run: &[Glyph], max_gap: f64) -> impl Iterator<Item = &[Glyph]> {
