@@ -9,6 +9,7 @@ mod crop;
 mod decoding;
 mod detection;
 mod orientation;
+mod perspective;
 mod recognition;
 mod rectification;
 mod region;

@@ -1,12 +1,13 @@
 //! Estimates the direction of the printed rows at every point of an image.
 //!
-//! The direction is the sum of three terms: the page's rotation, a linear change from the top row
-//! to the bottom row (perspective), and a local correction (curled or folded paper).
+//! The direction is the sum of three terms: the page's rotation, the convergence of the rows in
+//! perspective, and a local correction for curled or folded paper.
 
 use std::f64::consts::{FRAC_PI_2, PI};
 
 use kurbo::{Affine, Point, Vec2};
 
+use super::perspective::{Perspective, Sample};
 use super::region::Region;
 use crate::geometry::compute_median;
 
@@ -19,39 +20,20 @@ pub const MAX_ROW_DEVIATION: f64 = 0.35;
 /// A sample's weight is the square of its elongation, up to this elongation.
 const MAX_WEIGHTED_ELONGATION: f64 = 40.0;
 
-/// The weights that pull the perspective term and the local term toward zero.
-const PERSPECTIVE_PRIOR_WEIGHT: f64 = 100.0;
+/// The weight that pulls the local term toward zero.
 const LOCAL_PRIOR_WEIGHT: f64 = 400.0;
-
-/// A sample with this residual, in radians, has half its weight.
-const RESIDUAL_SCALE: f64 = 0.02;
-const FIT_ITERATION_COUNT: usize = 4;
 
 /// The range of the local term along and across the rows, in region thicknesses.
 const LOCAL_RANGE: Vec2 = Vec2::new(40.0, 12.0);
 
 const TRACE_STEP_COUNT: usize = 6;
 
-/// One region's direction. `position` and `angle` are relative to the page's rotation.
-struct Sample {
-    position: Point,
-    angle: f64,
-    weight: f64,
-}
-
-#[derive(Default)]
-struct LinearTrend {
-    center_y: f64,
-    center_angle: f64,
-    angle_per_pixel: f64,
-}
-
 pub struct SlopeField {
     /// The page's rotation in radians, from -π/2 to π/2. The text can be upside down.
     pub rotation: f64,
     /// The median thickness of the regions that are part of a row.
     pub row_thickness: f64,
-    trend: LinearTrend,
+    perspective: Perspective,
     samples: Vec<Sample>,
 }
 
@@ -76,7 +58,7 @@ impl SlopeField {
             rotation,
             row_thickness: compute_median(long_regions.iter().map(|region| region.thickness))
                 .unwrap_or(1.0),
-            trend: LinearTrend::fit(&samples),
+            perspective: Perspective::fit(&samples),
             samples,
         }
     }
@@ -90,10 +72,10 @@ impl SlopeField {
             let offset = sample.position - position;
             let distance_squared = (offset.x / range.x).powi(2) + (offset.y / range.y).powi(2);
             let weight = sample.weight / (1.0 + distance_squared).powi(2);
-            residual_sum += weight * self.trend.compute_residual(sample);
+            residual_sum += weight * self.perspective.compute_residual(sample);
             weight_sum += weight;
         }
-        self.rotation + self.trend.predict_angle(position.y) + residual_sum / weight_sum
+        self.rotation + self.perspective.predict_angle(position) + residual_sum / weight_sum
     }
 
     /// Follows the row through `start` to the line through `anchor` that is normal to `rotation`.
@@ -104,51 +86,6 @@ impl SlopeField {
             let deviation = self.estimate_angle(point + axis * step_length / 2.0) - self.rotation;
             point + (axis + axis.turn_90() * deviation.tan()) * step_length
         })
-    }
-}
-
-impl LinearTrend {
-    /// Fits by iteratively reweighted least squares, so that stamps and handwriting have no effect.
-    fn fit(samples: &[Sample]) -> Self {
-        if samples.is_empty() {
-            return Self::default();
-        }
-        (0..FIT_ITERATION_COUNT).fold(Self::default(), |trend, _| trend.refit(samples))
-    }
-
-    fn refit(&self, samples: &[Sample]) -> Self {
-        let compute_weight = |sample: &Sample| {
-            sample.weight / (1.0 + (self.compute_residual(sample) / RESIDUAL_SCALE).powi(2))
-        };
-        let weight_sum: f64 = samples.iter().map(compute_weight).sum();
-        let compute_mean = |get_value: &dyn Fn(&Sample) -> f64| {
-            let terms = samples
-                .iter()
-                .map(|sample| compute_weight(sample) * get_value(sample));
-            terms.sum::<f64>() / weight_sum
-        };
-        let center_y = compute_mean(&|sample| sample.position.y);
-        let center_angle = compute_mean(&|sample| sample.angle);
-        let covariance =
-            compute_mean(&|sample| (sample.position.y - center_y) * (sample.angle - center_angle));
-        let variance = compute_mean(&|sample| (sample.position.y - center_y).powi(2));
-        // The width of the text bounds the slope when all samples are in one row.
-        let center_x = compute_mean(&|sample| sample.position.x);
-        let x_variance = compute_mean(&|sample| (sample.position.x - center_x).powi(2));
-        let prior = (variance + x_variance) * PERSPECTIVE_PRIOR_WEIGHT / weight_sum;
-        Self {
-            center_y,
-            center_angle,
-            angle_per_pixel: covariance / (variance + prior + 1.0),
-        }
-    }
-
-    fn predict_angle(&self, y: f64) -> f64 {
-        self.center_angle + self.angle_per_pixel * (y - self.center_y)
-    }
-
-    fn compute_residual(&self, sample: &Sample) -> f64 {
-        sample.angle - self.predict_angle(sample.position.y)
     }
 }
 

@@ -1,9 +1,9 @@
 //! Finds the XML files that are attached to a PDF.
 
 use hayro_syntax::Pdf;
-use hayro_syntax::object::{Array, Dict, Stream};
+use hayro_syntax::object::{Dict, Stream};
 
-use super::text_string::get_text_string;
+use super::objects::{get_text_string, list_dictionaries};
 
 /// Bounds the walk of the name tree, which can contain a cycle.
 const MAX_TREE_NODE_COUNT: usize = 64;
@@ -45,11 +45,6 @@ fn list_file_specifications<'a>(catalog: &Dict<'a>) -> Vec<Dict<'a>> {
         pending_nodes.extend(list_dictionaries(&node, "Kids"));
     }
     specifications
-}
-
-fn list_dictionaries<'a>(parent: &Dict<'a>, key: &str) -> Vec<Dict<'a>> {
-    let array = parent.get::<Array>(key);
-    array.map_or_else(Vec::new, |array| array.filter_iter().collect())
 }
 
 fn has_xml_name(specification: &Dict) -> bool {

@@ -12,8 +12,8 @@ use kurbo::{BezPath, PathEl, Rect, Shape, Size};
 use super::fonts::FontWeights;
 use super::form_fields::read_undrawn_fields;
 use super::glyph::{Glyph, UNMAPPED, convert_run};
+use super::objects::get_text_string;
 use super::render::get_page_size;
-use super::text_string::get_text_string;
 use crate::ReadError;
 
 /// A page of dense small print has about 20,000 characters.

@@ -1,13 +1,13 @@
 //! Reads the form fields that have a value but no appearance stream, which viewers draw themselves.
 
 use hayro::hayro_interpret::{RectExt, TransformExt};
-use hayro_syntax::object::{self, Array, Dict};
+use hayro_syntax::object::{self};
 use hayro_syntax::page::Page;
 use kurbo::{Point, Rect, Vec2};
 
 use super::fonts::FontKey;
 use super::glyph::Glyph;
-use super::text_string::get_text_string;
+use super::objects::{get_text_string, list_dictionaries};
 
 /// The assumed type size and character width, in points.
 const FONT_SIZE: f64 = 10.0;
@@ -18,10 +18,8 @@ const INVISIBLE_FLAGS: u32 = 1 << 1 | 1 << 5;
 
 pub fn read_undrawn_fields(page: &Page) -> impl Iterator<Item = Glyph> {
     let transform = page.initial_transform(true).to_kurbo();
-    let annotations = page.raw().get::<Array>("Annots");
-    annotations
+    list_dictionaries(page.raw(), "Annots")
         .into_iter()
-        .flat_map(|annotations| annotations.filter_iter::<Dict>())
         .filter(|annotation| {
             !annotation.contains_key("AP")
                 && annotation.get::<u32>("F").unwrap_or(0) & INVISIBLE_FLAGS == 0

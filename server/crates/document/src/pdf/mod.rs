@@ -6,10 +6,10 @@ mod fonts;
 mod form_fields;
 mod glyph;
 mod letterhead;
+mod objects;
 mod reliability;
 mod render;
 mod text_layer;
-mod text_string;
 mod words;
 
 use hayro::hayro_interpret::InterpreterCache;

@@ -11,13 +11,7 @@ const DRAW_SCAN: &str = "q 300 0 0 200 0 0 cm /Picture Do Q\n";
 
 fn create_builder(picture: image::RgbImage) -> PdfBuilder {
     let mut builder = PdfBuilder::default();
-    let entries = format!(
-        "/Subtype /Image /Width {} /Height {} /ColorSpace /DeviceRGB /BitsPerComponent 8 /Filter /DCTDecode",
-        picture.width(),
-        picture.height(),
-    );
-    let stream = builder.add_stream(&entries, &encode_image(picture, ImageFormat::Jpeg));
-    builder.resource_entries = format!("/XObject << /Picture {stream} >>");
+    builder.add_picture(&encode_image(picture, ImageFormat::Jpeg));
     builder
 }
 

@@ -24,6 +24,18 @@ impl PdfBuilder {
         self.add_object([header.as_bytes(), data, b"\nendstream"].concat())
     }
 
+    /// Makes an RGB `jpeg` available to later pages as `/Picture`.
+    pub fn add_picture(&mut self, jpeg: &[u8]) {
+        let image = image::load_from_memory(jpeg).unwrap();
+        let entries = format!(
+            "/Subtype /Image /Width {} /Height {} /ColorSpace /DeviceRGB /BitsPerComponent 8 /Filter /DCTDecode",
+            image.width(),
+            image.height(),
+        );
+        let stream = self.add_stream(&entries, jpeg);
+        self.resource_entries = format!("/XObject << /Picture {stream} >>");
+    }
+
     pub fn add_page(&mut self, content: &str) -> &mut Self {
         let stream = self.add_stream("", content.as_bytes());
         self.add_page_with_stream(&stream)

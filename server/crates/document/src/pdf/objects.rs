@@ -1,6 +1,6 @@
-//! Decodes PDF text strings.
+//! Reads values from PDF dictionaries.
 
-use hayro_syntax::object::{self, Dict};
+use hayro_syntax::object::{self, Array, Dict};
 
 /// The code of `€` in PDFDocEncoding, which otherwise has the letters and digits of Latin-1.
 const EURO_CODE: u8 = 0xA0;
@@ -26,4 +26,10 @@ pub fn get_text_string(dictionary: &Dict, key: &str) -> Option<String> {
             })
             .collect(),
     })
+}
+
+/// Returns the dictionaries in the array under `key`.
+pub fn list_dictionaries<'a>(parent: &Dict<'a>, key: &str) -> Vec<Dict<'a>> {
+    let array = parent.get::<Array>(key);
+    array.map_or_else(Vec::new, |array| array.filter_iter().collect())
 }

@@ -1,0 +1,8 @@
+//! Tests the parser through real subprocesses.
+
+mod command;
+mod faults;
+mod hostile_files;
+mod pipeline;
+#[path = "../support/mod.rs"]
+mod support;
