@@ -5,6 +5,7 @@ pub mod candidates;
 mod countries;
 mod date_order;
 mod decoding;
+mod electronic;
 pub mod features;
 mod invoice;
 pub mod layout;

@@ -6,6 +6,7 @@ use crate::candidates::Candidates;
 use crate::countries::{Country, weigh_countries};
 use crate::date_order::{DateOrderDecision, decide_date_order};
 use crate::decoding::decode_invoice;
+use crate::electronic::apply_embedded_invoice;
 use crate::features::Features;
 use crate::layout::Layout;
 use crate::scoring::Models;
@@ -25,6 +26,7 @@ pub struct Analysis {
     pub countries: Vec<(&'static Country, f32)>,
     pub date_order: DateOrderDecision,
     pub features: Features,
+    embedded_xml: Vec<String>,
 }
 
 impl Analysis {
@@ -40,6 +42,7 @@ impl Analysis {
             countries,
             date_order,
             features,
+            embedded_xml: document.embedded_xml.clone(),
         }
     }
 
@@ -49,6 +52,8 @@ impl Analysis {
         options: &ExtractionOptions,
     ) -> ExtractedInvoice {
         let table = read_table(&self.layout);
-        decode_invoice(self, &table, models, options)
+        let mut invoice = decode_invoice(self, &table, models, options);
+        apply_embedded_invoice(&self.embedded_xml, &self.layout, &mut invoice);
+        invoice
     }
 }

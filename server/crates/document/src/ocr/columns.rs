@@ -2,15 +2,19 @@
 
 use kurbo::{Point, Rect};
 
-/// The search covers tilts up to `TILT_STEP * TILT_STEP_COUNT`, about 8°, on each side of the page.
-const TILT_STEP: f64 = 0.005;
-const TILT_STEP_COUNT: i32 = 28;
+/// A search tries this many steps in both directions, for each side of the page.
+const STEP_COUNT: i32 = 12;
 
-/// Edges within about this many text heights of each other are aligned.
-const ALIGNMENT_TOLERANCE: f64 = 0.3;
+/// The coarse search reaches about 8°, and the fine search refines its result.
+const COARSE_STEP: f64 = 0.012;
+const FINE_STEP: f64 = 0.001;
 
-/// A tilt must raise the alignment score by this factor, so that an upright page stays unchanged.
-const MIN_SCORE_GAIN: f64 = 1.1;
+/// Edges within this many text heights of each other are aligned.
+const ALIGNMENT_TOLERANCE: f64 = 0.6;
+
+/// A tilt must beat the upright score by this factor and this many aligned pairs.
+const MIN_SCORE_FACTOR: f64 = 1.1;
+const MIN_SCORE_GAIN: f64 = 4.0;
 
 /// The horizontal drift per unit of height at the left and right edges of `area`.
 #[derive(Debug, Clone, Copy)]
@@ -29,24 +33,19 @@ impl ColumnTilt {
             left: 0.0,
             right: 0.0,
         };
-        let bin_width = ALIGNMENT_TOLERANCE * text_height;
-        let mut best = (
-            upright,
-            upright.score_alignment(lines, bin_width) * MIN_SCORE_GAIN,
-        );
-        let tilts = || (-TILT_STEP_COUNT..=TILT_STEP_COUNT).map(|step| f64::from(step) * TILT_STEP);
-        for (left, right) in tilts().flat_map(|left| tilts().map(move |right| (left, right))) {
-            let candidate = Self {
-                left,
-                right,
-                ..upright
-            };
-            let score = candidate.score_alignment(lines, bin_width);
-            if score > best.1 {
-                best = (candidate, score);
-            }
+        let compute_score = |tilt: &Self| {
+            let tolerance = ALIGNMENT_TOLERANCE * text_height;
+            tilt.count_aligned_pairs(lines, Rect::min_x, tolerance)
+                + tilt.count_aligned_pairs(lines, Rect::max_x, tolerance)
+        };
+        let best = upright
+            .search_around(COARSE_STEP, compute_score)
+            .search_around(FINE_STEP, compute_score);
+        if compute_score(&best) > compute_score(&upright) * MIN_SCORE_FACTOR + MIN_SCORE_GAIN {
+            best
+        } else {
+            upright
         }
-        best.0
     }
 
     /// Returns the `x` at which the column through `point` crosses the middle of the text.
@@ -56,38 +55,43 @@ impl ColumnTilt {
         point.x - tilt * (point.y - self.area.center().y)
     }
 
-    fn score_alignment(&self, lines: &[Rect], bin_width: f64) -> f64 {
-        let score_edge = |get_x: fn(&Rect) -> f64| {
-            let edges = lines
-                .iter()
-                .map(|line| Point::new(get_x(line), line.center().y));
-            let bin_count = (self.area.width() / bin_width) as usize + 1;
-            score_clustering(
-                edges.map(|edge| (self.straighten_x(edge) - self.area.x0) / bin_width),
-                bin_count,
-            )
-        };
-        // The constant outweighs chance alignments among few lines.
-        score_edge(Rect::min_x) + score_edge(Rect::max_x) + 10.0 * lines.len() as f64
+    fn search_around(self, step: f64, compute_score: impl Fn(&Self) -> f64) -> Self {
+        let list_offsets = || (-STEP_COUNT..=STEP_COUNT).map(|index| f64::from(index) * step);
+        list_offsets()
+            .flat_map(|left_offset| {
+                list_offsets().map(move |right_offset| Self {
+                    left: self.left + left_offset,
+                    right: self.right + right_offset,
+                    ..self
+                })
+            })
+            .map(|candidate| (candidate, compute_score(&candidate)))
+            .max_by(|first, second| first.1.total_cmp(&second.1))
+            .map_or(self, |(candidate, _)| candidate)
     }
-}
 
-/// Returns the sum of squares of a smoothed histogram of `positions`, which are in bins.
-fn score_clustering(positions: impl Iterator<Item = f64>, bin_count: usize) -> f64 {
-    // Straightening can move an edge out of the original range, so the histogram has margins.
-    let mut histogram = vec![0.0; 2 * bin_count + 2];
-    let period = histogram.len() as f64 - 2.0;
-    for position in positions {
-        let position = position + bin_count as f64 / 2.0;
-        if (0.0..period).contains(&position) {
-            let index = position as usize;
-            let fraction = position - index as f64;
-            histogram[index] += 1.0 - fraction;
-            histogram[index + 1] += fraction;
+    /// A pair counts as 1 if its edges coincide, and as 0 if they are `tolerance` apart.
+    fn count_aligned_pairs(
+        &self,
+        lines: &[Rect],
+        get_edge: fn(&Rect) -> f64,
+        tolerance: f64,
+    ) -> f64 {
+        let mut edges: Vec<f64> = lines
+            .iter()
+            .map(|line| self.straighten_x(Point::new(get_edge(line), line.center().y)) / tolerance)
+            .collect();
+        edges.sort_unstable_by(f64::total_cmp);
+        // The window holds the preceding edges that are within the tolerance.
+        let (mut window_start, mut window_sum, mut count) = (0, 0.0, 0.0);
+        for (index, &edge) in edges.iter().enumerate() {
+            while edge - edges[window_start] > 1.0 {
+                window_sum -= edges[window_start];
+                window_start += 1;
+            }
+            count += (index - window_start) as f64 * (1.0 - edge) + window_sum;
+            window_sum += edge;
         }
+        count
     }
-    histogram
-        .windows(2)
-        .map(|pair| (pair[0] + pair[1]).powi(2))
-        .sum()
 }

@@ -2,9 +2,10 @@
 
 use kurbo::{Point, Vec2};
 
-const MIN_CELL_PROBABILITY: f32 = 0.2;
-const MIN_MEAN_PROBABILITY: f64 = 0.45;
-const MIN_CELL_COUNT: usize = 6;
+/// Low thresholds keep isolated digits. Recognition rejects the regions that are not text.
+const MIN_CELL_PROBABILITY: f32 = 0.08;
+const MIN_MEAN_PROBABILITY: f64 = 0.15;
+const MIN_CELL_COUNT: usize = 4;
 
 /// The probability of text for each cell, row by row.
 pub struct ProbabilityMap<'a> {

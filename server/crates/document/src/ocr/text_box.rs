@@ -12,7 +12,7 @@ const MIN_DIRECTED_ELONGATION: f64 = 6.0;
 const MIN_CURVED_ELONGATION: f64 = 12.0;
 
 /// The detector shrinks each line. It is expanded by this factor times area over perimeter.
-const EXPANSION_FACTOR: f64 = 1.3;
+const EXPANSION_FACTOR: f64 = 1.15;
 
 /// A strip around a parabola. Units are image pixels.
 #[derive(Debug, Clone, Copy)]

@@ -25,7 +25,8 @@ impl Printable for Decimal {
 impl Printable for NaiveDate {
     fn match_tokens(&self, tokens: &[Token]) -> Option<usize> {
         let date = tokens.first()?.get_date()?;
-        let readings = [DateOrder::DayFirst, DateOrder::MonthFirst].map(|order| date.resolve(order));
+        let readings =
+            [DateOrder::DayFirst, DateOrder::MonthFirst].map(|order| date.resolve(order));
         readings.contains(self).then_some(1)
     }
 }

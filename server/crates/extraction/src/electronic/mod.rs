@@ -11,15 +11,20 @@ use rust_decimal::Decimal;
 
 use self::locations::{Printable, find_printed_value};
 use self::reader::{EmbeddedInvoice, read_invoice};
+use crate::candidates::build_name_key;
 use crate::layout::Layout;
-use crate::{ExtractedInvoice, Field, LineItem, LineItemKind};
+use crate::{ExtractedInvoice, Field, LineItem, LineItemKind, VendorIdentifier};
 
 /// The confidence of an embedded total that the pages contradict, which is below the threshold.
 const CONTRADICTED_CONFIDENCE: f32 = 0.5;
 
 /// Overwrites `invoice`, which was extracted from the pages, with the values of the first invoice
 /// in `attachments`. What that invoice's profile omits stays as the pages show it.
-pub fn apply_embedded_invoice(attachments: &[String], layout: &Layout, invoice: &mut ExtractedInvoice) {
+pub fn apply_embedded_invoice(
+    attachments: &[String],
+    layout: &Layout,
+    invoice: &mut ExtractedInvoice,
+) {
     let Some(mut embedded) = attachments.iter().find_map(|xml| read_invoice(xml)) else {
         return;
     };
@@ -27,6 +32,13 @@ pub fn apply_embedded_invoice(attachments: &[String], layout: &Layout, invoice: 
     invoice.is_currency_assumed &= embedded.currency.is_none();
     if !embedded.tax_lines.is_empty() || invoice.tax.value != embedded.tax {
         invoice.tax_lines = embedded.tax_lines;
+    }
+    if let Some(name) = &embedded.vendor_name {
+        // Identifiers that were found for another name belong to another party.
+        let identifier = VendorIdentifier::Name(build_name_key(name));
+        if !invoice.vendor_identifiers.contains(&identifier) {
+            invoice.vendor_identifiers = vec![identifier];
+        }
     }
     apply_value(&mut invoice.vendor_name, embedded.vendor_name, layout);
     apply_value(&mut invoice.invoice_number, embedded.invoice_number, layout);
@@ -39,19 +51,27 @@ pub fn apply_embedded_invoice(attachments: &[String], layout: &Layout, invoice: 
 }
 
 /// Sets the line items and returns the subtotal that belongs to them.
-fn apply_line_items(embedded: &mut EmbeddedInvoice, invoice: &mut ExtractedInvoice) -> Option<Decimal> {
+fn apply_line_items(
+    embedded: &mut EmbeddedInvoice,
+    invoice: &mut ExtractedInvoice,
+) -> Option<Decimal> {
     let is_item = |line: &LineItem| line.kind == LineItemKind::Item;
     // The MINIMUM profile states only the tax basis, which is the subtotal plus the adjustments.
     if embedded.line_total.is_none() {
         let adjustments = invoice.line_items.iter().filter(|line| !is_item(line));
         let adjustment_sum: Decimal = adjustments.map(|line| line.amount).sum();
-        let printed_basis = invoice.subtotal.value.map(|subtotal| subtotal + adjustment_sum);
+        let printed_basis = invoice
+            .subtotal
+            .value
+            .map(|subtotal| subtotal + adjustment_sum);
         if printed_basis.is_some() && printed_basis == embedded.tax_basis {
             return invoice.subtotal.value;
         }
     }
     let has_embedded_items = embedded.line_items.iter().any(is_item);
-    invoice.line_items.retain(|line| is_item(line) && !has_embedded_items);
+    invoice
+        .line_items
+        .retain(|line| is_item(line) && !has_embedded_items);
     invoice.line_items.append(&mut embedded.line_items);
     embedded.line_total.or(embedded.tax_basis)
 }

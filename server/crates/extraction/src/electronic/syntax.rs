@@ -72,7 +72,9 @@ const CII: Syntax = Syntax {
         amount: Path("*Settlement/*Summation/LineTotalAmount"),
     },
     adjustments: AdjustmentSyntax {
-        elements: Path("*Transaction/*Settlement/*AllowanceCharge|*Transaction/*Settlement/*ServiceCharge"),
+        elements: Path(
+            "*Transaction/*Settlement/*AllowanceCharge|*Transaction/*Settlement/*ServiceCharge",
+        ),
         is_charge: Path("ChargeIndicator/Indicator"),
         description: Path("Reason|Description"),
         amount: Path("ActualAmount|AppliedAmount"),
@@ -91,7 +93,9 @@ const UBL: Syntax = Syntax {
     type_code: Path("InvoiceTypeCode|CreditNoteTypeCode"),
     invoice_date: Path("IssueDate"),
     due_date: Path("DueDate|PaymentMeans/PaymentDueDate"),
-    vendor_name: Path("*SupplierParty/Party/*LegalEntity/RegistrationName|*SupplierParty/Party/PartyName/Name"),
+    vendor_name: Path(
+        "*SupplierParty/Party/*LegalEntity/RegistrationName|*SupplierParty/Party/PartyName/Name",
+    ),
     currency: Path("DocumentCurrencyCode"),
     line_total: Path("LegalMonetaryTotal/LineExtensionAmount"),
     tax_basis: Path("LegalMonetaryTotal/TaxExclusiveAmount"),

@@ -32,7 +32,10 @@ fn cii_supplies_the_header_fields() {
 
     assert_eq!(invoice.vendor_name.value.unwrap(), "Birkenhain Holz GmbH");
     assert_eq!(invoice.invoice_number.value.unwrap(), "RE-2041");
-    assert_eq!(invoice.invoice_date.value.unwrap().to_string(), "2026-03-04");
+    assert_eq!(
+        invoice.invoice_date.value.unwrap().to_string(),
+        "2026-03-04"
+    );
     assert_eq!(invoice.due_date.value.unwrap().to_string(), "2026-04-03");
     assert_eq!(invoice.currency.value.unwrap(), "EUR");
     assert_eq!(invoice.subtotal.value, parse_amount("100"));
@@ -75,7 +78,10 @@ fn a_price_for_many_units_is_divided_by_their_count() {
 fn an_allowance_is_a_negative_adjustment() {
     let line = &read_xml(CII).line_items[1];
 
-    assert_eq!((line.kind, line.amount), (LineItemKind::Adjustment, Decimal::from(-10)));
+    assert_eq!(
+        (line.kind, line.amount),
+        (LineItemKind::Adjustment, Decimal::from(-10))
+    );
 }
 
 #[test]
@@ -106,7 +112,9 @@ fn a_credit_note_has_negative_amounts() {
 
 #[test]
 fn a_credit_note_with_a_negative_total_keeps_its_sign() {
-    let xml = CII.replace(">380<", ">381<").replace(">107.10<", ">-107.10<");
+    let xml = CII
+        .replace(">380<", ">381<")
+        .replace(">107.10<", ">-107.10<");
 
     assert_eq!(read_xml(&xml).total.value, parse_amount("-107.10"));
 }
@@ -139,7 +147,10 @@ fn a_total_that_the_page_contradicts_needs_review() {
 
 #[test]
 fn xml_that_is_not_an_invoice_is_ignored() {
-    assert_eq!(read_xml("<Order><ID>7</ID></Order>"), ExtractedInvoice::default());
+    assert_eq!(
+        read_xml("<Order><ID>7</ID></Order>"),
+        ExtractedInvoice::default()
+    );
 }
 
 #[test]
@@ -153,5 +164,10 @@ fn xml_that_declares_entities_is_ignored() {
 fn a_number_that_could_overflow_a_sum_is_ignored() {
     let xml = CII.replace(">100.00<", ">79228162514264337593543950335<");
 
-    assert!(read_xml(&xml).line_items.iter().all(|line| line.kind == LineItemKind::Adjustment));
+    assert!(
+        read_xml(&xml)
+            .line_items
+            .iter()
+            .all(|line| line.kind == LineItemKind::Adjustment)
+    );
 }

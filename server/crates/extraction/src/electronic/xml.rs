@@ -24,11 +24,15 @@ impl Path {
     }
 
     pub fn read_text(self, start: Node) -> Option<String> {
-        self.select_nodes(start).into_iter().find_map(read_node_text)
+        self.select_nodes(start)
+            .into_iter()
+            .find_map(read_node_text)
     }
 
     pub fn read_number(self, start: Node) -> Option<Decimal> {
-        self.select_nodes(start).into_iter().find_map(read_node_number)
+        self.select_nodes(start)
+            .into_iter()
+            .find_map(read_node_number)
     }
 
     /// Reads `20260304` and `2026-03-04`, and ignores a time or a time zone after them.
