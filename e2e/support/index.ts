@@ -7,8 +7,10 @@ export * from './device';
 export * from './environment';
 export * from './files';
 export * from './invoiceList';
+export * from './network';
 export * from './screenshots';
 export * from './signIn';
+export * from './upload';
 export * from './workspaces';
 
 /** Gives each test a new `account`. */

@@ -4,6 +4,9 @@ import type { ErrorBody } from './types';
 
 export const NETWORK_ERROR_CODE = 'network_error';
 
+/** The server's error body, or as much of one as is known. */
+type ErrorDetails = Partial<Omit<ErrorBody, 'code'> & { code: string }>;
+
 /** A request that the server refused, or that received no response. */
 export class ApiError extends Error {
   /** The HTTP status, or null if no response arrived. */
@@ -13,7 +16,7 @@ export class ApiError extends Error {
   readonly duplicateOfId: string | null;
   readonly email: string | null;
 
-  constructor(status: number | null, body: Partial<ErrorBody>) {
+  constructor(status: number | null, body: ErrorDetails) {
     super(body.message ?? `Request failed with status ${status}`);
     this.name = 'ApiError';
     this.status = status;
@@ -25,7 +28,7 @@ export class ApiError extends Error {
 }
 
 export function convertToApiError(error: unknown): unknown {
-  if (!isAxiosError<Partial<ErrorBody> | null>(error)) {
+  if (!isAxiosError<ErrorDetails | null>(error)) {
     return error;
   }
   if (!error.response) {
@@ -38,7 +41,7 @@ export function convertToApiError(error: unknown): unknown {
 }
 
 /** A proxy or an object store may answer with a body that is not JSON. */
-export function parseErrorBody(text: string): Partial<ErrorBody> {
+export function parseErrorBody(text: string): ErrorDetails {
   try {
     return JSON.parse(text);
   } catch {

@@ -19,6 +19,7 @@ export type Member = Schemas['Member'];
 export type Plan = Schemas['Plan'];
 export type ReviewReason = Schemas['ReviewReason'];
 export type Role = Schemas['Role'];
+export type ServerEvent = Schemas['ServerEvent'];
 export type Session = Schemas['Session'];
 export type Tag = Schemas['Tag'];
 export type TaxLine = Schemas['TaxLine'];

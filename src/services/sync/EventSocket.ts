@@ -1,7 +1,4 @@
-export type ServerEvent =
-  | { type: 'ready' }
-  | { type: 'workspace_changed'; workspaceId: string }
-  | { type: 'account_changed' };
+import type { ServerEvent } from '../api';
 
 interface EventSocketOptions {
   apiUrl: string;

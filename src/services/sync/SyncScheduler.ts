@@ -1,6 +1,7 @@
+import type { ServerEvent } from '../api';
 import { listProcessingWorkspaceIds } from '../database';
 import type { Database } from '../device';
-import { EventSocket, type ServerEvent } from './EventSocket';
+import { EventSocket } from './EventSocket';
 import type { SyncEngine } from './SyncEngine';
 
 export const POLL_INTERVAL_MS = 2_000;

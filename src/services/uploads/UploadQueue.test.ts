@@ -140,16 +140,16 @@ describe('failures', () => {
   });
 
   test.each([
-    [402, 'quota_exceeded'],
-    [404, 'workspace_lost'],
-    [409, 'duplicate'],
-    [413, 'file_too_large'],
-    [415, 'unsupported_type'],
+    [402, 'quota_exceeded', 'quota_exceeded'],
+    [404, 'not_found', 'workspace_lost'],
+    [409, 'duplicate_file', 'duplicate'],
+    [413, 'file_too_large', 'file_too_large'],
+    [415, 'unsupported_type', 'unsupported_type'],
   ])(
-    'status %d stops the upload as %s without using an attempt',
-    async (status, state) => {
+    '%d %s stops the upload as %s without using an attempt',
+    async (status, code, state) => {
       const { server, enqueue, getUploads } = await startQueue();
-      server.failWith('POST /invoices', new HttpError(status, state));
+      server.failWith('POST /invoices', new HttpError(status, code));
       await enqueue();
       expect(getUploads()[0]).toMatchObject({ state, attemptCount: 0 });
     },

@@ -4,12 +4,12 @@ import type { QueuedUpload, UploadState } from './queuedUpload';
 
 const INITIAL_BACKOFF_MS = 2_000;
 
-const STATES_BY_REFUSAL_STATUS: Partial<Record<number, UploadState>> = {
-  402: 'quota_exceeded',
-  404: 'workspace_lost',
-  409: 'duplicate',
-  413: 'file_too_large',
-  415: 'unsupported_type',
+const STATES_BY_REFUSAL_CODE: Partial<Record<string, UploadState>> = {
+  quota_exceeded: 'quota_exceeded',
+  not_found: 'workspace_lost',
+  duplicate_file: 'duplicate',
+  file_too_large: 'file_too_large',
+  unsupported_type: 'unsupported_type',
 };
 
 /** Returns the delay that follows the failure of attempt number `attemptCount`. */
@@ -24,9 +24,7 @@ export function getFailureChanges(
 ): Partial<QueuedUpload> {
   const apiError = error instanceof ApiError ? error : null;
   const lastError = apiError?.code ?? 'device_error';
-  const refusalState = apiError?.status
-    ? STATES_BY_REFUSAL_STATUS[apiError.status]
-    : undefined;
+  const refusalState = STATES_BY_REFUSAL_CODE[lastError];
   if (apiError && refusalState) {
     return {
       state: refusalState,
