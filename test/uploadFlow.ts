@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { readFileSync } from 'fs';
 import path from 'path';
 import type { Invoice } from '../src/services/api';
@@ -6,13 +6,9 @@ import { WORKSPACE_ID } from './factories';
 import { FakeWebSocket } from './FakeWebSocket';
 import { renderApp } from './renderApp';
 import type { TestEnvironment } from './testRuntime';
+import { pressButton } from './userActions';
 
 export const PDF_SAMPLE = 'invoice-two-pages.pdf';
-
-/** Waits until the button is enabled, as a user would. */
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 /** Puts a file of dev/samples on the device under `name`. */
 export function storeSample(

@@ -1,14 +1,11 @@
-import {
-  fireEvent,
-  screen,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
+/** Waits for an enabled button named `name`, presses it and flushes the resulting updates. */
 export async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await waitFor(() => expect(button).toBeEnabled());
-  fireEvent.press(button);
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 export async function enterText(label: string, text: string) {

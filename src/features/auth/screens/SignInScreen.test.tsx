@@ -4,6 +4,7 @@ import {
   createEnvironment,
   createSession,
   HttpError,
+  pressButton,
   renderApp,
   type TestEnvironment,
   VALID_CODE,
@@ -17,8 +18,6 @@ beforeEach(async () => {
 
 afterEach(() => jest.restoreAllMocks());
 
-const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 const enterCode = async code =>
   fireEvent.changeText(await screen.findByLabelText('Code'), code);
 const findTabBar = () => screen.findByRole('button', { name: 'Add invoices' });

@@ -5,10 +5,10 @@ import {
   createInvoice,
   createSignedInEnvironment,
   createUsage,
+  pressButton,
   renderApp,
   renderScreen,
 } from '../../../../test';
-import { pressButton } from '../../../../test/uploadFlow';
 import { DashboardScreen } from './DashboardScreen';
 
 const YEAR = new Date().getFullYear();

@@ -2,16 +2,14 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createInvoice,
   createSignedInEnvironment,
-  HttpError,
-  type TestEnvironment,
-} from '../../../../test';
-import {
   finishExtraction,
+  HttpError,
   PDF_SAMPLE,
   pressButton,
   storeSample,
+  type TestEnvironment,
   uploadInApp,
-} from '../../../../test/uploadFlow';
+} from '../../../../test';
 
 let environment: TestEnvironment;
 

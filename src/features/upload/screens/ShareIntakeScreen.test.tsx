@@ -3,9 +3,10 @@ import {
   createEnvironment,
   createSignedInEnvironment,
   createWorkspace,
+  pressButton,
   renderApp,
+  storeSample,
 } from '../../../../test';
-import { pressButton, storeSample } from '../../../../test/uploadFlow';
 
 function fillInbox(environment, sample = 'invoice-screenshot.png') {
   const files = [storeSample(environment, sample)];

@@ -3,15 +3,13 @@ import {
   changeAppState,
   createSignedInEnvironment,
   createUsage,
-  renderApp,
-  type TestEnvironment,
-} from '../../../../test';
-import {
   PDF_SAMPLE,
   pickInApp,
   pressButton,
+  renderApp,
   storeSample,
-} from '../../../../test/uploadFlow';
+  type TestEnvironment,
+} from '../../../../test';
 
 let environment: TestEnvironment;
 
