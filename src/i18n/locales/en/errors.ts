@@ -16,6 +16,9 @@ export const errors = {
     duplicate_file: 'You’ve already uploaded this file.',
     file_too_large: 'This file is larger than 15 MB.',
     unsupported_type: 'Only PDF, JPG or PNG invoices are supported.',
+    invoice_processing:
+      'This invoice is still being read. Try again in a moment.',
+    invoice_not_failed: 'This invoice has already been read.',
     version_conflict:
       'Someone else has just changed this invoice. Check it and try again.',
     transfer_required: 'Transfer or delete your shared workspaces first.',

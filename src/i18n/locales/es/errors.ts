@@ -19,6 +19,9 @@ export const errors: typeof english = {
     duplicate_file: 'Ya has subido este archivo.',
     file_too_large: 'Este archivo supera los 15 MB.',
     unsupported_type: 'Solo se admiten facturas en PDF, JPG o PNG.',
+    invoice_processing:
+      'Esta factura aún se está leyendo. Vuelve a intentarlo en un momento.',
+    invoice_not_failed: 'Esta factura ya se ha leído.',
     version_conflict:
       'Alguien acaba de cambiar esta factura. Revísala y vuelve a intentarlo.',
     transfer_required: 'Primero transfiere o elimina tus espacios compartidos.',

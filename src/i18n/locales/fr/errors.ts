@@ -19,6 +19,9 @@ export const errors: typeof english = {
     duplicate_file: 'Vous avez déjà envoyé ce fichier.',
     file_too_large: 'Ce fichier dépasse 15 Mo.',
     unsupported_type: 'Seules les factures PDF, JPG ou PNG sont acceptées.',
+    invoice_processing:
+      'Cette facture est en cours de lecture. Réessayez dans un instant.',
+    invoice_not_failed: 'Cette facture a déjà été lue.',
     version_conflict:
       'Quelqu’un vient de modifier cette facture. Vérifiez-la et réessayez.',
     transfer_required: 'Transférez ou supprimez d’abord vos espaces partagés.',

@@ -36,12 +36,13 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isInTab ? 0 : insets.bottom;
   return (
     <View
       style={[
         styles.screen,
         {
-          paddingBottom: isInTab ? 0 : insets.bottom,
+          paddingBottom: bottomInset,
           paddingLeft: insets.left,
           paddingRight: insets.right,
         },

@@ -66,7 +66,7 @@ function getSubtitle(invoice: InvoiceListItem, omitsYear: boolean): string {
   ]);
 }
 
-export const InvoiceRow = memo(function InvoiceRow({
+function UnmemoizedInvoiceRow({
   invoice,
   isFirst,
   isLast,
@@ -138,7 +138,9 @@ export const InvoiceRow = memo(function InvoiceRow({
       </Touchable>
     </View>
   );
-});
+}
+
+export const InvoiceRow = memo(UnmemoizedInvoiceRow);
 
 function InvoiceAvatar({ invoice }: { invoice: Invoice }): ReactElement {
   if (invoice.status === 'failed') {
