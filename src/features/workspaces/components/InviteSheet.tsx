@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { language } from '../../../i18n';
 import { useApiMutation, useCurrentWorkspace } from '../../../services/data';
 import { Sheet, useToast } from '../../../shared/components/ui';
 import { createEmailSchema } from '../../../shared/utils';
@@ -14,7 +15,7 @@ export function InviteSheet({
   const showToast = useToast();
   const workspaceId = useCurrentWorkspace().id;
   const invitation = useApiMutation((api, email: string) =>
-    api.members.inviteMember(workspaceId, email),
+    api.members.inviteMember(workspaceId, { email, language }),
   );
 
   async function sendInvitation(address: string): Promise<void> {

@@ -55,7 +55,7 @@ test('the limit on free workspaces is explained', async () => {
   await enterText('Name', 'Fourth');
   await pressButton('Create workspace');
   expect(
-    await screen.findByText('You can own up to 3 free workspaces.'),
+    await screen.findByText('One person can own up to 3 free workspaces.'),
   ).toBeOnTheScreen();
 });
 

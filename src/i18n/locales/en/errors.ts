@@ -22,8 +22,8 @@ export const errors = {
     version_conflict:
       'Someone else has just changed this invoice. Check it and try again.',
     transfer_required: 'Transfer or delete your shared workspaces first.',
-    workspace_limit_reached: 'You can own up to 3 free workspaces.',
-    already_member: 'This person is already a member or has been invited.',
+    workspace_limit_reached: 'One person can own up to 3 free workspaces.',
+    already_member: 'This person is already a member.',
     member_limit_reached: 'This workspace can’t have more members.',
     tag_limit_reached: 'This workspace can’t have more tags. Delete one first.',
     invalid_receipt: 'The store didn’t confirm this purchase.',

@@ -25,8 +25,9 @@ export const errors: typeof english = {
     version_conflict:
       'Alguien acaba de cambiar esta factura. Revísala y vuelve a intentarlo.',
     transfer_required: 'Primero transfiere o elimina tus espacios compartidos.',
-    workspace_limit_reached: 'Puedes tener hasta 3 espacios gratuitos.',
-    already_member: 'Esta persona ya es miembro o ya tiene una invitación.',
+    workspace_limit_reached:
+      'Cada persona puede tener hasta 3 espacios gratuitos.',
+    already_member: 'Esta persona ya es miembro.',
     member_limit_reached: 'Este espacio de trabajo no admite más miembros.',
     tag_limit_reached:
       'Este espacio de trabajo no admite más etiquetas. Elimina una primero.',

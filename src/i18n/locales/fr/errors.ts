@@ -25,8 +25,9 @@ export const errors: typeof english = {
     version_conflict:
       'Quelqu’un vient de modifier cette facture. Vérifiez-la et réessayez.',
     transfer_required: 'Transférez ou supprimez d’abord vos espaces partagés.',
-    workspace_limit_reached: 'Vous pouvez posséder jusqu’à 3 espaces gratuits.',
-    already_member: 'Cette personne est déjà membre ou a déjà été invitée.',
+    workspace_limit_reached:
+      'Une personne peut posséder jusqu’à 3 espaces gratuits.',
+    already_member: 'Cette personne est déjà membre.',
     member_limit_reached:
       'Cet espace de travail ne peut pas avoir plus de membres.',
     tag_limit_reached:

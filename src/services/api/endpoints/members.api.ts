@@ -1,4 +1,5 @@
 import type { ApiClient } from '../client';
+import type { RequestBody } from '../operations';
 import type { Member } from '../types';
 
 export class MembersApi {
@@ -10,10 +11,13 @@ export class MembersApi {
     });
   }
 
-  inviteMember(workspaceId: string, email: string): Promise<Member> {
+  inviteMember(
+    workspaceId: string,
+    body: RequestBody<'post', '/workspaces/{id}/invitations'>,
+  ): Promise<Member> {
     return this.client.sendRequest('post', '/workspaces/{id}/invitations', {
       path: { id: workspaceId },
-      body: { email },
+      body,
     });
   }
 
