@@ -7,7 +7,7 @@ use fast_image_resize::pixels::U8x3;
 use fast_image_resize::{FilterType, ResizeAlg, ResizeOptions, Resizer};
 use image::codecs::jpeg::JpegEncoder;
 use image::{DynamicImage, ImageDecoder, ImageFormat, ImageReader, Rgb, RgbImage};
-use kurbo::Size;
+use kurbo::{Rect, Size};
 
 use crate::ReadError;
 
@@ -64,9 +64,12 @@ pub fn compute_max_scale(size: Size) -> f64 {
         .min(MAX_PAGE_SIDE / size.max_side())
 }
 
-pub fn resize_image(image: &RgbImage, size: Size) -> RgbImage {
+/// Scales the part of `image` inside `area` to `size`.
+pub fn resize_area(image: &RgbImage, area: Rect, size: Size) -> RgbImage {
     let mut resized = RgbImage::new((size.width as u32).max(1), (size.height as u32).max(1));
-    let options = ResizeOptions::new().resize_alg(ResizeAlg::Convolution(FilterType::CatmullRom));
+    let options = ResizeOptions::new()
+        .resize_alg(ResizeAlg::Convolution(FilterType::CatmullRom))
+        .crop(area.x0, area.y0, area.width(), area.height());
     // The typed interface compiles the resizer for one pixel type instead of thirteen.
     let source = TypedImageRef::<U8x3>::from_buffer(image.width(), image.height(), image)
         .expect("the buffer matches its dimensions");
@@ -74,7 +77,7 @@ pub fn resize_image(image: &RgbImage, size: Size) -> RgbImage {
         .expect("the buffer matches its dimensions");
     Resizer::new()
         .resize_typed(&source, &mut target, &options)
-        .expect("the options name no crop box");
+        .expect("`area` is inside the image");
     resized
 }
 
@@ -82,7 +85,7 @@ fn shrink_to_page_limits(image: RgbImage) -> RgbImage {
     let size = get_image_size(&image);
     let scale = compute_max_scale(size);
     if scale < 1.0 {
-        resize_image(&image, size * scale)
+        resize_area(&image, size.to_rect(), size * scale)
     } else {
         image
     }

@@ -51,8 +51,8 @@ impl<'a> Source<'a> {
         })
     }
 
-    /// Reads the words that the first page shows only as graphics, such as a logo, in the units of
-    /// that page. Returns no words if the page has no graphics or `read_document` used OCR on it.
+    /// Reads the words that the first page's header and footer show only as graphics, such as a
+    /// logo, in the units of that page. Returns no words if `read_document` used OCR on the page.
     pub fn read_letterhead(&self, engine: Option<&mut OcrEngine>) -> Result<Vec<Word>, ReadError> {
         match &self.0 {
             Content::Pdf(pdf) => pdf.read_letterhead(engine),

@@ -4,7 +4,8 @@ use std::io::{self, Write};
 use std::sync::mpsc::{self, Receiver};
 use std::{process, thread};
 
-use tallyfold_document::{OcrEngine, ReadError, Source};
+use tallyfold_document::{Document, OcrEngine, ReadError, Source};
+use tallyfold_extraction::{ExtractionOptions, extract_invoice};
 
 use crate::protocol::{Request, Response, Task, encode_message, read_request};
 use crate::{ParseFailure, ParsedDocument, limits, parse_file};
@@ -54,6 +55,8 @@ fn run_task(
 ) -> Result<(Response, Vec<u8>), ReadError> {
     match task {
         Task::Initialize(settings) => {
+            // Loads the extraction models ahead of the first file.
+            extract_invoice(&Document::default(), &ExtractionOptions::default());
             *engine = settings.as_ref().map(OcrEngine::load).transpose()?;
             Ok((Response::Done, Vec::new()))
         }

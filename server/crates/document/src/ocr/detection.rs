@@ -1,14 +1,14 @@
 //! Finds the regions of an image that contain text.
 
 use image::RgbImage;
-use kurbo::{Size, Vec2};
+use kurbo::{Rect, Size, Vec2};
 use ort::session::Session;
 use ort::value::Tensor;
 
 use super::OcrError;
 use super::region::{ProbabilityMap, Region};
 use super::runtime::Runtime;
-use crate::raster::{get_image_size, resize_image};
+use crate::raster::{get_image_size, resize_area};
 
 /// The model's input area. Less loses amounts on full pages, and more gains nothing.
 const INPUT_PIXEL_COUNT: f64 = 1_000_000.0;
@@ -36,15 +36,20 @@ impl Detector {
         })
     }
 
-    pub fn detect_regions(&mut self, image: &RgbImage) -> Result<Vec<Region>, OcrError> {
-        let size = get_image_size(image);
-        let input_size = compute_input_size(size);
-        let input = resize_image(image, input_size);
+    pub fn detect_regions(
+        &mut self,
+        image: &RgbImage,
+        area: Rect,
+    ) -> Result<Vec<Region>, OcrError> {
+        let size = area.size();
+        let input_size = round_input_size(size * compute_scale(get_image_size(image)));
+        let input = resize_area(image, area, input_size);
         let outputs = self.session.run(ort::inputs![convert_to_tensor(&input)?])?;
         let (_, probabilities) = outputs[0].try_extract_tensor::<f32>()?;
         let map = ProbabilityMap {
             probabilities,
             width: input.width() as usize,
+            origin: area.origin(),
             cell_size: Vec2::new(
                 size.width / input_size.width,
                 size.height / input_size.height,
@@ -54,14 +59,16 @@ impl Detector {
     }
 }
 
-fn compute_input_size(size: Size) -> Size {
-    let scale = (INPUT_PIXEL_COUNT / size.area())
+fn compute_scale(size: Size) -> f64 {
+    (INPUT_PIXEL_COUNT / size.area())
         .sqrt()
         .max(MIN_INPUT_SIDE / size.min_side())
         .min((MAX_INPUT_PIXEL_COUNT / size.area()).sqrt())
-        .min(MAX_UPSCALE);
-    let scale_side = |side: f64| (side * scale / SIDE_MULTIPLE).round().max(1.0) * SIDE_MULTIPLE;
-    Size::new(scale_side(size.width), scale_side(size.height))
+        .min(MAX_UPSCALE)
+}
+
+fn round_input_size(size: Size) -> Size {
+    (size / SIDE_MULTIPLE).round().max(Size::new(1.0, 1.0)) * SIDE_MULTIPLE
 }
 
 fn convert_to_tensor(image: &RgbImage) -> ort::Result<Tensor<f32>> {

@@ -18,6 +18,7 @@ mod slope_field;
 mod text_box;
 
 use image::RgbImage;
+use kurbo::Rect;
 
 use self::detection::Detector;
 use self::recognition::Recognizer;
@@ -46,7 +47,19 @@ impl OcrEngine {
     }
 
     pub(crate) fn read_page(&mut self, image: &RgbImage) -> Result<Page, ReadError> {
-        let regions = self.detector.detect_regions(image)?;
+        self.read_areas(image, &[get_image_size(image).to_rect()])
+    }
+
+    /// Reads only the text in `areas`, which are disjoint, inside `image` and in pixels.
+    pub(crate) fn read_areas(
+        &mut self,
+        image: &RgbImage,
+        areas: &[Rect],
+    ) -> Result<Page, ReadError> {
+        let mut regions = Vec::new();
+        for &area in areas {
+            regions.extend(self.detector.detect_regions(image, area)?);
+        }
         if regions.len() > MAX_REGION_COUNT {
             return Err(ReadError::TooComplex);
         }

@@ -11,6 +11,8 @@ const MIN_CELL_COUNT: usize = 4;
 pub struct ProbabilityMap<'a> {
     pub probabilities: &'a [f32],
     pub width: usize,
+    /// The position of the first cell in the image.
+    pub origin: Point,
     /// The size of one cell in image pixels.
     pub cell_size: Vec2,
 }
@@ -80,10 +82,11 @@ impl ProbabilityMap<'_> {
         }
         let locate_cell = |&index: &usize| {
             let (column, row) = ((index % self.width) as f64, (index / self.width) as f64);
-            Point::new(
-                (column + 0.5) * self.cell_size.x,
-                (row + 0.5) * self.cell_size.y,
-            )
+            self.origin
+                + Vec2::new(
+                    (column + 0.5) * self.cell_size.x,
+                    (row + 0.5) * self.cell_size.y,
+                )
         };
         let cell_side = self.cell_size.x.midpoint(self.cell_size.y);
         Some(Region::new(

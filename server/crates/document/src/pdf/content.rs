@@ -35,12 +35,8 @@ pub struct PageContent {
     pub image_area: f64,
     /// The number of curve segments in filled paths. Text drawn as outlines has about 8 a letter.
     pub curve_count: usize,
-}
-
-impl PageContent {
-    pub fn has_graphics(&self) -> bool {
-        self.image_area > 0.0 || self.curve_count > 0
-    }
+    /// The bounds of each image and each filled path with curves.
+    pub graphics: Vec<Rect>,
 }
 
 pub fn read_page_content<'a>(
@@ -136,17 +132,24 @@ impl<'a> Device<'a> for Recorder {
     }
 
     fn draw_path(&mut self, path: &BezPath, props: DrawProps<'a>, mode: &DrawMode) {
-        let mut bounds = path.control_box();
-        if let DrawMode::Stroke(stroke) = mode {
-            let half_width = f64::from(stroke.line_width) / 2.0;
-            bounds = bounds.inflate(half_width, half_width);
-        } else {
-            let is_curve = |element: &PathEl| matches!(element, PathEl::CurveTo(..));
-            self.content.curve_count += path.iter().filter(is_curve).count();
+        let (margin, curve_count) = match mode {
+            DrawMode::Stroke(stroke) => (f64::from(stroke.line_width) / 2.0, 0),
+            _ => (
+                0.0,
+                path.iter()
+                    .filter(|element| matches!(element, PathEl::CurveTo(..)))
+                    .count(),
+            ),
+        };
+        let bounds = props
+            .transform
+            .transform_rect_bbox(path.control_box().inflate(margin, margin));
+        if curve_count > 0 {
+            self.content.curve_count += curve_count;
+            self.content.graphics.push(bounds);
         }
         if !is_white(&props.paint) {
-            self.backgrounds
-                .push(props.transform.transform_rect_bbox(bounds));
+            self.backgrounds.push(bounds);
         }
     }
 
@@ -157,6 +160,7 @@ impl<'a> Device<'a> for Recorder {
             .transform_rect_bbox(pixel_bounds)
             .intersect(self.get_clip());
         self.content.image_area += bounds.area();
+        self.content.graphics.push(bounds);
         self.backgrounds.push(bounds);
     }
 

@@ -68,11 +68,13 @@ impl PdfFile {
     pub fn read_letterhead(&self, engine: Option<&mut OcrEngine>) -> Result<Vec<Word>, ReadError> {
         let page = &self.0.pages()[0];
         let content = read_page_content(page, &InterpreterCache::new())?;
-        if needs_ocr(&content) || !content.has_graphics() {
+        let text_layer = TextLayer::new(&content);
+        let areas = letterhead::find_areas(&content.graphics, &text_layer.frame);
+        if needs_ocr(&content) || areas.is_empty() {
             return Ok(Vec::new());
         }
         let engine = engine.ok_or(ReadError::OcrRequired { page_count: 1 })?;
-        letterhead::read_words(rasterize_page(page), &TextLayer::new(&content), engine)
+        letterhead::read_words(rasterize_page(page), &areas, &text_layer, engine)
     }
 
     pub fn rasterize_page(&self, page_index: usize) -> Result<RgbImage, ReadError> {

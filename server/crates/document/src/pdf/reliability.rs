@@ -24,7 +24,7 @@ pub fn needs_ocr(content: &PageContent) -> bool {
         .filter(|&character| character != ' ')
         .collect();
     if characters.is_empty() {
-        return content.has_graphics();
+        return !content.graphics.is_empty();
     }
     let has_text_in_graphics = content.image_area > MIN_SCAN_IMAGE_SHARE * content.size.area()
         || content.curve_count > MIN_OUTLINED_TEXT_CURVE_COUNT;
