@@ -63,7 +63,7 @@ async fn create_user(state: &AppState) -> anyhow::Result<DemoAccount> {
     let user_id = users::find_or_create_user(&mut transaction, &email, Some(&currency))
         .await?
         .id;
-    let workspaces = workspaces::repository::list_workspaces(&mut *transaction, user_id).await?;
+    let workspaces = workspaces::list_workspaces(&mut *transaction, user_id).await?;
     let workspace_id = workspaces.first().context("the user has no workspace")?.id;
     for (name, color) in TAGS {
         sqlx::query("INSERT INTO tags (id, workspace_id, name, color) VALUES (gen_random_uuid(), $1, $2, $3)")
