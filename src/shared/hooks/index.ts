@@ -3,3 +3,4 @@ export { useDebouncedValue } from './useDebouncedValue';
 export { useDiscardGuard } from './useDiscardGuard';
 export { useErrorToast } from './useErrorToast';
 export { useIsCramped } from './useIsCramped';
+export { useLastPresentValue } from './useLastPresentValue';

@@ -34,6 +34,7 @@ export type RootStackParamList = {
   InvoiceEdit: {
     invoiceId: string;
     choices?: Partial<Record<FieldName, string>>;
+    focusedField?: FieldName;
   };
   InvoiceOriginal: { invoiceId: string; highlightedField?: FieldName };
   RecentlyDeleted: undefined;

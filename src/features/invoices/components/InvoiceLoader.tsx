@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useIsMutating } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Invoice } from '../../../services/api';
@@ -11,6 +11,7 @@ import {
   Skeleton,
   SkeletonRows,
 } from '../../../shared/components/ui';
+import { useLastPresentValue } from '../../../shared/hooks';
 import { radii } from '../../../theme';
 
 interface InvoiceLoaderProps {
@@ -29,12 +30,10 @@ export function InvoiceLoader({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data, isPending, isError, refetch } = useInvoice(invoiceId);
-  const [lastInvoice, setLastInvoice] = useState(data);
-  if (data && data !== lastInvoice) {
-    setLastInvoice(data);
-  }
-
-  const invoice = keepsDeletedInvoice ? data ?? lastInvoice : data;
+  const lastInvoice = useLastPresentValue(data);
+  // A deletion from this screen leaves it when it ends, and must not show "gone" first.
+  const isMutating = useIsMutating() > 0;
+  const invoice = keepsDeletedInvoice || isMutating ? lastInvoice : data;
   if (invoice) {
     return children(invoice);
   }

@@ -30,7 +30,7 @@ export interface InvoiceDetailsState {
   isRetrying: boolean;
   retryParsing: () => void;
   deleteInvoice: () => void;
-  openEditor: () => void;
+  openEditor: (focusedField?: FieldName) => void;
   openComparison: () => void;
 }
 
@@ -97,8 +97,8 @@ export function useInvoiceDetails(
         review.moveOn();
       }
     },
-    openEditor: () =>
-      navigation.navigate('InvoiceEdit', { invoiceId, choices }),
+    openEditor: focusedField =>
+      navigation.navigate('InvoiceEdit', { invoiceId, choices, focusedField }),
     openComparison: () => navigation.navigate('DuplicateReview', { invoiceId }),
   };
 }

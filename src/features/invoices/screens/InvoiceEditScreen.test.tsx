@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createInvoice,
+  createLineItem,
   createSignedInEnvironment,
   HttpError,
   pressButton,
@@ -113,6 +114,16 @@ test('a removed line is not saved', async () => {
   await pressButton('Remove Line 1');
 
   expect((await saveAndGetPatch()).lineItems).toEqual([]);
+});
+
+test('editing a long invoice keeps the lines that are not shown', async () => {
+  const { saveAndGetPatch } = await openForm({
+    lineItems: Array.from({ length: 20 }, () => createLineItem()),
+  });
+
+  await typeText('Line 1, Amount', '90');
+
+  expect((await saveAndGetPatch()).lineItems).toHaveLength(20);
 });
 
 test('the tax is the sum of its rates', async () => {

@@ -1,9 +1,9 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import type { Invoice } from '../../../services/api';
+import type { FieldName, Invoice } from '../../../services/api';
 import { useIsOnline } from '../../../services/data';
 import { Header, Screen } from '../../../shared/components/layout';
 import {
@@ -28,10 +28,16 @@ import { hasFields } from '../utils/fields';
 export function InvoiceEditScreen({
   route,
 }: RootScreenProps<'InvoiceEdit'>): ReactElement {
-  const { invoiceId, choices = {} } = route.params;
+  const { invoiceId, choices = {}, focusedField } = route.params;
   return (
     <InvoiceLoader invoiceId={invoiceId} keepsDeletedInvoice>
-      {invoice => <InvoiceForm invoice={invoice} choices={choices} />}
+      {invoice => (
+        <InvoiceForm
+          invoice={invoice}
+          choices={choices}
+          focusedField={focusedField}
+        />
+      )}
     </InvoiceLoader>
   );
 }
@@ -39,9 +45,14 @@ export function InvoiceEditScreen({
 interface InvoiceFormProps {
   invoice: Invoice;
   choices: FieldChoices;
+  focusedField?: FieldName;
 }
 
-function InvoiceForm({ invoice, choices }: InvoiceFormProps): ReactElement {
+function InvoiceForm({
+  invoice,
+  choices,
+  focusedField,
+}: InvoiceFormProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const scrollRef = useRef<ScrollView>(null);
@@ -50,6 +61,13 @@ function InvoiceForm({ invoice, choices }: InvoiceFormProps): ReactElement {
     choices,
     () => scrollRef.current?.scrollTo({ y: 0 }),
   );
+  const { setFocus } = form;
+  useEffect(() => {
+    if (focusedField) {
+      setFocus(focusedField);
+    }
+  }, [focusedField, setFocus]);
+
   return (
     <FormProvider {...form}>
       <Screen
@@ -89,8 +107,7 @@ function InvoiceForm({ invoice, choices }: InvoiceFormProps): ReactElement {
       >
         {conflict && <ConflictNotice {...conflict} />}
         <HeaderFields />
-        <SectionTitle title={t('common.fields.lineItems')} />
-        <LineItemFields />
+
         <SectionTitle title={t('invoices.form.amounts')} />
         <Card>
           <NumberField
@@ -102,6 +119,8 @@ function InvoiceForm({ invoice, choices }: InvoiceFormProps): ReactElement {
           <NumberField name="total" label={t('common.fields.total')} />
         </Card>
         <SumAdvice />
+        <SectionTitle title={t('common.fields.lineItems')} />
+        <LineItemFields />
       </Screen>
     </FormProvider>
   );

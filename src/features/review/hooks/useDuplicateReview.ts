@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useIsMutating } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Invoice } from '../../../services/api';
 import { useInvoice, useKeepDuplicate } from '../../../services/data';
 import { useToast } from '../../../shared/components/ui';
-import { useErrorToast } from '../../../shared/hooks';
+import { useErrorToast, useLastPresentValue } from '../../../shared/hooks';
 import type { RootNavigation } from '../../../shared/navigation';
 import { useDeleteWithUndo, useReviewNavigation } from '../../invoices';
 
@@ -39,6 +41,17 @@ export function useDuplicateReview(
   const newer = useInvoice(invoiceId);
   const earlier = useInvoice(newer.data?.duplicateOfId ?? null);
 
+  const pair = useMemo(
+    () =>
+      newer.data && earlier.data
+        ? { earlier: earlier.data, newer: newer.data }
+        : undefined,
+    [earlier.data, newer.data],
+  );
+  // The pair stays on screen until the request that resolves it has ended.
+  const lastPair = useLastPresentValue(pair);
+  const isMutating = useIsMutating() > 0;
+
   /** A kept invoice that has other reasons for review is the next one to look at. */
   function leaveComparison(
     hasOtherReasons: boolean,
@@ -69,10 +82,7 @@ export function useDuplicateReview(
   }
 
   return {
-    pair:
-      newer.data && earlier.data
-        ? { earlier: earlier.data, newer: newer.data }
-        : undefined,
+    pair: isMutating ? lastPair : pair,
     isLoading: newer.isLoading || earlier.isLoading,
     isError: newer.isError || earlier.isError,
     reload: () => (newer.isError ? newer.refetch() : earlier.refetch()),

@@ -185,6 +185,7 @@ export const invoices = {
       'The lines add up to {{computed}}, but the total is {{stated}}.',
     subtotalToTotal:
       'The subtotal, tax and extras come to {{computed}}, but the total is {{stated}}.',
+    correct: 'Correct the amounts',
     use: {
       subtotal: 'Use {{amount}} as the subtotal',
       total: 'Use {{amount}} as the total',

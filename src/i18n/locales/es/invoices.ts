@@ -188,6 +188,7 @@ export const invoices: typeof english = {
     linesToTotal: 'Las líneas suman {{computed}}, pero el total es {{stated}}.',
     subtotalToTotal:
       'El subtotal, los impuestos y los extras suman {{computed}}, pero el total es {{stated}}.',
+    correct: 'Corregir los importes',
     use: {
       subtotal: 'Usar {{amount}} como subtotal',
       total: 'Usar {{amount}} como total',

@@ -194,6 +194,7 @@ export const invoices: typeof english = {
       'Les lignes totalisent {{computed}}, mais le total est de {{stated}}.',
     subtotalToTotal:
       'Le sous-total, les taxes et les frais font {{computed}}, mais le total est de {{stated}}.',
+    correct: 'Corriger les montants',
     use: {
       subtotal: 'Prendre {{amount}} comme sous-total',
       total: 'Prendre {{amount}} comme total',

@@ -57,7 +57,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     borderRadius: radii.input,
     borderWidth: sizes.border,
-    borderColor: colors.border,
+    borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
   focused: { borderColor: colors.accent },

@@ -106,6 +106,6 @@ const pickerStyles = StyleSheet.create({
   viewContainer: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   inputIOS: invisibleInput,
   inputAndroid: invisibleInput,
-  inputWeb: invisibleInput,
+  inputWeb: { ...invisibleInput, opacity: 0 },
   chevronContainer: { opacity: 0 },
 });

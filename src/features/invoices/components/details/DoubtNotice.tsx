@@ -71,7 +71,7 @@ export function DoubtNotice({
           accessibilityLabel={t('invoices.doubts.editField', {
             field: t(`common.fields.${field}`),
           })}
-          onPress={details.openEditor}
+          onPress={() => details.openEditor(field)}
         />
       </ChipGroup>
     </Notice>

@@ -52,7 +52,18 @@ export function ReviewNotices({
           key={mismatch.rule}
           mismatch={mismatch}
           currency={draft.currency}
-        />
+        >
+          {draft.status === 'needs_review' && (
+            <ChipGroup>
+              <Chip
+                isAction
+                icon="pencil-outline"
+                label={t('invoices.sums.correct')}
+                onPress={details.openEditor}
+              />
+            </ChipGroup>
+          )}
+        </MismatchNotice>
       ))}
     </>
   );

@@ -1,8 +1,14 @@
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { LineItem } from '../../../../services/api';
-import { Card, Chip, ChipGroup } from '../../../../shared/components/ui';
+import {
+  Button,
+  Card,
+  Chip,
+  ChipGroup,
+} from '../../../../shared/components/ui';
 import { formatPlainNumber } from '../../../../shared/utils';
 import { parseAmount } from '../../utils/formSchema';
 import type { FormValues } from '../../utils/formSchema';
@@ -10,6 +16,9 @@ import { multiplyLine } from '../../utils/formValues';
 import { FieldRow } from '../FieldRow';
 import { FormField, NumberField } from './FormField';
 import { GroupHeading } from './GroupHeading';
+
+/** Each line mounts four text inputs, so a long invoice opens with only this many. */
+const COLLAPSED_LINE_COUNT = 15;
 
 export function LineItemFields(): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +28,13 @@ export function LineItemFields(): ReactElement {
     remove,
   } = useFieldArray<FormValues, 'lineItems'>({ name: 'lineItems' });
 
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleLines = isExpanded
+    ? lines
+    : lines.slice(0, COLLAPSED_LINE_COUNT);
+
   function addLine(kind: LineItem['kind']): void {
+    setIsExpanded(true);
     append(
       { kind, description: '', quantity: '', unitPrice: '', amount: '' },
       { focusName: `lineItems.${lines.length}.description` },
@@ -28,7 +43,7 @@ export function LineItemFields(): ReactElement {
 
   return (
     <>
-      {lines.map((line, index) => (
+      {visibleLines.map((line, index) => (
         <LineCard
           key={line.id}
           index={index}
@@ -36,6 +51,13 @@ export function LineItemFields(): ReactElement {
           onRemove={() => remove(index)}
         />
       ))}
+      {visibleLines.length < lines.length && (
+        <Button
+          variant="secondary"
+          label={t('invoices.details.showAllLines', { count: lines.length })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
       <ChipGroup>
         <Chip
           isAction

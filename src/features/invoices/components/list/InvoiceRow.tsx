@@ -174,5 +174,5 @@ const useStyles = createStyles(({ colors }) => ({
   checkbox: { width: sizes.avatar, alignItems: 'center' },
   lines: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
 }));
