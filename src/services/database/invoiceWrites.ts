@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 
 import { toCalendarDate } from '../../shared/utils/dates';
 import type { Invoice } from '../api';

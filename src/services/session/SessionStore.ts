@@ -1,4 +1,6 @@
-import { differenceInDays, isFuture, parseISO } from 'date-fns';
+import { differenceInDays } from 'date-fns/differenceInDays';
+import { isFuture } from 'date-fns/isFuture';
+import { parseISO } from 'date-fns/parseISO';
 
 import { type Api, hasErrorStatus, type Session } from '../api';
 import type { KeyValueStorage } from '../device';

@@ -25,7 +25,8 @@ export type RootStackParamList = {
   Upload: { capturedFile?: { uri: string; name: string } } | undefined;
   Camera: undefined;
   ShareIntake: undefined;
-  Processing: { uploadIds: string[] };
+  /** `isNewUpload` is true when the files were just confirmed, rather than opened from a list. */
+  Processing: { uploadIds: string[]; isNewUpload?: boolean };
   Success: { invoiceId: string };
 
   /** With `isInReviewQueue`, resolving the invoice moves on to the next one of the queue. */

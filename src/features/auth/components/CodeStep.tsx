@@ -79,18 +79,24 @@ export function CodeStep({
         onPress={() => flow.runAction({ type: 'verifyCode', email, code })}
       />
       <View>
-        <Button
-          variant="plain"
-          isCompact
-          label={
-            resendSeconds > 0
-              ? t('auth.resendIn', { seconds: resendSeconds })
-              : t('auth.resend')
-          }
-          isDisabled={resendSeconds > 0}
-          isLoading={flow.pendingAction === 'requestCode'}
-          onPress={() => flow.runAction({ type: 'requestCode', email })}
-        />
+        {resendSeconds > 0 ? (
+          <Text
+            color="textSecondary"
+            align="center"
+            isTabular
+            style={styles.countdown}
+          >
+            {t('auth.resendIn', { seconds: resendSeconds })}
+          </Text>
+        ) : (
+          <Button
+            variant="plain"
+            isCompact
+            label={t('auth.resend')}
+            isLoading={flow.pendingAction === 'requestCode'}
+            onPress={() => flow.runAction({ type: 'requestCode', email })}
+          />
+        )}
         <Button
           variant="plain"
           isCompact
@@ -104,6 +110,7 @@ export function CodeStep({
 
 const styles = StyleSheet.create({
   titles: { gap: spacing.xs },
+  countdown: { paddingVertical: spacing.md },
   code: {
     paddingVertical: spacing.md,
     fontSize: typography.screenTitle.fontSize,

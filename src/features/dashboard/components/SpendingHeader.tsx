@@ -81,13 +81,17 @@ export function SpendingHeader({
             onPress={() => period.shiftPeriod(1)}
           />
         </View>
-        {isKnown ? (
+        {isKnown && (
           <HeadlineAmount
             amount={selectedTotal.total}
             currency={selectedTotal.currency}
           />
-        ) : (
-          <View style={styles.amountPlaceholder} />
+        )}
+        {state === 'loading' && <View style={styles.amountPlaceholder} />}
+        {state === 'error' && (
+          <Text aria-hidden variant="headline" color="onHeaderSecondary">
+            –
+          </Text>
         )}
       </View>
       {state === 'ready' && (

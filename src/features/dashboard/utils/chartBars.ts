@@ -1,4 +1,5 @@
-import { eachDayOfInterval, eachMonthOfInterval } from 'date-fns';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 
 import type { SpendingSummary } from '../../../services/data';
 import {

@@ -40,6 +40,10 @@ export function BatchProgress({
   const isOffline = countUploads(stage => stage === 'offline') > 0;
   const isFinished = finishedCount === fileCount;
   const progressText = t('upload.batch.progress', { finishedCount, fileCount });
+  const finishedTitle =
+    addedCount > 0
+      ? t('upload.batch.added', { count: addedCount })
+      : t('upload.batch.noneAdded');
   const activeTitle = t(
     isOffline ? 'upload.stages.offline' : 'upload.batch.title',
   );
@@ -77,9 +81,7 @@ export function BatchProgress({
     >
       <View aria-live="polite" style={styles.summary}>
         <Text role="heading" variant="screenTitle">
-          {isFinished
-            ? t('upload.batch.added', { count: addedCount })
-            : activeTitle}
+          {isFinished ? finishedTitle : activeTitle}
         </Text>
         <Text color="textSecondary" isTabular>
           {joinDetails([

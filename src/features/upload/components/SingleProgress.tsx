@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useUploadQueue } from '../../../services/data';
 import { Header, Screen } from '../../../shared/components/layout';
 import { Avatar, Button, Notice, Text } from '../../../shared/components/ui';
 import { spacing } from '../../../theme';
@@ -11,7 +12,7 @@ import {
   isSuccessStage,
   type TrackedUpload,
 } from '../utils/uploadStage';
-import { DocumentScan } from './DocumentScan';
+import { DocumentPreview } from './DocumentPreview';
 import { StageSteps } from './StageSteps';
 import { WorkspaceRow } from './WorkspaceRow';
 
@@ -21,6 +22,7 @@ const PROBLEM_ICON_SIZE = 72;
 export function SingleProgress(trackedUpload: TrackedUpload): ReactElement {
   const { upload, stage } = trackedUpload;
   const { icon, tone, title, message } = getStagePresentation(trackedUpload);
+  const { uploadStore } = useUploadQueue();
   const actions = useUploadActions(trackedUpload);
   const isOnTrack = isActiveStage(stage) || isSuccessStage(stage);
   return (
@@ -32,7 +34,11 @@ export function SingleProgress(trackedUpload: TrackedUpload): ReactElement {
       contentStyle={[styles.content, !isOnTrack && styles.centered]}
     >
       {isOnTrack ? (
-        <DocumentScan upload={upload} isScanning={stage === 'extracting'} />
+        <DocumentPreview
+          uri={uploadStore.getFileUri(upload)}
+          mimeType={upload.mimeType}
+          isScanning={stage === 'extracting'}
+        />
       ) : (
         <View style={styles.problemIcon}>
           <Avatar icon={icon} tone={tone} size={PROBLEM_ICON_SIZE} isRound />

@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useUploadProgress } from '../../../services/data';
-import { Avatar, Row, StatusChip, Text } from '../../../shared/components/ui';
+import {
+  Avatar,
+  StatusChip,
+  Text,
+  Touchable,
+} from '../../../shared/components/ui';
+import { useIsCramped } from '../../../shared/hooks';
 import type { RootNavigation } from '../../../shared/navigation';
 import { formatMoney, joinDetails } from '../../../shared/utils';
 import { spacing } from '../../../theme';
@@ -15,6 +21,7 @@ import { isSuccessStage, type TrackedUpload } from '../utils/uploadStage';
 export function UploadRow(trackedUpload: TrackedUpload): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
+  const isCramped = useIsCramped();
   const { upload, stage } = trackedUpload;
   const { icon, tone, chipLabel, title, message } =
     getStagePresentation(trackedUpload);
@@ -35,36 +42,55 @@ export function UploadRow(trackedUpload: TrackedUpload): ReactElement {
     return stage === 'extraction_failed' ? message : title;
   }
 
+  function openUpload(): void {
+    if (invoice) {
+      navigation.navigate('InvoiceDetails', { invoiceId: invoice.id });
+    } else {
+      navigation.push('Processing', { uploadIds: [upload.id] });
+    }
+  }
+
   return (
-    <Row
-      leading={<Avatar icon={icon} tone={tone} />}
-      title={name}
-      subtitle={getSubtitle()}
-      accessibilityLabel={joinDetails([name, getSubtitle(), total, chipLabel])}
-      trailing={
-        <View style={styles.trailing}>
-          {total ? (
-            <Text
-              variant="bodyStrong"
-              isTabular
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {total}
-            </Text>
-          ) : null}
+    <Touchable
+      aria-label={joinDetails([name, getSubtitle(), total, chipLabel])}
+      onPress={openUpload}
+      style={styles.row}
+    >
+      {!isCramped && <Avatar icon={icon} tone={tone} />}
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <Text variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+            {name}
+          </Text>
+          <Text variant="bodyStrong" isTabular>
+            {total}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={invoice ? 1 : 2}
+            style={styles.fill}
+          >
+            {getSubtitle()}
+          </Text>
           <StatusChip label={chipLabel} tone={tone} />
         </View>
-      }
-      onPress={() =>
-        invoice
-          ? navigation.navigate('InvoiceDetails', { invoiceId: invoice.id })
-          : navigation.push('Processing', { uploadIds: [upload.id] })
-      }
-    />
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  trailing: { maxWidth: '45%', alignItems: 'flex-end', gap: spacing.xs / 2 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  lines: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
 });

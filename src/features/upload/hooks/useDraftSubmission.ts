@@ -33,7 +33,7 @@ export function useDraftSubmission(
   useDiscardGuard(isGuarded && uploadIds === undefined);
   useEffect(() => {
     if (uploadIds) {
-      navigation.replace('Processing', { uploadIds });
+      navigation.replace('Processing', { uploadIds, isNewUpload: true });
     }
   }, [navigation, uploadIds]);
 

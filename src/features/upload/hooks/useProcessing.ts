@@ -15,7 +15,7 @@ export function useProcessing({
   navigation,
   route,
 }: RootScreenProps<'Processing'>): TrackedUpload[] {
-  const { uploadIds } = route.params;
+  const { uploadIds, isNewUpload = false } = route.params;
   const isFocused = useIsFocused();
   const { openUpgradeSheet } = useUpgradeSheet();
   const trackedUploads = useTrackedUploads(
@@ -49,10 +49,10 @@ export function useProcessing({
   );
   const offerUpgrade = useEffectEvent(() => openUpgradeSheet());
   useEffect(() => {
-    if (isBlockedByQuota) {
+    if (isBlockedByQuota && isNewUpload) {
       offerUpgrade();
     }
-  }, [isBlockedByQuota]);
+  }, [isBlockedByQuota, isNewUpload]);
 
   return trackedUploads;
 }

@@ -6,6 +6,7 @@ import {
   useCurrentWorkspace,
   useDeleteInvoices,
   useRetryInvoice,
+  useUploadProgress,
   useUploadQueue,
 } from '../../../services/data';
 import { type Action, useConfirm } from '../../../shared/components/ui';
@@ -92,6 +93,7 @@ export function useUploadActions(trackedUpload: TrackedUpload): UploadAction[] {
   const workspace = useCurrentWorkspace();
   const { openUpgradeSheet } = useUpgradeSheet();
   const { id, fileName, invoiceId } = trackedUpload.upload;
+  const isFullySent = useUploadProgress(id) === 1;
   const confirmDeletion = useConfirmDeletion(fileName);
   const failedInvoiceActions = useFailedInvoiceActions(trackedUpload);
 
@@ -118,14 +120,17 @@ export function useUploadActions(trackedUpload: TrackedUpload): UploadAction[] {
     case 'uploading':
     case 'retrying':
     case 'offline':
-      return [
-        {
-          label: t('upload.actions.cancelUpload'),
-          variant: 'secondary',
-          onPress: removeUpload,
-        },
-        leave,
-      ];
+      // Once the server has every byte, cancelling would not stop it.
+      return isFullySent
+        ? [leave]
+        : [
+            {
+              label: t('upload.actions.cancelUpload'),
+              variant: 'secondary',
+              onPress: removeUpload,
+            },
+            leave,
+          ];
     case 'failed':
       return [
         {

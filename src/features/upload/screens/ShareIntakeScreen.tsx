@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Header, Screen } from '../../../shared/components/layout';
 import { EmptyState } from '../../../shared/components/ui';
 import type { RootScreenProps } from '../../../shared/navigation';
+import { DocumentPreview } from '../components/DocumentPreview';
 import { DraftFooter } from '../components/DraftFooter';
 import { DraftPreview } from '../components/DraftPreview';
 import { useShareIntakeScreen } from '../hooks/useShareIntakeScreen';
@@ -22,6 +23,12 @@ export function ShareIntakeScreen({
         )
       }
     >
+      {draft.files.length === 1 && (
+        <DocumentPreview
+          uri={draft.files[0].uri}
+          mimeType={draft.files[0].mimeType}
+        />
+      )}
       <DraftPreview draft={draft} />
       {isEmpty && (
         <EmptyState

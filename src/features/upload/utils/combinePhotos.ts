@@ -1,5 +1,5 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
-import { lightFormat } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 import { nanoid } from 'nanoid';
 
 import { MAX_FILE_BYTES } from '../../../config';

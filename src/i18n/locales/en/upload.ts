@@ -111,6 +111,7 @@ export const upload = {
   batch: {
     title: 'Reading your invoices',
     progress: '{{finishedCount}} of {{fileCount}} done',
+    noneAdded: 'No invoices added yet',
     added_one: '{{count}} invoice added',
     added_other: '{{count}} invoices added',
     needAttention_one: '{{count}} needs your attention',

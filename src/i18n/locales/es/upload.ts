@@ -117,6 +117,7 @@ export const upload: typeof english = {
   batch: {
     title: 'Leyendo tus facturas',
     progress: '{{finishedCount}} de {{fileCount}} terminados',
+    noneAdded: 'Aún no se añadió ninguna factura',
     added_one: '{{count}} factura añadida',
     added_other: '{{count}} facturas añadidas',
     needAttention_one: '{{count}} requiere tu atención',

@@ -118,6 +118,7 @@ export const upload: typeof english = {
   batch: {
     title: 'Lecture de vos factures',
     progress: '{{finishedCount}} sur {{fileCount}} terminés',
+    noneAdded: 'Aucune facture ajoutée',
     added_one: '{{count}} facture ajoutée',
     added_other: '{{count}} factures ajoutées',
     needAttention_one: '{{count}} demande votre attention',

@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { type QueuedUpload, useUploadQueue } from '../../../services/data';
+import type { UploadSource } from '../../../services/data';
 import { useDeviceServices } from '../../../services/device';
 import { createStyles, sizes, spacing, useTheme } from '../../../theme';
 
@@ -53,19 +53,18 @@ function ScanBeam({ pageHeight }: { pageHeight: number }): ReactElement {
   );
 }
 
-interface DocumentScanProps {
-  upload: QueuedUpload;
-  isScanning: boolean;
+interface DocumentPreviewProps extends Pick<UploadSource, 'uri' | 'mimeType'> {
+  isScanning?: boolean;
 }
 
 /** The top of the user's own document, with a moving beam while it is being read. */
-export function DocumentScan({
-  upload,
-  isScanning,
-}: DocumentScanProps): ReactElement {
+export function DocumentPreview({
+  uri,
+  mimeType,
+  isScanning = false,
+}: DocumentPreviewProps): ReactElement {
   const styles = useStyles();
   const { PdfViewer } = useDeviceServices();
-  const uri = useUploadQueue().uploadStore.getFileUri(upload);
   const height = Math.round(
     useWindowDimensions().height * WINDOW_HEIGHT_FRACTION,
   );
@@ -75,7 +74,7 @@ export function DocumentScan({
       style={[styles.container, { height, width: height * PAGE_ASPECT_RATIO }]}
     >
       <View style={styles.page}>
-        {upload.mimeType === 'application/pdf' ? (
+        {mimeType === 'application/pdf' ? (
           <PdfViewer uri={uri} style={StyleSheet.absoluteFill} />
         ) : (
           <Image
