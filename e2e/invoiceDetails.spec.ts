@@ -123,7 +123,7 @@ test('a file that could not be read can be entered by hand', async ({
   await openInvoiceList(page, account.email);
   await getInvoiceRows(page).click();
 
-  await getButton(page, 'Enter it yourself').click();
+  await getButton(page, 'Enter details myself').click();
   await page.getByRole('textbox', { name: 'Vendor' }).fill('Corner Shop');
   await page
     .getByRole('textbox', { name: 'Total', exact: true })

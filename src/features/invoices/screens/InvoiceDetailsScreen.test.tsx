@@ -200,7 +200,7 @@ describe('a failed invoice', () => {
   test('can be entered by hand', async () => {
     const { navigationActions } = await renderDetails(FAILURE);
 
-    await pressButton('Enter it yourself');
+    await pressButton('Enter details myself');
 
     expect(navigationActions).toMatchObject([
       { payload: { name: 'InvoiceEdit' } },

@@ -22,7 +22,7 @@ async function openForm(overrides: Partial<Invoice> = {}) {
   await renderApp(environment);
   fireEvent.press(await screen.findByRole('tab', { name: 'Invoices' }));
   await pressButton(/^(Nordlicht Studio|invoice\.pdf), .*(Parsed|Failed)$/);
-  await pressButton(/^(Edit|Enter it yourself)$/);
+  await pressButton(/^(Edit|Enter details myself)$/);
   await screen.findByRole('button', { name: 'Save' });
 
   async function saveAndGetPatch() {

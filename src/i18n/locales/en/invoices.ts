@@ -128,7 +128,6 @@ export const invoices = {
     next: 'Next invoice',
     skip: 'Skip',
     failedTitle: 'We couldn’t read this file',
-    enterManually: 'Enter it yourself',
     readingMessage: 'The details will appear here in a moment.',
     goneTitle: 'This invoice is gone',
     goneMessage: 'It was deleted, or you no longer have access to it.',

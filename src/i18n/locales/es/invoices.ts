@@ -131,7 +131,6 @@ export const invoices: typeof english = {
     next: 'Siguiente factura',
     skip: 'Saltar',
     failedTitle: 'No hemos podido leer este archivo',
-    enterManually: 'Introducirla a mano',
     readingMessage: 'Los datos aparecerán aquí en un momento.',
     goneTitle: 'Esta factura ya no está',
     goneMessage: 'Se ha eliminado o ya no tienes acceso.',

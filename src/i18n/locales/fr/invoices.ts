@@ -135,7 +135,6 @@ export const invoices: typeof english = {
     next: 'Facture suivante',
     skip: 'Passer',
     failedTitle: 'Nous n’avons pas pu lire ce fichier',
-    enterManually: 'Saisir à la main',
     readingMessage: 'Les détails apparaîtront ici dans un instant.',
     goneTitle: 'Cette facture n’est plus là',
     goneMessage: 'Elle a été supprimée ou vous n’y avez plus accès.',

@@ -18,6 +18,8 @@ interface RowProps {
   trailing?: ReactNode;
   onPress?: () => void;
   hasChevron?: boolean;
+  /** Truncates the title and the subtitle, so that rows keep one height. */
+  isTruncated?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;
@@ -32,6 +34,7 @@ export function Row({
   trailing,
   onPress,
   hasChevron = onPress !== undefined,
+  isTruncated = false,
   isDestructive = false,
   isDisabled,
   accessibilityLabel,
@@ -46,12 +49,16 @@ export function Row({
         <Text
           variant={leading ? 'bodyStrong' : 'body'}
           color={isDestructive ? 'error' : 'text'}
-          numberOfLines={2}
+          numberOfLines={isTruncated ? 1 : 2}
         >
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary">
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={isTruncated ? 1 : undefined}
+          >
             {subtitle}
           </Text>
         )}

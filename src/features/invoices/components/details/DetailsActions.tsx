@@ -17,7 +17,7 @@ export function DetailsActions({
     return (
       <>
         <Button
-          label={t('invoices.details.enterManually')}
+          label={t('upload.actions.enterManually')}
           onPress={details.openEditor}
         />
         <Button
