@@ -132,3 +132,36 @@ test('a file that could not be read can be entered by hand', async ({
 
   await expect(page.getByLabel('Total, €1,234.50')).toBeVisible();
 });
+
+test('a tag that is created from the picker is added to the invoice', async ({
+  page,
+  account,
+}) => {
+  await account.uploadInvoice(await createInvoicePdf());
+  await openInvoiceList(page, account.email);
+  await getInvoiceRows(page).click();
+
+  await getButton(page, 'Add tag').click();
+  await getButton(page, 'New tag').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Office');
+  await getButton(page, 'Create tag').click();
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, 'Change tags: Office')).toBeVisible();
+});
+
+test('a double tap enlarges the original', async ({ page, account }) => {
+  await account.uploadInvoice(await createInvoicePdf());
+  await openInvoiceList(page, account.email);
+  await getInvoiceRows(page).click();
+  await getButton(page, /^Total, /).click();
+  await getButton(page, 'Open the original').click();
+  await getButton(page, 'Zoom in').waitFor();
+  const highlight = page.getByRole('img', { name: 'Total on the page' });
+  const getWidth = async () => (await highlight.boundingBox())!.width;
+  const initialWidth = await getWidth();
+
+  await highlight.dblclick();
+
+  await expect.poll(getWidth).toBeGreaterThan(2 * initialWidth);
+});

@@ -1,3 +1,4 @@
+export { AmountRow } from './AmountRow';
 export { Avatar } from './Avatar';
 export { Button } from './Button';
 export type { Action } from './Button';

@@ -6,12 +6,10 @@ import { i18n } from '../../../../i18n';
 import type { Invoice, InvoiceStatus } from '../../../../services/api';
 import type { InvoiceListItem } from '../../../../services/data';
 import {
+  AmountRow,
   Avatar,
   Divider,
   Icon,
-  StatusChip,
-  Text,
-  Touchable,
 } from '../../../../shared/components/ui';
 import { useIsCramped } from '../../../../shared/hooks';
 import {
@@ -19,7 +17,7 @@ import {
   formatShortDate,
   joinDetails,
 } from '../../../../shared/utils';
-import { createStyles, radii, sizes, spacing } from '../../../../theme';
+import { createStyles, radii, sizes } from '../../../../theme';
 import type { Tone } from '../../../../theme';
 import {
   formatField,
@@ -79,63 +77,38 @@ function UnmemoizedInvoiceRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const isCramped = useIsCramped();
-  const title = getInvoiceTitle(invoice);
-  const subtitle = getSubtitle(invoice, omitsYear);
-  const amount =
-    invoice.total === null ? undefined : formatField(invoice, 'total');
-  const status = chipLabel ?? t(`common.statuses.${invoice.status}`);
   const isSelecting = isSelected !== undefined;
+  const checkbox = (
+    <View style={!isCramped && styles.checkbox}>
+      <Icon
+        name={isSelected ? 'check-circle' : 'checkbox-blank-circle-outline'}
+        size={26}
+        color={isSelected ? 'accent' : 'textSecondary'}
+      />
+    </View>
+  );
   return (
     <View style={[styles.card, isFirst && styles.first, isLast && styles.last]}>
       {!isFirst && <Divider />}
-      <Touchable
+      <AmountRow
         role={isSelecting ? 'checkbox' : 'button'}
         aria-checked={isSelected}
-        aria-label={[title, subtitle, amount, status]
-          .filter(Boolean)
-          .join(', ')}
+        leading={
+          isSelecting
+            ? checkbox
+            : !isCramped && <InvoiceAvatar invoice={invoice} />
+        }
+        title={getInvoiceTitle(invoice)}
+        subtitle={getSubtitle(invoice, omitsYear)}
+        amount={
+          invoice.total === null ? undefined : formatField(invoice, 'total')
+        }
+        chipLabel={chipLabel ?? t(`common.statuses.${invoice.status}`)}
+        chipTone={STATUS_TONES[invoice.status]}
         onPress={() => onPress(invoice)}
         onLongPress={onLongPress && (() => onLongPress(invoice))}
-        style={[styles.row, isSelected && styles.selected]}
-      >
-        {isSelecting && (
-          <View style={!isCramped && styles.checkbox}>
-            <Icon
-              name={
-                isSelected ? 'check-circle' : 'checkbox-blank-circle-outline'
-              }
-              size={26}
-              color={isSelected ? 'accent' : 'textSecondary'}
-            />
-          </View>
-        )}
-        {!isSelecting && !isCramped && <InvoiceAvatar invoice={invoice} />}
-        <View style={styles.lines}>
-          <View style={styles.line}>
-            <Text
-              variant="bodyStrong"
-              numberOfLines={isCramped ? 2 : 1}
-              style={styles.fill}
-            >
-              {title}
-            </Text>
-            <Text variant="bodyStrong" isTabular>
-              {amount}
-            </Text>
-          </View>
-          <View style={styles.line}>
-            <Text
-              variant="caption"
-              color="textSecondary"
-              numberOfLines={1}
-              style={styles.fill}
-            >
-              {subtitle}
-            </Text>
-            <StatusChip label={status} tone={STATUS_TONES[invoice.status]} />
-          </View>
-        </View>
-      </Touchable>
+        style={isSelected && styles.selected}
+      />
     </View>
   );
 }
@@ -163,16 +136,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
   selected: { backgroundColor: colors.accentTint },
   checkbox: { width: sizes.avatar, alignItems: 'center' },
-  lines: { flex: 1 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  fill: { flex: 1, minWidth: 0 },
 }));

@@ -1,0 +1,82 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../theme';
+import type { Tone } from '../../../theme';
+import { useIsCramped } from '../../hooks/useIsCramped';
+import { StatusChip } from './StatusChip';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import type { TouchableProps } from './Touchable';
+
+interface AmountRowProps extends TouchableProps {
+  leading?: ReactNode;
+  title: string;
+  subtitle: string;
+  subtitleLineCount?: number;
+  amount?: string | null;
+  chipLabel: string;
+  chipTone: Tone;
+}
+
+/** An invoice or an upload in a list. Its height does not depend on whether it has an amount. */
+export function AmountRow({
+  leading,
+  title,
+  subtitle,
+  subtitleLineCount = 1,
+  amount,
+  chipLabel,
+  chipTone,
+  style,
+  ...props
+}: AmountRowProps): ReactElement {
+  const isCramped = useIsCramped();
+  return (
+    <Touchable
+      aria-label={[title, subtitle, amount, chipLabel]
+        .filter(Boolean)
+        .join(', ')}
+      {...props}
+      style={[styles.row, style]}
+    >
+      {leading}
+      <View style={styles.fill}>
+        <View style={styles.line}>
+          <Text
+            variant="bodyStrong"
+            numberOfLines={isCramped ? 2 : 1}
+            style={styles.fill}
+          >
+            {title}
+          </Text>
+          <Text variant="bodyStrong" isTabular>
+            {amount}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={subtitleLineCount}
+            style={styles.fill}
+          >
+            {subtitle}
+          </Text>
+          <StatusChip label={chipLabel} tone={chipTone} />
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1, minWidth: 0 },
+});
