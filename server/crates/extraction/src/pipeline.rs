@@ -51,7 +51,7 @@ impl Analysis {
         models: &Models,
         options: &ExtractionOptions,
     ) -> ExtractedInvoice {
-        let table = read_table(&self.layout);
+        let table = read_table(&self.layout, &models.table);
         let mut invoice = decode_invoice(self, &table, models, options);
         apply_embedded_invoice(&self.embedded_xml, &self.layout, &mut invoice);
         invoice

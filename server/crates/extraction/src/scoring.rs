@@ -6,6 +6,7 @@ use hessboost::prelude::{BoostedModel, Iterations, ModelFormat};
 
 use crate::calibration::Calibration;
 use crate::features::{FeatureTable, Features};
+use crate::table::TableModel;
 
 /// A header field that has its own model.
 #[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
@@ -57,6 +58,7 @@ impl ScoredField {
 pub struct Models {
     /// In the order of `ScoredField::ALL`.
     pub scorers: Vec<BoostedModel>,
+    pub table: TableModel,
     pub calibration: Calibration,
 }
 
@@ -75,6 +77,10 @@ static EMBEDDED_MODELS: LazyLock<Models> = LazyLock::new(|| {
     };
     Models {
         scorers: files.into_iter().map(decode).collect(),
+        table: TableModel {
+            amounts: decode(include_bytes!("../models/item_amounts.bin")),
+            cells: decode(include_bytes!("../models/item_cells.bin")),
+        },
         calibration: toml::from_str(include_str!("../models/calibration.toml"))
             .expect("the embedded calibration is valid"),
     }

@@ -105,6 +105,6 @@ impl Amounts<'_> {
     }
 }
 
-fn exceeds_tolerance(computed: Decimal, printed: Decimal) -> bool {
+pub(crate) fn exceeds_tolerance(computed: Decimal, printed: Decimal) -> bool {
     (computed - printed).abs() > SUM_TOLERANCE
 }

@@ -9,5 +9,6 @@ pub mod report;
 pub mod scorer;
 pub mod similarity;
 pub mod synthetic;
+pub mod table;
 pub mod targets;
 pub mod trainer;

@@ -11,7 +11,7 @@ use tallyfold_training::corpus::{LabelledDocument, WordCache};
 use tallyfold_training::inspection::print_inspection;
 use tallyfold_training::report::print_report;
 use tallyfold_training::synthetic::generate_sample;
-use tallyfold_training::trainer::{Trainer, save_models};
+use tallyfold_training::trainer::{Scope, Trainer, save_models};
 
 const FIRST_EVALUATION_SEED: u64 = 1_000_000;
 
@@ -30,6 +30,9 @@ enum Command {
 struct TrainArguments {
     #[command(flatten)]
     corpus: CorpusArguments,
+    /// The models to train. The others keep their committed weights.
+    #[arg(long, value_enum, default_value_t = Scope::All)]
+    scope: Scope,
     /// The count of synthetic documents.
     #[arg(long, default_value_t = 12_000)]
     sample_count: u64,
@@ -115,7 +118,7 @@ fn run_inspect_command(arguments: InspectArguments) -> Result<()> {
 
 fn run_train_command(arguments: &TrainArguments) -> Result<()> {
     let documents = arguments.corpus.load_documents()?;
-    let trainer = Trainer::new(arguments.sample_count, &documents);
+    let trainer = Trainer::new(arguments.sample_count, &documents, arguments.scope)?;
     let mut models = trainer.train_models(|_| true)?;
     if !documents.is_empty() && arguments.fold_count > 0 {
         let folds = trainer.train_folds(arguments.fold_count)?;

@@ -4,7 +4,7 @@ use std::fs;
 use std::path::Path;
 
 use anyhow::{Context, Result};
-use hessboost::prelude::ModelFormat;
+use hessboost::prelude::{BoostedModel, ModelFormat};
 use rayon::prelude::*;
 use tallyfold_extraction::Analysis;
 use tallyfold_extraction::calibration::Calibration;
@@ -17,6 +17,7 @@ use crate::expected::{Expected, Label};
 use crate::report::evaluate_document;
 use crate::scorer::{Group, train_scorer};
 use crate::synthetic::generate_sample;
+use crate::table::TableTrainer;
 use crate::targets::match_candidates;
 
 /// The weight of a real layout relative to a synthetic sample. Its documents share it.
@@ -51,13 +52,23 @@ impl Example {
     }
 }
 
+/// The models to train. The others keep their committed weights.
+#[derive(Clone, Copy, PartialEq, clap::ValueEnum)]
+pub enum Scope {
+    All,
+    HeaderFields,
+    LineItems,
+}
+
 pub struct Trainer<'a> {
+    /// Empty when the header fields are out of scope.
     synthetic_examples: Vec<Example>,
+    table_trainer: Option<TableTrainer>,
     documents: &'a [LabelledDocument],
 }
 
 impl<'a> Trainer<'a> {
-    pub fn new(sample_count: u64, documents: &'a [LabelledDocument]) -> Self {
+    pub fn new(sample_count: u64, documents: &'a [LabelledDocument], scope: Scope) -> Result<Self> {
         let build_example = |seed| {
             let sample = generate_sample(seed);
             Example::new(
@@ -66,13 +77,21 @@ impl<'a> Trainer<'a> {
                 1.0,
             )
         };
-        Self {
-            synthetic_examples: (0..sample_count)
+        let example_count = if scope == Scope::LineItems {
+            0
+        } else {
+            sample_count
+        };
+        Ok(Self {
+            table_trainer: (scope != Scope::HeaderFields)
+                .then(|| TableTrainer::new(sample_count))
+                .transpose()?,
+            synthetic_examples: (0..example_count)
                 .into_par_iter()
                 .map(build_example)
                 .collect(),
             documents,
-        }
+        })
     }
 
     /// Trains uncalibrated models on the trainable documents that satisfy `is_included`.
@@ -82,6 +101,22 @@ impl<'a> Trainer<'a> {
             .iter()
             .filter(|document| document.entry.is_trainable() && is_included(document))
             .collect();
+        let committed = Models::get_embedded;
+        Ok(Models {
+            scorers: if self.synthetic_examples.is_empty() {
+                committed().scorers.clone()
+            } else {
+                self.train_scorers(&documents)?
+            },
+            table: match &self.table_trainer {
+                Some(trainer) => trainer.train_model(&documents)?,
+                None => committed().table.clone(),
+            },
+            calibration: Calibration::default(),
+        })
+    }
+
+    fn train_scorers(&self, documents: &[&LabelledDocument]) -> Result<Vec<BoostedModel>> {
         let build_example = |document: &&LabelledDocument| {
             let layout_size = documents
                 .iter()
@@ -110,14 +145,7 @@ impl<'a> Trainer<'a> {
             train_scorer(&groups.collect::<Vec<_>>())
                 .with_context(|| format!("cannot train the {} scorer", field.get_name()))
         };
-        let scorers = ScoredField::ALL
-            .into_par_iter()
-            .map(train_field)
-            .collect::<Result<_>>()?;
-        Ok(Models {
-            scorers,
-            calibration: Calibration::default(),
-        })
+        ScoredField::ALL.into_par_iter().map(train_field).collect()
     }
 
     /// Returns for each fold the models that have not seen its layouts, all calibrated on the
@@ -151,6 +179,12 @@ pub fn save_models(models: &Models, directory: &Path) -> Result<()> {
             directory.join(format!("{}.bin", field.get_name())),
             ModelFormat::Binary,
         )?;
+    }
+    for (name, model) in [
+        ("item_amounts.bin", &models.table.amounts),
+        ("item_cells.bin", &models.table.cells),
+    ] {
+        model.save(directory.join(name), ModelFormat::Binary)?;
     }
     Ok(fs::write(
         directory.join("calibration.toml"),

@@ -1,81 +1,84 @@
-//! Reads the line items.
+//! Reads line items, from ruled tables to till receipts.
+//!
+//! One model scores each number as the amount of an item. Arithmetic then chooses among the likely
+//! sets of amounts, and a second model finds each amount's description, quantity and unit price.
+
+mod amount_features;
+mod cell_features;
+mod cells;
+mod grid;
+mod headers;
+mod items;
+mod model;
+mod products;
+mod readings;
+mod rows;
+mod sums;
 
 use std::ops::Range;
 
 use rust_decimal::Decimal;
 
-use crate::candidates::AmountRole;
-use crate::layout::{Layout, Row, Token, join_tokens};
-use crate::{LineItem, LineItemKind};
+use crate::LineItem;
+use crate::layout::Layout;
+use readings::Reading;
 
-#[derive(Debug, Clone, Default)]
-pub struct Table {
-    items: Vec<LineItem>,
-    row_range: Range<usize>,
+pub use amount_features::describe_amounts;
+pub use cell_features::describe_cells;
+pub use cells::{Cell, CellRole, list_cells};
+pub use grid::{Figure, Grid};
+pub use model::TableModel;
+
+/// The plausible readings of a document's line items.
+pub struct Table<'a> {
+    grid: Grid<'a>,
+    model: &'a TableModel,
+    /// The most probable first; never empty.
+    readings: Vec<Reading>,
 }
 
-/// Reads each row that ends with an amount, up to the first summary row.
-pub fn read_table(layout: &Layout) -> Table {
-    let mut table = Table::default();
-    for (row_index, row) in layout.rows.iter().enumerate() {
-        let Some(item) = read_item(row) else { continue };
-        match AmountRole::classify(&row.segments[0].tokens) {
-            AmountRole::Unrelated => {}
-            AmountRole::Unknown
-            | AmountRole::Payment
-            | AmountRole::Surcharge
-            | AmountRole::Discount => {
-                let start = if table.items.is_empty() {
-                    row_index
-                } else {
-                    table.row_range.start
-                };
-                table.row_range = start..row_index + 1;
-                table.items.push(item);
-            }
-            _ if table.items.is_empty() => {}
-            _ => break,
-        }
+pub fn read_table<'a>(layout: &'a Layout, model: &'a TableModel) -> Table<'a> {
+    let grid = Grid::new(layout);
+    let probabilities = model.score_amounts(&describe_amounts(&grid));
+    let readings = readings::list_readings(&grid, &probabilities);
+    Table {
+        grid,
+        model,
+        readings,
     }
-    table
 }
 
-fn read_item(row: &Row) -> Option<LineItem> {
-    let number = row
-        .iter_tokens()
-        .filter_map(Token::get_number)
-        .rfind(|number| number.is_monetary())?;
-    let segment = row
-        .segments
-        .iter()
-        .find(|segment| segment.tokens.iter().any(Token::is_word))?;
-    let description = join_tokens(&segment.tokens);
-    Some(LineItem {
-        kind: LineItemKind::Item,
-        description,
-        quantity: None,
-        unit_price: None,
-        amount: number.value,
-    })
-}
-
-impl Table {
-    /// Returns the plausible sums of the items with their probabilities, the most probable first.
+impl Table<'_> {
+    /// Returns each plausible sum of the items with its probability, the most probable first.
     pub fn list_sums(&self) -> Vec<(Decimal, f32)> {
-        let sum = self
-            .items
+        let total_weight: f32 = self.readings.iter().map(Reading::compute_weight).sum();
+        let readings = self
+            .readings
             .iter()
-            .map(|item| item.amount)
-            .reduce(|sum, amount| sum + amount);
-        sum.map(|sum| (sum, 0.5)).into_iter().collect()
+            .filter(|reading| !reading.amounts.is_empty());
+        readings
+            .map(|reading| (reading.sum, reading.compute_weight() / total_weight))
+            .collect()
     }
 
-    /// Returns the reading whose sum is one of `targets`, or else the most probable reading.
-    pub fn select_items(&self, _targets: &[Decimal]) -> Vec<LineItem> {
-        self.items.clone()
-    }
-
+    /// Returns the rows from the first to the last amount of the most probable reading.
     pub fn get_row_range(&self) -> Range<usize> {
-        self.row_range.clone()
+        let amounts = self.readings[0].amounts.iter();
+        let mut rows = amounts.map(|amount| self.grid.figures[amount.figure_index].row_index);
+        rows.next()
+            .map_or(0..0, |first| first..rows.next_back().unwrap_or(first) + 1)
+    }
+
+    /// Returns the items of the most probable reading whose sum has the magnitude of one of
+    /// `targets`. If no plausible reading has such a sum, returns the most probable items.
+    pub fn select_items(&self, targets: &[Decimal]) -> Vec<LineItem> {
+        let matches_target =
+            |reading: &&Reading| targets.iter().any(|&target| reading.has_sum(target));
+        let reading = self
+            .readings
+            .iter()
+            .find(matches_target)
+            .unwrap_or(&self.readings[0]);
+        items::build_items(&self.grid, self.model, &reading.amounts)
     }
 }

@@ -1,0 +1,83 @@
+//! The tokens around each item's amount, which can be its description, quantity or unit price.
+
+use super::grid::Grid;
+use crate::layout::{Segment, Token};
+
+const MAX_ROWS_ABOVE: isize = 4;
+const MAX_ROWS_BELOW: isize = 4;
+/// Bounds the work for each row.
+const MAX_ROW_TOKEN_COUNT: usize = 48;
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+pub enum CellRole {
+    Other,
+    Description,
+    Quantity,
+    UnitPrice,
+}
+
+impl CellRole {
+    pub const ALL: [Self; 4] = [
+        Self::Other,
+        Self::Description,
+        Self::Quantity,
+        Self::UnitPrice,
+    ];
+}
+
+/// A token paired with an item. A token between two amounts is paired with both items.
+pub struct Cell<'a> {
+    pub item_index: usize,
+    pub row_index: usize,
+    pub segment: &'a Segment,
+    pub token_index: usize,
+}
+
+impl<'a> Cell<'a> {
+    pub fn get_token(&self) -> &'a Token {
+        &self.segment.tokens[self.token_index]
+    }
+}
+
+/// `figure_indices` holds the amount of each item, in distinct rows and in reading order.
+/// The cells are ordered by item, then in reading order.
+pub fn list_cells<'a>(grid: &Grid<'a>, figure_indices: &[usize]) -> Vec<Cell<'a>> {
+    let amount_rows: Vec<usize> = figure_indices
+        .iter()
+        .map(|&index| grid.figures[index].row_index)
+        .collect();
+    let mut cells = Vec::new();
+    for (item_index, &amount_row) in amount_rows.iter().enumerate() {
+        let find_free_row = |offset: isize| {
+            let row_index = grid.find_nearby_row(amount_row, offset)?;
+            amount_rows
+                .binary_search(&row_index)
+                .is_err()
+                .then_some(row_index)
+        };
+        let first_row = (1..=MAX_ROWS_ABOVE)
+            .map_while(|offset| find_free_row(-offset))
+            .last();
+        let last_row = (1..=MAX_ROWS_BELOW).map_while(find_free_row).last();
+        for row_index in first_row.unwrap_or(amount_row)..=last_row.unwrap_or(amount_row) {
+            let row_cells = grid.layout.rows[row_index]
+                .segments
+                .iter()
+                .flat_map(|segment| {
+                    (0..segment.tokens.len()).map(move |token_index| Cell {
+                        item_index,
+                        row_index,
+                        segment,
+                        token_index,
+                    })
+                });
+            let amount = grid.figures[figure_indices[item_index]].token;
+            cells.extend(
+                row_cells
+                    .filter(|cell| !std::ptr::eq(cell.get_token(), amount))
+                    .take(MAX_ROW_TOKEN_COUNT),
+            );
+        }
+    }
+    cells
+}
