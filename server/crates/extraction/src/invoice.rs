@@ -5,6 +5,8 @@ use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
 use tallyfold_document::Rect;
 
+use crate::learning::PrintedValue;
+
 #[derive(Debug, Clone, Default, PartialEq, Serialize, Deserialize)]
 pub struct ExtractionOptions {
     /// The uploader's ISO 4217 default currency. It resolves a shared symbol such as `$`, and is
@@ -104,6 +106,12 @@ pub struct ExtractedInvoice {
     pub tax_lines: Vec<TaxLine>,
     /// The most specific identifier first.
     pub vendor_identifiers: Vec<VendorIdentifier>,
+    /// The candidates for the header fields, from which a vendor's profile learns and chooses.
+    #[serde(default)]
+    pub printed_values: Vec<PrintedValue>,
+    /// The keys of the candidates for the vendor's name.
+    #[serde(default)]
+    pub printed_name_keys: Vec<String>,
 }
 
 impl ExtractedInvoice {

@@ -9,6 +9,7 @@ mod electronic;
 pub mod features;
 mod invoice;
 pub mod layout;
+pub mod learning;
 mod parties;
 mod pipeline;
 pub mod scoring;
@@ -24,5 +25,6 @@ pub use invoice::{
     ExtractedInvoice, ExtractionOptions, Field, LineItem, LineItemKind, Location, TaxLine,
     VendorIdentifier,
 };
+pub use learning::{Correction, VendorProfile};
 pub use pipeline::{Analysis, extract_invoice};
 pub use status::{Amounts, CONFIDENCE_THRESHOLD, ReviewReason, Status, decide_status};

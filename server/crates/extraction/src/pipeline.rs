@@ -9,6 +9,7 @@ use crate::decoding::decode_invoice;
 use crate::electronic::apply_embedded_invoice;
 use crate::features::Features;
 use crate::layout::Layout;
+use crate::learning::record_candidates;
 use crate::scoring::Models;
 use crate::table::read_table;
 use crate::{ExtractedInvoice, ExtractionOptions};
@@ -53,6 +54,9 @@ impl Analysis {
     ) -> ExtractedInvoice {
         let table = read_table(&self.layout, &models.table);
         let mut invoice = decode_invoice(self, &table, models, options);
+        if invoice.is_invoice() {
+            record_candidates(self, &mut invoice);
+        }
         apply_embedded_invoice(&self.embedded_xml, &self.layout, &mut invoice);
         invoice
     }

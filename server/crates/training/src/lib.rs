@@ -4,6 +4,7 @@ pub mod calibration;
 pub mod corpus;
 pub mod expected;
 pub mod inspection;
+pub mod learning;
 pub mod metrics;
 pub mod report;
 pub mod scorer;

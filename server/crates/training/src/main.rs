@@ -1,4 +1,4 @@
-//! The `train`, `evaluate` and `inspect` commands.
+//! The commands that train, evaluate and inspect the models.
 
 use std::fs;
 use std::path::PathBuf;
@@ -9,6 +9,7 @@ use tallyfold_document::OcrSettings;
 use tallyfold_extraction::scoring::Models;
 use tallyfold_training::corpus::{LabelledDocument, WordCache};
 use tallyfold_training::inspection::print_inspection;
+use tallyfold_training::learning::measure_learning;
 use tallyfold_training::report::print_report;
 use tallyfold_training::synthetic::generate_sample;
 use tallyfold_training::trainer::{Scope, Trainer, save_models};
@@ -22,6 +23,8 @@ enum Command {
     Train(TrainArguments),
     /// Measures the committed models on labelled directories.
     Evaluate(EvaluateArguments),
+    /// Corrects each layout's first document and measures the effect on its other documents.
+    MeasureLearning(CorpusArguments),
     /// Prints the rows, the probable candidates and the result for one document.
     Inspect(InspectArguments),
 }
@@ -105,6 +108,7 @@ fn main() -> Result<()> {
     match Command::parse() {
         Command::Train(arguments) => run_train_command(&arguments),
         Command::Evaluate(arguments) => run_evaluate_command(&arguments),
+        Command::MeasureLearning(arguments) => run_learning_command(&arguments),
         Command::Inspect(arguments) => run_inspect_command(arguments),
     }
 }
@@ -163,6 +167,18 @@ fn run_evaluate_command(arguments: &EvaluateArguments) -> Result<()> {
         false,
     );
     print_report("All", documents.iter(), select_models, false);
+    Ok(())
+}
+
+fn run_learning_command(arguments: &CorpusArguments) -> Result<()> {
+    let documents = arguments.load_documents()?;
+    for (title, is_holdout) in [("Outside the holdout", false), ("Holdout", true)] {
+        let report = measure_learning(
+            select_split(&documents, is_holdout),
+            arguments.prints_errors && !is_holdout,
+        );
+        println!("{title}\n{}", serde_json::to_string(&report)?);
+    }
     Ok(())
 }
 

@@ -5,6 +5,7 @@ use std::sync::LazyLock;
 
 use chrono::NaiveDate;
 use regex::{Captures, Regex};
+use serde::{Deserialize, Serialize};
 
 use crate::vocabulary::find_month;
 
@@ -13,7 +14,8 @@ const MONTH_NAME: &str = "([A-Za-zÀ-ÿ]{3,10})";
 const ORDINAL_SUFFIX: &str = "(?:st|nd|rd|th|ST|ND|RD|TH|er|º|°)?";
 const YEAR: &str = "((?:19|20)[0-9]{2}|[0-9]{2})";
 
-#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize)]
+#[serde(rename_all = "snake_case")]
 pub enum DateOrder {
     DayFirst,
     MonthFirst,

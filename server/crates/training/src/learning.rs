@@ -1,0 +1,168 @@
+//! Measures what correcting each layout's first document does to the layout's other documents.
+
+use std::collections::{HashMap, HashSet};
+
+use serde::Serialize;
+use tallyfold_extraction::learning::{Correction, VendorProfile};
+use tallyfold_extraction::scoring::Models;
+use tallyfold_extraction::{ExtractedInvoice, ExtractionOptions, VendorIdentifier};
+
+use crate::corpus::LabelledDocument;
+use crate::expected::{Expected, Label};
+use crate::metrics::Outcome;
+
+/// The counts are over the documents that were not corrected.
+#[derive(Debug, Default, PartialEq, Serialize)]
+#[serde(rename_all = "camelCase")]
+pub struct LearningReport {
+    pub corrected_documents: usize,
+    pub other_documents: usize,
+    pub recognized_documents: usize,
+    pub field_errors_before: usize,
+    pub field_errors_after: usize,
+    pub right_fields_made_wrong: usize,
+    pub parsed_before: usize,
+    pub parsed_after: usize,
+    pub undetected_errors_before: usize,
+    pub undetected_errors_after: usize,
+}
+
+/// The vendors of one workspace, each recognized by any of its identifiers.
+#[derive(Default)]
+struct Workspace {
+    profiles: Vec<VendorProfile>,
+    profile_indices: HashMap<VendorIdentifier, usize>,
+}
+
+impl Workspace {
+    fn find_profile_index(&self, invoice: &ExtractedInvoice) -> Option<usize> {
+        let mut identifiers = invoice.vendor_identifiers.iter();
+        identifiers.find_map(|identifier| self.profile_indices.get(identifier).copied())
+    }
+
+    fn learn(&mut self, invoice: &ExtractedInvoice, correction: &Correction) {
+        let index = self.find_profile_index(invoice).unwrap_or_else(|| {
+            self.profiles.push(VendorProfile::default());
+            self.profiles.len() - 1
+        });
+        self.profiles[index].learn(invoice, correction);
+        for identifier in &invoice.vendor_identifiers {
+            self.profile_indices
+                .entry(identifier.clone())
+                .or_insert(index);
+        }
+    }
+}
+
+/// All layouts share one workspace, so that a profile can also harm another vendor.
+pub fn measure_learning<'a>(
+    documents: impl Iterator<Item = &'a LabelledDocument>,
+    prints_errors: bool,
+) -> LearningReport {
+    let extract = |document: &LabelledDocument| {
+        document
+            .analysis
+            .extract_invoice(Models::get_embedded(), &ExtractionOptions::default())
+    };
+    let mut layouts = HashSet::new();
+    let (first_documents, other_documents): (Vec<&LabelledDocument>, Vec<_>) = documents
+        .filter(|document| document.entry.expected.is_invoice)
+        .partition(|document| layouts.insert(&document.entry.layout));
+    let mut workspace = Workspace::default();
+    for document in &first_documents {
+        let invoice = extract(document);
+        workspace.learn(
+            &invoice,
+            &build_correction(&invoice, &document.entry.expected),
+        );
+    }
+    let mut report = LearningReport {
+        corrected_documents: first_documents.len(),
+        ..LearningReport::default()
+    };
+    for document in other_documents {
+        let mut invoice = extract(document);
+        let before = Outcome::compare(&document.entry.expected, &invoice);
+        if let Some(index) = workspace.find_profile_index(&invoice) {
+            workspace.profiles[index].apply(&mut invoice);
+            report.recognized_documents += 1;
+        }
+        let after = Outcome::compare(&document.entry.expected, &invoice);
+        report.add_document(&before, &after);
+        for field in after
+            .fields
+            .iter()
+            .filter(|field| prints_errors && !field.is_correct)
+        {
+            println!(
+                "{} {}: {}",
+                document.entry.file,
+                field.get_name(),
+                field.comparison
+            );
+        }
+    }
+    report
+}
+
+impl LearningReport {
+    fn add_document(&mut self, before: &Outcome, after: &Outcome) {
+        let has_undetected_error = |outcome: &Outcome| {
+            outcome.is_parsed()
+                && outcome
+                    .fields
+                    .iter()
+                    .any(|field| field.is_critical() && !field.is_correct)
+        };
+        self.other_documents += 1;
+        self.parsed_before += usize::from(before.is_parsed());
+        self.parsed_after += usize::from(after.is_parsed());
+        self.undetected_errors_before += usize::from(has_undetected_error(before));
+        self.undetected_errors_after += usize::from(has_undetected_error(after));
+        for (before, after) in before.fields.iter().zip(&after.fields) {
+            self.field_errors_before += usize::from(!before.is_correct);
+            self.field_errors_after += usize::from(!after.is_correct);
+            self.right_fields_made_wrong += usize::from(before.is_correct && !after.is_correct);
+        }
+    }
+}
+
+/// Returns what a user saves who replaces each wrong value and leaves the others.
+fn build_correction(invoice: &ExtractedInvoice, expected: &Expected) -> Correction {
+    fn select_value<T: Clone>(is_wrong: bool, label: &Label<T>, extracted: Option<T>) -> Option<T> {
+        if is_wrong {
+            label.get_value().cloned()
+        } else {
+            extracted
+        }
+    }
+    let fields = Outcome::compare(expected, invoice).fields;
+    let is_wrong = |name: &str| {
+        fields
+            .iter()
+            .any(|field| field.get_name() == name && !field.is_correct)
+    };
+    let extracted = Correction::from(invoice);
+    Correction {
+        vendor_name: select_value(
+            is_wrong("vendor_name"),
+            &expected.vendor_name,
+            extracted.vendor_name,
+        ),
+        invoice_number: select_value(
+            is_wrong("invoice_number"),
+            &expected.invoice_number,
+            extracted.invoice_number,
+        ),
+        invoice_date: select_value(
+            is_wrong("invoice_date"),
+            &expected.invoice_date,
+            extracted.invoice_date,
+        ),
+        due_date: select_value(is_wrong("due_date"), &expected.due_date, extracted.due_date),
+        currency: select_value(is_wrong("currency"), &expected.currency, extracted.currency),
+        subtotal: select_value(is_wrong("subtotal"), &expected.subtotal, extracted.subtotal),
+        tax: select_value(is_wrong("tax"), &expected.tax, extracted.tax),
+        total: select_value(is_wrong("total"), &expected.total, extracted.total),
+    }
+}
