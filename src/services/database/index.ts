@@ -2,6 +2,6 @@ export type { InvoiceFilter } from './invoiceFilter';
 export * from './invoiceReads';
 export * from './invoiceSums';
 export * from './invoiceWrites';
-export { migrateDatabase } from './migrations';
+export { prepareDatabase } from './migrations';
 export { createQueryClient, queryKeys, refreshQueries } from './queryCache';
 export * from './workspaceRepository';

@@ -15,7 +15,7 @@ import {
   type InvoiceSort,
   listInvoices,
   listTopVendors,
-  migrateDatabase,
+  prepareDatabase,
   replaceWorkspaces,
   saveInvoiceIfNewer,
   saveInvoices,
@@ -27,7 +27,7 @@ const MARCH = { from: '2026-03-01', to: '2026-03-31' };
 
 async function createDatabase(invoices: Partial<Invoice>[]) {
   const database = await openTestDatabase();
-  await migrateDatabase(database);
+  await prepareDatabase(database);
   await replaceWorkspaces(database, [
     createWorkspace(),
     createWorkspace({ id: 'workspace-2' }),
@@ -323,6 +323,6 @@ test('deleting an invoice also deletes its content', async () => {
 
 test('migrating a current database keeps its rows', async () => {
   const database = await createDatabase([{ id: 'a' }]);
-  await migrateDatabase(database);
+  await prepareDatabase(database);
   expect(await findInvoice(database, 'a')).not.toBeNull();
 });

@@ -4,7 +4,6 @@ import { fromHundredths } from '../../shared/utils/money';
 import type { DateRange } from '../../shared/utils/periods';
 import type { SqlExecutor } from '../device';
 import { buildFilterCondition, type InvoiceFilter } from './invoiceFilter';
-import { countInvoices } from './invoiceReads';
 
 export interface CurrencyTotal {
   currency: string;
@@ -16,17 +15,22 @@ export interface CurrencyTotal {
 export type SumInterval = 'month' | 'day';
 
 export interface IntervalTotals {
+  /** Counts every matching invoice, also those that add nothing to the sums. */
+  invoiceCount: number;
   /** The most used currency comes first. */
   currencies: CurrencyTotal[];
   /** Keyed by `yyyy-MM` or `yyyy-MM-dd`. */
   intervals: Record<string, CurrencyTotal[]>;
 }
 
-export interface InvoiceTotals {
-  /** Counts every matching invoice, also those that add nothing to the sums. */
-  invoiceCount: number;
-  currencies: CurrencyTotal[];
-  months: Record<string, CurrencyTotal[]>;
+export interface InvoiceTotals extends Omit<IntervalTotals, 'intervals'> {
+  months: IntervalTotals['intervals'];
+}
+
+/** `total` and `tax` are in hundredths here. */
+interface IntervalRow extends CurrencyTotal {
+  intervalKey: string;
+  isSummed: number;
 }
 
 export interface VendorTotal {
@@ -72,28 +76,38 @@ export async function sumInvoicesByInterval(
   interval: SumInterval,
 ): Promise<IntervalTotals> {
   const condition = buildFilterCondition(workspaceId, filter);
-  const rows = await executor.execute<CurrencyTotal & { intervalKey: string }>(
+  const rows = await executor.execute<IntervalRow>(
     `SELECT substr(effective_date, 1, ${
       INTERVAL_KEY_LENGTHS[interval]
-    }) AS intervalKey, currency,
+    }) AS intervalKey,
+       currency, ${IS_SUMMED} AS isSummed, SUM(invoice_count) AS invoiceCount,
        ${buildSum('total_hundredths')} AS total, ${buildSum(
       'tax_hundredths',
-    )} AS tax,
-       COUNT(*) AS invoiceCount
-     FROM invoices WHERE ${condition.sql} AND ${IS_SUMMED}
-     GROUP BY intervalKey, currency ORDER BY intervalKey, invoiceCount DESC, currency`,
+    )} AS tax
+     FROM (
+       SELECT effective_date, currency, status, COUNT(*) AS invoice_count,
+         SUM(total_hundredths) AS total_hundredths, SUM(tax_hundredths) AS tax_hundredths
+       FROM invoices INDEXED BY invoice_amounts_by_date WHERE ${condition.sql}
+       GROUP BY effective_date, currency, status
+     )
+     GROUP BY intervalKey, currency, isSummed
+     ORDER BY intervalKey, invoiceCount DESC, currency`,
     condition.parameters,
   );
   const intervals: IntervalTotals['intervals'] = {};
-  for (const { intervalKey, ...row } of rows) {
+  for (const { intervalKey, currency, total, tax, invoiceCount } of rows.filter(
+    row => row.isSummed,
+  )) {
     intervals[intervalKey] ??= [];
     intervals[intervalKey].push({
-      ...row,
-      total: fromHundredths(row.total),
-      tax: fromHundredths(row.tax),
+      currency,
+      total: fromHundredths(total),
+      tax: fromHundredths(tax),
+      invoiceCount,
     });
   }
   return {
+    invoiceCount: rows.reduce((count, row) => count + row.invoiceCount, 0),
     currencies: sumByCurrency(Object.values(intervals).flat()),
     intervals,
   };
@@ -104,14 +118,13 @@ export async function getInvoiceTotals(
   workspaceId: string,
   filter: InvoiceFilter,
 ): Promise<InvoiceTotals> {
-  const { currencies, intervals } = await sumInvoicesByInterval(
+  const { intervals, ...totals } = await sumInvoicesByInterval(
     executor,
     workspaceId,
     filter,
     'month',
   );
-  const invoiceCount = await countInvoices(executor, workspaceId, filter);
-  return { invoiceCount, currencies, months: intervals };
+  return { ...totals, months: intervals };
 }
 
 /** Returns each currency's `limit` largest vendors, under the name on their latest invoice. */

@@ -37,6 +37,11 @@ const MIGRATIONS: string[][] = [
       search_text TEXT NOT NULL
     )`,
     `CREATE INDEX invoices_by_date ON invoices (workspace_id, effective_date, created_at_ms, id)`,
+    // These two follow the sums' GROUP BY clauses and cover their columns, which avoids a sort.
+    `CREATE INDEX invoice_amounts_by_date ON invoices
+      (workspace_id, effective_date, currency, status, total_hundredths, tax_hundredths)`,
+    `CREATE INDEX invoice_amounts_by_vendor ON invoices
+      (workspace_id, currency, vendor_key, effective_date, status, total_hundredths, vendor_name)`,
     `CREATE INDEX invoices_by_status ON invoices (status)`,
     // A separate table keeps the rows that searches and sums scan small.
     `CREATE TABLE invoice_payloads (
@@ -52,7 +57,12 @@ const MIGRATIONS: string[][] = [
   ],
 ];
 
-export async function migrateDatabase(database: Database): Promise<void> {
+/** Holds the searched table of about 20,000 invoices; SQLite's default is 2,000 KiB. */
+const PAGE_CACHE_KIB = 16_000;
+
+/** Configures the connection and applies the migrations that the database lacks. */
+export async function prepareDatabase(database: Database): Promise<void> {
+  await database.execute(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   const [{ user_version: currentVersion }] = await database.execute<{
     user_version: number;
   }>('PRAGMA user_version');

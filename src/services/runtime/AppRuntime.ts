@@ -5,7 +5,7 @@ import type { AppConfig } from '../../config';
 import type { Session, User, Workspace } from '../api';
 import {
   listWorkspaces,
-  migrateDatabase,
+  prepareDatabase,
   replaceWorkspaces,
 } from '../database';
 import type { DeviceServices } from '../device';
@@ -45,7 +45,7 @@ export class AppRuntime {
     const [session] = await Promise.all([
       sessionStore.loadSession(),
       preferences.loadPreferences(),
-      migrateDatabase(database),
+      prepareDatabase(database),
     ]);
     this.subscribeToActivity();
     const workspaces = await listWorkspaces(database);
