@@ -1,0 +1,113 @@
+use serde_json::{Value, json};
+
+use crate::support::*;
+
+/// Returns an original and its suspected copy.
+async fn create_duplicates(user: &TestUser) -> (Value, Value) {
+    let original = user.create_invoice(&FakeFile::new().with_number("INV-0042")).await;
+    (original, user.create_invoice(&FakeFile::new().with_number("inv 0042")).await)
+}
+
+#[tokio::test]
+async fn the_same_vendor_total_and_number_goes_to_review() {
+    let app = TestApp::start().await;
+
+    let (original, copy) = create_duplicates(&app.create_user().await).await;
+
+    assert_eq!([&copy["status"], &copy["reviewReasons"]], [&json!("needs_review"), &json!(["possible_duplicate"])]);
+    assert_eq!(copy["duplicateOfId"], original["id"]);
+}
+
+#[tokio::test]
+async fn without_a_number_the_same_date_is_a_duplicate() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    let original = user.create_invoice(&FakeFile::new()).await;
+
+    let receipt = user.create_invoice(&FakeFile::new().with(|invoice| invoice.invoice_number.value = None)).await;
+
+    assert_eq!(receipt["duplicateOfId"], original["id"]);
+}
+
+#[tokio::test]
+async fn one_differing_value_is_no_duplicate() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    let build_copy = || FakeFile::new().with_number("42");
+    user.create_invoice(&build_copy()).await;
+    let files = [
+        build_copy().with_number("43"),
+        build_copy().with_vendor("Other Ltd", &[]),
+        build_copy().with(|invoice| invoice.currency = build_field("USD")),
+        build_copy().with(|invoice| invoice.total = build_field("119.01")),
+        build_copy().with(|invoice| {
+            invoice.invoice_number.value = None;
+            invoice.invoice_date = build_field("2026-03-05");
+        }),
+    ];
+
+    for file in files {
+        assert_eq!(user.create_invoice(&file).await["duplicateOfId"], Value::Null, "{file:?}");
+    }
+}
+
+#[tokio::test]
+async fn keeping_both_clears_the_suspicion() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    let (_, copy) = create_duplicates(&user).await;
+
+    let kept = user.post_action(&copy, "keep-duplicate").await.expect_status(200);
+
+    assert_eq!([&kept["status"], &kept["duplicateOfId"]], [&json!("parsed"), &Value::Null]);
+}
+
+#[tokio::test]
+async fn keeping_both_leaves_other_reasons_for_review() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    user.create_invoice(&FakeFile::new().with_number("42")).await;
+    let copy = user.create_invoice(&FakeFile::new().with_number("42").with(|invoice| invoice.tax.confidence = 0.1)).await;
+
+    let kept = user.post_action(&copy, "keep-duplicate").await.expect_status(200);
+
+    assert_eq!([&kept["status"], &kept["reviewReasons"]], [&json!("needs_review"), &json!(["low_confidence"])]);
+}
+
+#[tokio::test]
+async fn deleting_the_original_clears_the_suspicion_on_every_device() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    let (original, _) = create_duplicates(&user).await;
+    let page = user.sync("").await.expect_status(200);
+
+    user.delete_invoice(&original).await;
+
+    let copy = &user.sync_after(&page).await.expect_status(200)["invoices"][0];
+    assert_eq!([&copy["status"], &copy["duplicateOfId"]], [&json!("parsed"), &Value::Null]);
+}
+
+#[tokio::test]
+async fn restoring_the_original_restores_the_suspicion() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    let (original, copy) = create_duplicates(&user).await;
+    user.delete_invoice(&original).await;
+
+    user.post_action(&original, "restore").await.expect_status(200);
+
+    let copy = user.reload_invoice(&copy).await;
+    assert_eq!([&copy["status"], &copy["duplicateOfId"]], [&json!("needs_review"), &original["id"]]);
+}
+
+#[tokio::test]
+async fn an_edit_keeps_the_suspicion_only_while_the_values_match() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    let (original, copy) = create_duplicates(&user).await;
+
+    let still_matching = user.edit_invoice(&copy, json!({ "dueDate": null })).await.expect_status(200);
+    let different = user.edit_invoice(&still_matching, json!({ "invoiceNumber": "43" })).await.expect_status(200);
+
+    assert_eq!([&still_matching["duplicateOfId"], &different["duplicateOfId"]], [&original["id"], &Value::Null]);
+}
