@@ -5,6 +5,7 @@ use std::time::{Duration, SystemTime};
 
 use apalis::prelude::*;
 use apalis_postgres::{Config, PostgresStorage};
+use tokio::task::JoinSet;
 use tokio_util::sync::CancellationToken;
 use uuid::Uuid;
 
@@ -25,25 +26,32 @@ const RESTART_DELAY: Duration = Duration::from_secs(1);
 const MAX_FAILURE_COUNT: u32 = 30;
 
 pub async fn run_queues(state: Arc<AppState>, shutdown: CancellationToken) {
-    tokio::join!(
-        supervise_worker(&state, Queue::Text, TEXT_CONCURRENCY, &shutdown),
-        supervise_worker(&state, Queue::Scan, SCAN_CONCURRENCY, &shutdown),
-        supervise_worker(
-            &state,
-            Queue::Image,
-            state.config.ocr_process_count.get() + 1,
-            &shutdown
-        ),
-        supervise_worker(&state, Queue::Background, BACKGROUND_CONCURRENCY, &shutdown),
-    );
+    let queues = [
+        (Queue::Text, TEXT_CONCURRENCY),
+        (Queue::Scan, SCAN_CONCURRENCY),
+        (Queue::Image, state.config.ocr_process_count.get() + 1),
+        (Queue::Background, BACKGROUND_CONCURRENCY),
+    ];
+    // A worker queries its queue whenever its task wakes, so workers that shared a task would keep
+    // each other querying without pause.
+    let mut workers = JoinSet::new();
+    for (queue, concurrency) in queues {
+        workers.spawn(supervise_worker(
+            state.clone(),
+            queue,
+            concurrency,
+            shutdown.clone(),
+        ));
+    }
+    workers.join_all().await;
 }
 
 /// A database error ends an apalis worker, so this function starts another until `shutdown`.
 async fn supervise_worker(
-    state: &Arc<AppState>,
+    state: Arc<AppState>,
     queue: Queue,
     concurrency: usize,
-    shutdown: &CancellationToken,
+    shutdown: CancellationToken,
 ) {
     while !shutdown.is_cancelled() {
         if let Err(error) = run_worker(state.clone(), queue, concurrency, shutdown.clone()).await {

@@ -40,11 +40,15 @@ fn list_protected_operations() -> Vec<Operation> {
             let content = &operation["requestBody"]["content"];
             let reference = content["application/json"]["schema"]["$ref"].as_str();
             let schema = reference.and_then(|reference| document.pointer(&reference[1..]));
-            let required_keys = schema.map(|schema| schema["required"].clone()).unwrap_or_default();
+            let required_keys = schema
+                .map(|schema| schema["required"].clone())
+                .unwrap_or_default();
             operations.push(Operation {
                 method: method.to_uppercase().parse().unwrap(),
                 path: path.clone(),
-                has_workspace_parameter: operation["parameters"].to_string().contains("\"workspaceId\""),
+                has_workspace_parameter: operation["parameters"]
+                    .to_string()
+                    .contains("\"workspaceId\""),
                 is_multipart: content.get("multipart/form-data").is_some(),
                 body_keys: serde_json::from_value(required_keys).unwrap_or_default(),
             });
@@ -66,7 +70,10 @@ impl Resources {
         let owner = app.create_user().await;
         let invoice_id = get_id(&owner.create_invoice(&FakeFile::new()).await);
         let invitations_path = format!("/workspaces/{}/invitations", owner.workspace_id);
-        let invitation = owner.post(&invitations_path, json!({ "email": "guest@example.com" })).await.expect_status(201);
+        let invitation = owner
+            .post(&invitations_path, json!({ "email": "guest@example.com" }))
+            .await
+            .expect_status(201);
         let ids_by_collection = HashMap::from([
             ("workspaces", owner.workspace_id),
             ("invoices", invoice_id),
@@ -79,19 +86,30 @@ impl Resources {
             "addTagIds": [], "removeTagIds": [], "name": "Name", "color": "#112233",
             "email": "other@example.com", "store": "app_store", "receipt": "receipt",
         });
-        Self { owner, ids_by_collection, body_values }
+        Self {
+            owner,
+            ids_by_collection,
+            body_values,
+        }
     }
 
     /// Sends a valid request that names these resources, with the session of `client`.
     async fn call_operation(&self, client: &ApiClient, operation: &Operation) -> TestResponse {
-        let mut request = client.build_request(operation.method.clone(), &self.build_path(&operation.path));
+        let mut request =
+            client.build_request(operation.method.clone(), &self.build_path(&operation.path));
         if operation.has_workspace_parameter {
             request = request.query(&[("workspaceId", self.owner.workspace_id)]);
         }
         if operation.is_multipart {
-            request = request.multipart(self.owner.build_upload_form("invoice.pdf", FakeFile::new().to_bytes()));
+            request = request.multipart(
+                self.owner
+                    .build_upload_form("invoice.pdf", FakeFile::new().to_bytes()),
+            );
         } else if operation.method != Method::GET {
-            let entries = operation.body_keys.iter().map(|key| (key.clone(), self.body_values[key].clone()));
+            let entries = operation
+                .body_keys
+                .iter()
+                .map(|key| (key.clone(), self.body_values[key].clone()));
             request = request.json(&entries.collect::<Map<_, _>>());
         }
         send_request(request).await
@@ -117,7 +135,11 @@ async fn every_route_refuses_a_missing_session() {
     for operation in list_protected_operations() {
         let response = resources.call_operation(&app.client, &operation).await;
 
-        assert_eq!(response.status, 401, "{} {}", operation.method, operation.path);
+        assert_eq!(
+            response.status, 401,
+            "{} {}",
+            operation.method, operation.path
+        );
     }
 }
 
@@ -132,12 +154,19 @@ async fn every_route_answers_not_found_for_another_workspaces_ids() {
             || operation.is_multipart
             || operation.body_keys.iter().any(|key| key == "workspaceId")
     };
-    let operations: Vec<Operation> = list_protected_operations().into_iter().filter(names_resource).collect();
+    let operations: Vec<Operation> = list_protected_operations()
+        .into_iter()
+        .filter(names_resource)
+        .collect();
     assert!(operations.len() > 30);
 
     for operation in operations {
         let response = resources.call_operation(&stranger, &operation).await;
 
-        assert_eq!(response.status, 404, "{} {}: {:?}", operation.method, operation.path, response.body);
+        assert_eq!(
+            response.status, 404,
+            "{} {}: {:?}",
+            operation.method, operation.path, response.body
+        );
     }
 }

@@ -4,8 +4,14 @@ use crate::support::*;
 
 /// Returns an original and its suspected copy.
 async fn create_duplicates(user: &TestUser) -> (Value, Value) {
-    let original = user.create_invoice(&FakeFile::new().with_number("INV-0042")).await;
-    (original, user.create_invoice(&FakeFile::new().with_number("inv 0042")).await)
+    let original = user
+        .create_invoice(&FakeFile::new().with_number("INV-0042"))
+        .await;
+    (
+        original,
+        user.create_invoice(&FakeFile::new().with_number("inv 0042"))
+            .await,
+    )
 }
 
 #[tokio::test]
@@ -14,7 +20,10 @@ async fn the_same_vendor_total_and_number_goes_to_review() {
 
     let (original, copy) = create_duplicates(&app.create_user().await).await;
 
-    assert_eq!([&copy["status"], &copy["reviewReasons"]], [&json!("needs_review"), &json!(["possible_duplicate"])]);
+    assert_eq!(
+        [&copy["status"], &copy["reviewReasons"]],
+        [&json!("needs_review"), &json!(["possible_duplicate"])]
+    );
     assert_eq!(copy["duplicateOfId"], original["id"]);
 }
 
@@ -24,7 +33,9 @@ async fn without_a_number_the_same_date_is_a_duplicate() {
     let user = app.create_user().await;
     let original = user.create_invoice(&FakeFile::new()).await;
 
-    let receipt = user.create_invoice(&FakeFile::new().with(|invoice| invoice.invoice_number.value = None)).await;
+    let receipt = user
+        .create_invoice(&FakeFile::new().with(|invoice| invoice.invoice_number.value = None))
+        .await;
 
     assert_eq!(receipt["duplicateOfId"], original["id"]);
 }
@@ -47,7 +58,11 @@ async fn one_differing_value_is_no_duplicate() {
     ];
 
     for file in files {
-        assert_eq!(user.create_invoice(&file).await["duplicateOfId"], Value::Null, "{file:?}");
+        assert_eq!(
+            user.create_invoice(&file).await["duplicateOfId"],
+            Value::Null,
+            "{file:?}"
+        );
     }
 }
 
@@ -57,21 +72,40 @@ async fn keeping_both_clears_the_suspicion() {
     let user = app.create_user().await;
     let (_, copy) = create_duplicates(&user).await;
 
-    let kept = user.post_action(&copy, "keep-duplicate").await.expect_status(200);
+    let kept = user
+        .post_action(&copy, "keep-duplicate")
+        .await
+        .expect_status(200);
 
-    assert_eq!([&kept["status"], &kept["duplicateOfId"]], [&json!("parsed"), &Value::Null]);
+    assert_eq!(
+        [&kept["status"], &kept["duplicateOfId"]],
+        [&json!("parsed"), &Value::Null]
+    );
 }
 
 #[tokio::test]
 async fn keeping_both_leaves_other_reasons_for_review() {
     let app = TestApp::start().await;
     let user = app.create_user().await;
-    user.create_invoice(&FakeFile::new().with_number("42")).await;
-    let copy = user.create_invoice(&FakeFile::new().with_number("42").with(|invoice| invoice.tax.confidence = 0.1)).await;
+    user.create_invoice(&FakeFile::new().with_number("42"))
+        .await;
+    let copy = user
+        .create_invoice(
+            &FakeFile::new()
+                .with_number("42")
+                .with(|invoice| invoice.tax.confidence = 0.1),
+        )
+        .await;
 
-    let kept = user.post_action(&copy, "keep-duplicate").await.expect_status(200);
+    let kept = user
+        .post_action(&copy, "keep-duplicate")
+        .await
+        .expect_status(200);
 
-    assert_eq!([&kept["status"], &kept["reviewReasons"]], [&json!("needs_review"), &json!(["low_confidence"])]);
+    assert_eq!(
+        [&kept["status"], &kept["reviewReasons"]],
+        [&json!("needs_review"), &json!(["low_confidence"])]
+    );
 }
 
 #[tokio::test]
@@ -84,7 +118,10 @@ async fn deleting_the_original_clears_the_suspicion_on_every_device() {
     user.delete_invoice(&original).await;
 
     let copy = &user.sync_after(&page).await.expect_status(200)["invoices"][0];
-    assert_eq!([&copy["status"], &copy["duplicateOfId"]], [&json!("parsed"), &Value::Null]);
+    assert_eq!(
+        [&copy["status"], &copy["duplicateOfId"]],
+        [&json!("parsed"), &Value::Null]
+    );
 }
 
 #[tokio::test]
@@ -94,10 +131,15 @@ async fn restoring_the_original_restores_the_suspicion() {
     let (original, copy) = create_duplicates(&user).await;
     user.delete_invoice(&original).await;
 
-    user.post_action(&original, "restore").await.expect_status(200);
+    user.post_action(&original, "restore")
+        .await
+        .expect_status(200);
 
     let copy = user.reload_invoice(&copy).await;
-    assert_eq!([&copy["status"], &copy["duplicateOfId"]], [&json!("needs_review"), &original["id"]]);
+    assert_eq!(
+        [&copy["status"], &copy["duplicateOfId"]],
+        [&json!("needs_review"), &original["id"]]
+    );
 }
 
 #[tokio::test]
@@ -106,8 +148,20 @@ async fn an_edit_keeps_the_suspicion_only_while_the_values_match() {
     let user = app.create_user().await;
     let (original, copy) = create_duplicates(&user).await;
 
-    let still_matching = user.edit_invoice(&copy, json!({ "dueDate": null })).await.expect_status(200);
-    let different = user.edit_invoice(&still_matching, json!({ "invoiceNumber": "43" })).await.expect_status(200);
+    let still_matching = user
+        .edit_invoice(&copy, json!({ "dueDate": null }))
+        .await
+        .expect_status(200);
+    let different = user
+        .edit_invoice(&still_matching, json!({ "invoiceNumber": "43" }))
+        .await
+        .expect_status(200);
 
-    assert_eq!([&still_matching["duplicateOfId"], &different["duplicateOfId"]], [&original["id"], &Value::Null]);
+    assert_eq!(
+        [
+            &still_matching["duplicateOfId"],
+            &different["duplicateOfId"]
+        ],
+        [&original["id"], &Value::Null]
+    );
 }

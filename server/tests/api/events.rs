@@ -10,14 +10,27 @@ const SERVICE_RESTART: u16 = 1012;
 #[tokio::test]
 async fn a_change_reaches_a_member_on_another_instance() {
     let app = TestApp::start_without_worker().await;
-    let second_app = app.start_second_instance(TestOptions { is_worker_stopped: true, ..TestOptions::default() }).await;
+    let second_app = app
+        .start_second_instance(TestOptions {
+            is_worker_stopped: true,
+            ..TestOptions::default()
+        })
+        .await;
     let owner = app.create_user().await;
     let member = app.create_member(&owner).await;
-    let mut socket = EventSocket::subscribe(&second_app.client.with_token(get_text(&member.session, "token"))).await;
+    let mut socket = EventSocket::subscribe(
+        &second_app
+            .client
+            .with_token(get_text(&member.session, "token")),
+    )
+    .await;
 
     owner.upload(&FakeFile::new()).await.expect_status(201);
 
-    assert_eq!(socket.wait_for_event("workspace_changed").await["workspaceId"], owner.workspace_id.to_string());
+    assert_eq!(
+        socket.wait_for_event("workspace_changed").await["workspaceId"],
+        owner.workspace_id.to_string()
+    );
 }
 
 #[tokio::test]
@@ -29,7 +42,10 @@ async fn another_workspaces_change_is_not_announced() {
     stranger.create_invoice(&FakeFile::new()).await;
     user.upload(&FakeFile::new()).await.expect_status(201);
 
-    assert_eq!(socket.wait_for_event("workspace_changed").await["workspaceId"], user.workspace_id.to_string());
+    assert_eq!(
+        socket.wait_for_event("workspace_changed").await["workspaceId"],
+        user.workspace_id.to_string()
+    );
 }
 
 #[tokio::test]
@@ -47,7 +63,9 @@ async fn signing_out_closes_the_socket() {
     let user = app.create_user().await;
     let mut socket = EventSocket::subscribe(&user).await;
 
-    user.post("/auth/sign-out", json!({})).await.expect_status(204);
+    user.post("/auth/sign-out", json!({}))
+        .await
+        .expect_status(204);
 
     assert_eq!(socket.wait_for_close().await, POLICY_VIOLATION);
 }
@@ -58,8 +76,11 @@ async fn the_end_of_a_membership_closes_the_socket() {
     let member = app.create_member(&app.create_user().await).await;
     let mut socket = EventSocket::subscribe(&member).await;
 
-    app.execute_sql("DELETE FROM memberships WHERE role = 'member'").await;
-    notify_account_changed(&app.database, member.id).await.unwrap();
+    app.execute_sql("DELETE FROM memberships WHERE role = 'member'")
+        .await;
+    notify_account_changed(&app.database, member.id)
+        .await
+        .unwrap();
 
     socket.wait_for_event("account_changed").await;
     assert_eq!(socket.wait_for_close().await, NORMAL_CLOSURE);
@@ -73,13 +94,16 @@ async fn a_lost_database_connection_makes_clients_sync() {
 
     app.test_database.terminate_connections().await;
 
-    assert_eq!(socket.wait_for_event("workspace_changed").await["workspaceId"], user.workspace_id.to_string());
+    assert_eq!(
+        socket.wait_for_event("workspace_changed").await["workspaceId"],
+        user.workspace_id.to_string()
+    );
 }
 
 #[tokio::test]
 async fn shutdown_closes_the_socket() {
     let app = TestApp::start().await;
-    let mut socket = EventSocket::subscribe(&app.create_user().await).await;
+    let mut socket = EventSocket::subscribe(&app.create_user().await.client).await;
 
     app.shutdown.cancel();
 

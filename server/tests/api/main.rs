@@ -3,4 +3,16 @@
 #[path = "../support/mod.rs"]
 mod support;
 
+mod auth;
+mod authorization;
+mod deletion;
+mod duplicates;
+mod editing;
+mod events;
+mod files;
+mod operation;
 mod parsing;
+mod quota;
+mod sync;
+mod upload;
+mod vendors;

@@ -13,7 +13,8 @@ fn build_pdf_of_size(byte_count: usize) -> Vec<u8> {
 }
 
 async fn upload_with_key(user: &TestUser, file: &FakeFile, key: &str) -> TestResponse {
-    send_request(user.build_upload(user.build_upload_form("invoice.pdf", file.to_bytes()), key)).await
+    send_request(user.build_upload(user.build_upload_form("invoice.pdf", file.to_bytes()), key))
+        .await
 }
 
 async fn assert_nothing_stored(app: &TestApp) {
@@ -29,7 +30,10 @@ async fn an_upload_is_queued_with_its_file_details() {
 
     let invoice = user.upload(&file).await.expect_status(201);
 
-    assert_eq!([&invoice["status"], &invoice["fileName"]], ["queued", "invoice.pdf"]);
+    assert_eq!(
+        [&invoice["status"], &invoice["fileName"]],
+        ["queued", "invoice.pdf"]
+    );
     assert_eq!(invoice["fileBytes"], file.to_bytes().len());
     assert_eq!(invoice["uploadedBy"], user.id.to_string());
 }
@@ -38,11 +42,16 @@ async fn an_upload_is_queued_with_its_file_details() {
 async fn the_type_comes_from_the_content_and_not_the_name() {
     let app = TestApp::start().await;
     let user = app.create_user().await;
-    let cases: [(&[u8], &str); 3] =
-        [(b"%PDF-1.4", "application/pdf"), (b"\xFF\xD8\xFF\xE0", "image/jpeg"), (b"\x89PNG\r\n\x1A\n", "image/png")];
+    let cases: [(&[u8], &str); 3] = [
+        (b"%PDF-1.4", "application/pdf"),
+        (b"\xFF\xD8\xFF\xE0", "image/jpeg"),
+        (b"\x89PNG\r\n\x1A\n", "image/png"),
+    ];
 
     for (content, expected_type) in cases {
-        let response = user.upload_form(user.build_upload_form("scan.docx", content.to_vec())).await;
+        let response = user
+            .upload_form(user.build_upload_form("scan.docx", content.to_vec()))
+            .await;
 
         assert_eq!(response.expect_status(201)["mimeType"], expected_type);
     }
@@ -54,9 +63,14 @@ async fn another_type_is_refused_with_nothing_stored() {
     let user = app.create_user().await;
 
     for content in [b"PK\x03\x04".to_vec(), Vec::new()] {
-        let response = user.upload_form(user.build_upload_form("invoice.pdf", content)).await;
+        let response = user
+            .upload_form(user.build_upload_form("invoice.pdf", content))
+            .await;
 
-        assert_eq!(response.expect_error(415, "unsupported_type")["message"], "Only PDF, JPG or PNG invoices are supported.");
+        assert_eq!(
+            response.expect_error(415, "unsupported_type")["message"],
+            "Only PDF, JPG or PNG invoices are supported."
+        );
     }
     assert_nothing_stored(&app).await;
 }
@@ -66,7 +80,9 @@ async fn a_file_of_exactly_15_mb_is_accepted() {
     let app = TestApp::start_without_worker().await;
     let user = app.create_user().await;
 
-    user.upload_form(user.build_upload_form("invoice.pdf", build_pdf_of_size(MAX_FILE_BYTES))).await.expect_status(201);
+    user.upload_form(user.build_upload_form("invoice.pdf", build_pdf_of_size(MAX_FILE_BYTES)))
+        .await
+        .expect_status(201);
 }
 
 #[tokio::test]
@@ -75,7 +91,9 @@ async fn a_larger_file_is_refused_with_nothing_stored() {
     let user = app.create_user().await;
 
     for byte_count in [MAX_FILE_BYTES + 1, 2 * MAX_FILE_BYTES] {
-        let response = user.upload_form(user.build_upload_form("invoice.pdf", build_pdf_of_size(byte_count))).await;
+        let response = user
+            .upload_form(user.build_upload_form("invoice.pdf", build_pdf_of_size(byte_count)))
+            .await;
 
         response.expect_error(413, "file_too_large");
     }
@@ -87,8 +105,12 @@ async fn a_missing_or_malformed_part_is_named() {
     let app = TestApp::start().await;
     let user = app.create_user().await;
 
-    user.upload_form(Form::new().text("workspaceId", user.workspace_id.to_string())).await.expect_invalid_field("file");
-    user.upload_form(Form::new().text("workspaceId", "personal")).await.expect_invalid_field("workspaceId");
+    user.upload_form(Form::new().text("workspaceId", user.workspace_id.to_string()))
+        .await
+        .expect_invalid_field("file");
+    user.upload_form(Form::new().text("workspaceId", "personal"))
+        .await
+        .expect_invalid_field("workspaceId");
 }
 
 #[tokio::test]
@@ -105,7 +127,9 @@ async fn a_file_name_is_stored_as_the_user_saw_it() {
     ];
 
     for (sent_name, expected_name) in cases {
-        let response = user.upload_form(user.build_upload_form(sent_name, FakeFile::new().to_bytes())).await;
+        let response = user
+            .upload_form(user.build_upload_form(sent_name, FakeFile::new().to_bytes()))
+            .await;
 
         assert_eq!(response.expect_status(201)["fileName"], expected_name);
     }
@@ -116,9 +140,13 @@ async fn a_repeated_upload_returns_the_first_invoice() {
     let app = TestApp::start().await;
     let user = app.create_user().await;
     let file = FakeFile::new();
-    let invoice = upload_with_key(&user, &file, "queue-item-1").await.expect_status(201);
+    let invoice = upload_with_key(&user, &file, "queue-item-1")
+        .await
+        .expect_status(201);
 
-    let repeated = upload_with_key(&user, &file, "queue-item-1").await.expect_status(200);
+    let repeated = upload_with_key(&user, &file, "queue-item-1")
+        .await
+        .expect_status(200);
 
     assert_eq!(repeated["id"], invoice["id"]);
 }
@@ -131,7 +159,12 @@ async fn parallel_repeats_make_one_invoice_and_one_file() {
 
     let responses = join_all((0..8).map(|_| upload_with_key(&user, &file, "queue-item-1"))).await;
 
-    assert!(responses.iter().all(|response| matches!(response.status, 200 | 201)), "{responses:?}");
+    assert!(
+        responses
+            .iter()
+            .all(|response| matches!(response.status, 200 | 201)),
+        "{responses:?}"
+    );
     assert_eq!(app.count_rows("invoices").await, 1);
     assert_eq!(app.list_stored_files().len(), 1);
 }
@@ -140,9 +173,13 @@ async fn parallel_repeats_make_one_invoice_and_one_file() {
 async fn a_key_cannot_be_used_for_another_file() {
     let app = TestApp::start().await;
     let user = app.create_user().await;
-    upload_with_key(&user, &FakeFile::new(), "queue-item-1").await.expect_status(201);
+    upload_with_key(&user, &FakeFile::new(), "queue-item-1")
+        .await
+        .expect_status(201);
 
-    upload_with_key(&user, &FakeFile::new(), "queue-item-1").await.expect_error(409, "idempotency_key_reused");
+    upload_with_key(&user, &FakeFile::new(), "queue-item-1")
+        .await
+        .expect_error(409, "idempotency_key_reused");
 }
 
 #[tokio::test]
@@ -165,7 +202,9 @@ async fn the_same_file_can_be_uploaded_anyway() {
     let file = FakeFile::new();
     user.create_invoice(&file).await;
 
-    let form = user.build_upload_form("invoice.pdf", file.to_bytes()).text("allowDuplicate", "true");
+    let form = user
+        .build_upload_form("invoice.pdf", file.to_bytes())
+        .text("allowDuplicate", "true");
     let copy = user.upload_form(form).await.expect_status(201);
 
     assert_eq!(user.wait_for_result(&copy).await["status"], "parsed");
@@ -175,8 +214,12 @@ async fn the_same_file_can_be_uploaded_anyway() {
 async fn the_file_of_a_deleted_or_failed_invoice_can_be_uploaded_again() {
     let app = TestApp::start().await;
     let user = app.create_user().await;
-    let (deleted_file, failed_file) = (FakeFile::new(), FakeFile::new().with_failure(ParseFailure::Damaged));
-    user.delete_invoice(&user.create_invoice(&deleted_file).await).await;
+    let (deleted_file, failed_file) = (
+        FakeFile::new(),
+        FakeFile::new().with_failure(ParseFailure::Damaged),
+    );
+    user.delete_invoice(&user.create_invoice(&deleted_file).await)
+        .await;
     user.create_invoice(&failed_file).await;
 
     user.upload(&deleted_file).await.expect_status(201);
@@ -200,5 +243,7 @@ async fn uploads_beyond_the_rate_limit_are_refused() {
     let user = app.create_user().await;
     user.upload(&FakeFile::new()).await.expect_status(201);
 
-    user.upload(&FakeFile::new()).await.expect_error(429, "rate_limited");
+    user.upload(&FakeFile::new())
+        .await
+        .expect_error(429, "rate_limited");
 }

@@ -3,23 +3,35 @@ use tallyfold_extraction::VendorIdentifier::{self, Domain, Iban, TaxId};
 
 use crate::support::*;
 
-async fn create_vendor_invoice(user: &TestUser, name: &str, identifiers: &[VendorIdentifier]) -> Value {
-    user.create_invoice(&FakeFile::new().with_vendor(name, identifiers)).await
+async fn create_vendor_invoice(
+    user: &TestUser,
+    name: &str,
+    identifiers: &[VendorIdentifier],
+) -> Value {
+    user.create_invoice(&FakeFile::new().with_vendor(name, identifiers))
+        .await
 }
 
 async fn correct_name(user: &TestUser, invoice: &Value, name: &str) -> Value {
-    user.edit_invoice(invoice, json!({ "vendorName": name })).await.expect_status(200)
+    user.edit_invoice(invoice, json!({ "vendorName": name }))
+        .await
+        .expect_status(200)
 }
 
 #[tokio::test]
 async fn one_shared_identifier_makes_one_vendor() {
     let app = TestApp::start().await;
     let user = app.create_user().await;
-    let identifiers = [TaxId("DE1".into()), Iban("DE02".into()), Domain("acme.example".into())];
+    let identifiers = [
+        TaxId("DE1".into()),
+        Iban("DE02".into()),
+        Domain("acme.example".into()),
+    ];
     let first = create_vendor_invoice(&user, "Acme GmbH", &identifiers).await;
 
     for (index, identifier) in identifiers.into_iter().enumerate() {
-        let invoice = create_vendor_invoice(&user, &format!("Acme Branch {index}"), &[identifier]).await;
+        let invoice =
+            create_vendor_invoice(&user, &format!("Acme Branch {index}"), &[identifier]).await;
 
         assert_eq!(get_text(&invoice, "vendorId"), first["vendorId"]);
     }
@@ -66,25 +78,41 @@ async fn correcting_a_wrongly_matched_invoice_leaves_the_other_vendor_alone() {
     let user = app.create_user().await;
     let shared = [Domain("payments.example".into())];
     let first = create_vendor_invoice(&user, "Acme", &shared).await;
-    let corrected = correct_name(&user, &create_vendor_invoice(&user, "Birch", &shared).await, "Birch Ltd").await;
+    let corrected = correct_name(
+        &user,
+        &create_vendor_invoice(&user, "Birch", &shared).await,
+        "Birch Ltd",
+    )
+    .await;
 
     let next = create_vendor_invoice(&user, "Acme", &shared).await;
 
     assert_ne!(corrected["vendorId"], first["vendorId"]);
-    assert_eq!([&next["vendorId"], &next["vendorName"]], [&first["vendorId"], &json!("Acme")]);
+    assert_eq!(
+        [&next["vendorId"], &next["vendorName"]],
+        [&first["vendorId"], &json!("Acme")]
+    );
 }
 
 #[tokio::test]
 async fn only_the_tags_that_a_vendor_always_gets_are_suggested() {
     let app = TestApp::start().await;
     let user = app.create_user().await;
-    let (usual_id, occasional_id) = (app.create_tag(&user, "Software").await, app.create_tag(&user, "Client").await);
+    let (usual_id, occasional_id) = (
+        app.create_tag(&user, "Software").await,
+        app.create_tag(&user, "Client").await,
+    );
     for tag_ids in [json!([usual_id]), json!([usual_id, occasional_id])] {
         let invoice = user.create_invoice(&FakeFile::new()).await;
-        user.edit_invoice(&invoice, json!({ "tagIds": tag_ids })).await.expect_status(200);
+        user.edit_invoice(&invoice, json!({ "tagIds": tag_ids }))
+            .await
+            .expect_status(200);
     }
 
     let invoice = user.create_invoice(&FakeFile::new()).await;
 
-    assert_eq!([&invoice["suggestedTagIds"], &invoice["tagIds"]], [&json!([usual_id]), &json!([])]);
+    assert_eq!(
+        [&invoice["suggestedTagIds"], &invoice["tagIds"]],
+        [&json!([usual_id]), &json!([])]
+    );
 }

@@ -5,7 +5,7 @@ use std::path::{Path, PathBuf};
 use std::sync::{Arc, LazyLock};
 
 use serde_json::json;
-use sqlx::{AssertSqlSafe, PgPool};
+use sqlx::PgPool;
 use tallyfold_server::config::{Config, Variables};
 use tallyfold_server::state::{AppState, Services};
 use tallyfold_server::{maintenance, server};
@@ -206,19 +206,11 @@ impl TestApp {
     }
 
     pub async fn execute_sql(&self, statement: &str) {
-        sqlx::raw_sql(AssertSqlSafe(statement))
-            .execute(&self.database)
-            .await
-            .unwrap();
+        self.test_database.execute_sql(statement).await;
     }
 
-    /// `source` is a table's name, optionally followed by a `WHERE` clause.
     pub async fn count_rows(&self, source: &str) -> i64 {
-        let query = AssertSqlSafe(format!("SELECT count(*) FROM {source}"));
-        sqlx::query_scalar(query)
-            .fetch_one(&self.database)
-            .await
-            .unwrap()
+        self.test_database.count_rows(source).await
     }
 
     /// Purges and deletes everything that is due.

@@ -34,6 +34,22 @@ impl TestDatabase {
         Self { url, pool, name }
     }
 
+    pub async fn execute_sql(&self, statement: &str) {
+        sqlx::raw_sql(AssertSqlSafe(statement))
+            .execute(&self.pool)
+            .await
+            .unwrap();
+    }
+
+    /// `source` is a table's name, optionally followed by a `WHERE` clause.
+    pub async fn count_rows(&self, source: &str) -> i64 {
+        let query = AssertSqlSafe(format!("SELECT count(*) FROM {source}"));
+        sqlx::query_scalar(query)
+            .fetch_one(&self.pool)
+            .await
+            .unwrap()
+    }
+
     /// Ends every connection to this database, and to no other.
     pub async fn terminate_connections(&self) {
         sqlx::query("SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user")

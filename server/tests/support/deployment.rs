@@ -31,10 +31,22 @@ impl Deployment {
         variables.extend([
             ("SMTP_URL", smtp.get_url()),
             ("MAIL_FROM", "Tallyfold <hello@example.com>".to_owned()),
-            ("OCR_MODEL_DIRECTORY", env!("OCR_MODEL_DIRECTORY").to_owned()),
-            ("OCR_RUNTIME_DIRECTORY", env!("OCR_RUNTIME_DIRECTORY").to_owned()),
+            (
+                "OCR_MODEL_DIRECTORY",
+                env!("OCR_MODEL_DIRECTORY").to_owned(),
+            ),
+            (
+                "OCR_RUNTIME_DIRECTORY",
+                env!("OCR_RUNTIME_DIRECTORY").to_owned(),
+            ),
         ]);
-        Self { client: ApiClient::new(&format!("http://{address}")), database, storage_directory, smtp, variables }
+        Self {
+            client: ApiClient::new(&format!("http://{address}")),
+            database,
+            storage_directory,
+            smtp,
+            variables,
+        }
     }
 
     pub fn set_variable(&mut self, name: &'static str, value: impl ToString) {
@@ -58,9 +70,17 @@ impl Deployment {
     /// Spawns a process and waits until it serves its role.
     pub async fn start_process(&self, role: &str) -> ServerProcess {
         let mut process = self.spawn_process(role);
-        let expected_message = if role == "worker" { "worker started" } else { "API listening" };
+        let expected_message = if role == "worker" {
+            "worker started"
+        } else {
+            "API listening"
+        };
         wait_until("the server has started", async || {
-            assert!(process.child.try_wait().unwrap().is_none(), "the server exited: {}", process.read_log());
+            assert!(
+                process.child.try_wait().unwrap().is_none(),
+                "the server exited: {}",
+                process.read_log()
+            );
             process.read_log().contains(expected_message).then_some(())
         })
         .await;
@@ -70,16 +90,25 @@ impl Deployment {
     /// Signs in with a new address, through the SMTP server.
     pub async fn create_user(&self) -> TestUser {
         let email = format!("user-{}@example.com", Uuid::new_v4().simple());
-        self.client.post("/auth/code", json!({ "email": email })).await.expect_status(204);
+        self.client
+            .post("/auth/code", json!({ "email": email }))
+            .await
+            .expect_status(204);
         let code = find_code(&self.smtp.get_latest_message());
-        let response = self.client.post("/auth/verify", json!({ "email": email, "code": code })).await;
+        let response = self
+            .client
+            .post("/auth/verify", json!({ "email": email, "code": code }))
+            .await;
         TestUser::from_session(&self.client, response.expect_status(200)).await
     }
 
     /// Like `create_user`, with the paid plan's quota.
     pub async fn create_paid_user(&self) -> TestUser {
         let user = self.create_user().await;
-        let statement = format!("UPDATE workspaces SET plan = 'paid' WHERE id = '{}'", user.workspace_id);
+        let statement = format!(
+            "UPDATE workspaces SET plan = 'paid' WHERE id = '{}'",
+            user.workspace_id
+        );
         self.database.execute_sql(&statement).await;
         user
     }
@@ -97,11 +126,20 @@ impl ServerProcess {
     }
 
     pub fn send_sigterm(&self) {
-        assert!(Command::new("kill").arg(self.child.id().to_string()).status().unwrap().success());
+        assert!(
+            Command::new("kill")
+                .arg(self.child.id().to_string())
+                .status()
+                .unwrap()
+                .success()
+        );
     }
 
     pub async fn wait_for_exit(&mut self) -> ExitStatus {
-        wait_until("the server has exited", async || self.child.try_wait().unwrap()).await
+        wait_until("the server has exited", async || {
+            self.child.try_wait().unwrap()
+        })
+        .await
     }
 }
 
@@ -113,5 +151,9 @@ impl Drop for ServerProcess {
 }
 
 pub fn find_free_port() -> u16 {
-    TcpListener::bind("127.0.0.1:0").unwrap().local_addr().unwrap().port()
+    TcpListener::bind("127.0.0.1:0")
+        .unwrap()
+        .local_addr()
+        .unwrap()
+        .port()
 }

@@ -4,18 +4,24 @@
 mod app;
 mod client;
 mod database;
+mod deployment;
 mod fake_parser;
 mod mailbox;
+mod smtp;
 mod socket;
+mod text_pdf;
 
 use std::time::{Duration, Instant};
 
 pub use app::*;
 pub use client::*;
 pub use database::*;
+pub use deployment::*;
 pub use fake_parser::*;
 pub use mailbox::*;
+pub use smtp::*;
 pub use socket::*;
+pub use text_pdf::*;
 
 pub const WAIT_TIMEOUT: Duration = Duration::from_secs(60);
 const POLL_INTERVAL: Duration = Duration::from_millis(25);

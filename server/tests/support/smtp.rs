@@ -17,7 +17,11 @@ impl SmtpServer {
     pub async fn start() -> Arc<Self> {
         let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
         let address = listener.local_addr().unwrap();
-        let server = Arc::new(Self { address, messages: Mutex::default(), is_failing: AtomicBool::default() });
+        let server = Arc::new(Self {
+            address,
+            messages: Mutex::default(),
+            is_failing: AtomicBool::default(),
+        });
         let accepting_server = server.clone();
         tokio::spawn(async move {
             while let Ok((stream, _)) = listener.accept().await {
@@ -33,7 +37,12 @@ impl SmtpServer {
 
     /// Returns the headers and body of the latest message.
     pub fn get_latest_message(&self) -> String {
-        self.messages.lock().unwrap().last().expect("no message arrived").clone()
+        self.messages
+            .lock()
+            .unwrap()
+            .last()
+            .expect("no message arrived")
+            .clone()
     }
 
     pub fn set_failing(&self, is_failing: bool) {
