@@ -18,8 +18,6 @@ interface RowProps {
   trailing?: ReactNode;
   onPress?: () => void;
   hasChevron?: boolean;
-  /** Truncates the title and the subtitle, so that rows keep one height. */
-  isTruncated?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;
@@ -34,7 +32,6 @@ export function Row({
   trailing,
   onPress,
   hasChevron = onPress !== undefined,
-  isTruncated = false,
   isDestructive = false,
   isDisabled,
   accessibilityLabel,
@@ -49,16 +46,12 @@ export function Row({
         <Text
           variant={leading ? 'bodyStrong' : 'body'}
           color={isDestructive ? 'error' : 'text'}
-          numberOfLines={isTruncated ? 1 : 2}
+          numberOfLines={2}
         >
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={isTruncated ? 1 : undefined}
-          >
+          <Text variant="caption" color="textSecondary">
             {subtitle}
           </Text>
         )}
