@@ -30,7 +30,10 @@ impl Store for FakeStore {
         let account_token: Option<Uuid> = suffix.trim_start_matches(':').parse().ok();
         let now = Utc::now();
         Ok(Purchase {
-            key: format!("{RECEIPT_PREFIX}:{}", account_token.unwrap_or_else(Uuid::new_v4)),
+            key: format!(
+                "{RECEIPT_PREFIX}:{}",
+                account_token.unwrap_or_else(Uuid::new_v4)
+            ),
             previous_key: None,
             product_id: "development".into(),
             account_token,

@@ -77,7 +77,7 @@ pub fn sum_by_rate(invoices: &[InvoiceRow]) -> Vec<RateTotal> {
     for (invoice, total) in list_counted_invoices(invoices) {
         for line in list_tax_lines(invoice, total) {
             // Withholding at 15% must not offset VAT at 15%.
-            let is_withholding = line.tax_amount * total < Decimal::ZERO;
+            let is_withholding = line.tax_amount * line.net_amount.unwrap_or(total) < Decimal::ZERO;
             let rate = line
                 .rate
                 .map(|rate| if is_withholding { -rate.abs() } else { rate });
@@ -198,6 +198,15 @@ mod tests {
             build_rate_total(Some(15), Some(100), 15),
         ];
         assert_eq!(sum_by_rate(&[invoice]), expected);
+    }
+
+    #[test]
+    fn refunded_deposit_keeps_its_positive_rate() {
+        let invoice = build_invoice(416, 16, &[(7, Some(500), 35), (19, Some(-100), -19)]);
+        assert_eq!(
+            sum_by_rate(&[invoice])[1],
+            build_rate_total(Some(19), Some(-100), -19)
+        );
     }
 
     #[test]

@@ -42,11 +42,14 @@ impl AppleSignIn {
     ) -> anyhow::Result<Self> {
         let key_set = KeySet::new(http_client.clone(), settings.base_url.join("auth/keys")?);
         let audiences = std::slice::from_ref(&settings.client_id);
-        Ok(Self {
+        let provider = Self {
             http_client,
             verifier: TokenVerifier::new(key_set, &[ISSUER], audiences),
             settings,
-        })
+        };
+        // A key on another curve would otherwise go unnoticed until a revocation is due.
+        provider.create_client_secret()?;
+        Ok(provider)
     }
 
     fn create_client_secret(&self) -> jsonwebtoken::errors::Result<String> {

@@ -38,10 +38,9 @@ fn create_apple(variables: &Variables) -> anyhow::Result<Option<Arc<dyn Identity
             .context("APPLE_PRIVATE_KEY_FILE is not a readable .p8 key")?,
         base_url: APPLE_BASE_URL.parse()?,
     };
-    Ok(Some(Arc::new(AppleSignIn::new(
-        build_http_client()?,
-        settings,
-    )?)))
+    let provider = AppleSignIn::new(build_http_client()?, settings)
+        .context("APPLE_PRIVATE_KEY_FILE is not a P-256 key")?;
+    Ok(Some(Arc::new(provider)))
 }
 
 fn read_private_key(path: PathBuf) -> anyhow::Result<EncodingKey> {

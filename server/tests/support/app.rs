@@ -69,6 +69,14 @@ impl TestApp {
         .await
     }
 
+    pub async fn start_with_services(edit_services: impl FnOnce(&mut Services) + 'static) -> Self {
+        Self::start_with(TestOptions {
+            edit_services: Some(Box::new(edit_services)),
+            ..TestOptions::default()
+        })
+        .await
+    }
+
     pub async fn start_with(options: TestOptions) -> Self {
         Self::start_on(
             Arc::new(TestDatabase::create().await),
@@ -88,7 +96,7 @@ impl TestApp {
         .await
     }
 
-    async fn start_on(
+    pub async fn start_on(
         test_database: Arc<TestDatabase>,
         storage_directory: Arc<TempDir>,
         options: TestOptions,

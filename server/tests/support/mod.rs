@@ -2,18 +2,27 @@
 #![allow(dead_code, unused_imports)]
 
 mod app;
+pub mod app_store_signer;
+mod archive;
 mod client;
 mod database;
 mod deployment;
 mod fake_parser;
+pub mod identity_server;
 mod mailbox;
+pub mod play_server;
+pub mod seaweedfs;
 mod smtp;
 mod socket;
 mod text_pdf;
+mod workspaces;
 
 use std::time::{Duration, Instant};
 
+use serde_json::Value;
+
 pub use app::*;
+pub use archive::*;
 pub use client::*;
 pub use database::*;
 pub use deployment::*;
@@ -39,4 +48,12 @@ pub async fn wait_until<T>(description: &str, mut check: impl AsyncFnMut() -> Op
         );
         tokio::time::sleep(POLL_INTERVAL).await;
     }
+}
+
+/// Returns `object` with the keys of `changes` replaced.
+pub fn merge_objects(mut object: Value, changes: Value) -> Value {
+    for (key, value) in changes.as_object().unwrap() {
+        object[key] = value.clone();
+    }
+    object
 }
