@@ -62,7 +62,7 @@ test('plan', async ({ page, account }) => {
   await page.getByText('You’ve used all 10 parses').waitFor();
   await captureScreen(page, 'upgrade-quota');
   await pressButton(page, 'a month');
-  await page.getByText('Paid plan', { exact: true }).waitFor();
+  await page.getByText('is on the paid plan').waitFor();
   await page.context().setOffline(true);
   await captureScreen(page, 'settings-paid-offline');
 });

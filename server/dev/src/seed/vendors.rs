@@ -1,11 +1,11 @@
 //! The demo account's fictional vendors and tags.
 
 pub const TAGS: [(&str, &str); 5] = [
-    ("Software", "#3B6FD4"),
-    ("Office", "#2E8B6B"),
-    ("Travel", "#D9822B"),
-    ("Meals", "#C2456B"),
-    ("Equipment", "#7A5AC8"),
+    ("Software", "#A855F7"),
+    ("Office", "#F97316"),
+    ("Travel", "#3B82F6"),
+    ("Meals", "#EC4899"),
+    ("Equipment", "#22A559"),
 ];
 
 pub struct Vendor {

@@ -21,7 +21,11 @@ function useSheetHeading(workspace: Workspace): {
   const { data: usage } = useUsage(workspace.id);
   if (!usage || getRemainingParseCount(usage) > 0) {
     return {
-      title: t('billing.upgradeTitle'),
+      title: t(
+        workspace.plan === 'paid'
+          ? 'billing.activeTitle'
+          : 'billing.upgradeTitle',
+      ),
       subtitle: t('billing.upgradeSubtitle', { workspaceName: workspace.name }),
     };
   }

@@ -38,9 +38,11 @@ export function TagList({ onCreate, onEdit }: TagListProps): ReactElement {
             <TagRow key={tag.id} tag={tag} onPress={() => onEdit(tag)} />
           ))}
         </RowGroup>
-        <Footnote
-          text={t('tags.sharedHint', { workspaceName: workspace.name })}
-        />
+        {workspace.memberCount > 1 && (
+          <Footnote
+            text={t('tags.sharedHint', { workspaceName: workspace.name })}
+          />
+        )}
       </>
     );
   }

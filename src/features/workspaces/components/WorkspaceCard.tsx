@@ -25,6 +25,7 @@ export function WorkspaceCard(): ReactElement {
           leading={<Avatar name={name} size={sizes.control} isRound />}
           title={name}
           subtitle={subtitle}
+          isSubtitleTruncated
           trailing={
             <Icon name="unfold-more-horizontal" color="textSecondary" />
           }

@@ -14,8 +14,10 @@ export const billing = {
   resets: 'resets {{date}}',
   paidThrough: 'Paid through {{date}}',
   usageUnavailable: 'Usage appears once you’re connected.',
+  activeTitle: 'Your paid plan is active',
   upgradeTitle: 'Room for every invoice',
-  upgradeSubtitle: 'One plan covers everyone in {{workspaceName}}.',
+  upgradeSubtitle:
+    'The paid plan covers {{workspaceName}} and everyone you invite to it.',
   exhaustedTitle: 'You’ve used all {{limit}} parses',
   exhaustedSubtitle: 'Upgrade now, or carry on from {{date}}.',
   resumeSubtitle: 'You can carry on from {{date}}.',

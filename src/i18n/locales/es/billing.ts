@@ -16,8 +16,10 @@ export const billing: typeof english = {
   resets: 'se reinicia el {{date}}',
   paidThrough: 'Pagado hasta el {{date}}',
   usageUnavailable: 'El uso aparecerá cuando tengas conexión.',
+  activeTitle: 'Tu plan de pago está activo',
   upgradeTitle: 'Espacio para todas tus facturas',
-  upgradeSubtitle: 'Un solo plan cubre a todo {{workspaceName}}.',
+  upgradeSubtitle:
+    'El plan de pago cubre {{workspaceName}} y a todas las personas que invites.',
   exhaustedTitle: 'Has usado las {{limit}} lecturas',
   exhaustedSubtitle: 'Mejora tu plan ahora o continúa a partir del {{date}}.',
   resumeSubtitle: 'Podrás continuar a partir del {{date}}.',

@@ -16,9 +16,10 @@ export const billing: typeof english = {
   resets: 'remise à zéro le {{date}}',
   paidThrough: 'Payé jusqu’au {{date}}',
   usageUnavailable: 'L’utilisation s’affichera une fois la connexion établie.',
+  activeTitle: 'Votre forfait payant est actif',
   upgradeTitle: 'De la place pour chaque facture',
   upgradeSubtitle:
-    'Un seul forfait couvre tous les membres de {{workspaceName}}.',
+    'Le forfait payant couvre {{workspaceName}} et toutes les personnes que vous y invitez.',
   exhaustedTitle: 'Vous avez utilisé vos {{limit}} lectures',
   exhaustedSubtitle: 'Passez au forfait payant ou reprenez le {{date}}.',
   resumeSubtitle: 'Vous pourrez reprendre le {{date}}.',

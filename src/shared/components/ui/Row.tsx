@@ -9,6 +9,7 @@ import { Touchable } from './Touchable';
 interface RowProps {
   title: string;
   subtitle?: string;
+  isSubtitleTruncated?: boolean;
   /** Secondary text at the trailing edge. */
   value?: string;
   icon?: IconName;
@@ -26,6 +27,7 @@ interface RowProps {
 export function Row({
   title,
   subtitle,
+  isSubtitleTruncated = false,
   value,
   icon,
   leading,
@@ -51,7 +53,11 @@ export function Row({
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary">
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={isSubtitleTruncated ? 1 : undefined}
+          >
             {subtitle}
           </Text>
         )}

@@ -4,7 +4,7 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef } from 'react';
+import { createContext, useEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,7 +20,8 @@ import { RowGroup } from './Card';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-export const IsInSheetContext = createContext(false);
+/** The state of the enclosing sheet; null outside one. */
+export const SheetStateContext = createContext<'opening' | 'open' | null>(null);
 
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
 
@@ -49,6 +50,7 @@ function OpenSheet({
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
+  const [hasOpened, setHasOpened] = useState(false);
 
   useEffect(() => {
     isMountedRef.current = true;
@@ -71,6 +73,7 @@ function OpenSheet({
       ref={modalRef}
       accessible={false}
       stackBehavior="push"
+      onChange={() => setHasOpened(true)}
       onDismiss={handleDismiss}
       topInset={insets.top + spacing.lg}
       animationConfigs={ANIMATION_CONFIG}
@@ -105,9 +108,9 @@ function OpenSheet({
               onPress={onClose}
             />
           </View>
-          <IsInSheetContext.Provider value={true}>
+          <SheetStateContext.Provider value={hasOpened ? 'open' : 'opening'}>
             {children}
-          </IsInSheetContext.Provider>
+          </SheetStateContext.Provider>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

@@ -1,5 +1,11 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useContext, useState } from 'react';
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
 import { Platform, TextInput, View } from 'react-native';
 import type { StyleProp, TextInputProps, ViewStyle } from 'react-native';
@@ -13,7 +19,7 @@ import {
 import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
-import { IsInSheetContext } from './Sheet';
+import { SheetStateContext } from './Sheet';
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
@@ -45,14 +51,25 @@ export function TextField({
   style,
   onFocus,
   onBlur,
+  autoFocus,
+  ref,
   ...props
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const Input: ComponentType<InputProps> = useContext(IsInSheetContext)
-    ? SheetInput
-    : TextInput;
+  const sheetState = useContext(SheetStateContext);
+  const Input: ComponentType<InputProps> = sheetState ? SheetInput : TextInput;
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current!, []);
+
+  // Focusing a field that is still sliding in displaces its sheet.
+  useEffect(() => {
+    if (autoFocus && sheetState === 'open') {
+      inputRef.current?.focus();
+    }
+  }, [autoFocus, sheetState]);
+
   return (
     <FieldFrame
       label={isLabelHidden ? undefined : label}
@@ -72,6 +89,8 @@ export function TextField({
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
         {...props}
+        ref={inputRef}
+        autoFocus={autoFocus && !sheetState}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);
