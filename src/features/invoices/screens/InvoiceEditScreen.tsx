@@ -95,7 +95,7 @@ function InvoiceForm({
             {isOnline && errorMessage !== undefined && (
               <Notice tone="error" message={errorMessage} />
             )}
-            <SumStatus />
+            <SumStatus onShowAdvice={() => scrollRef.current?.scrollToEnd()} />
             <Button
               label={t('common.save')}
               isLoading={form.formState.isSubmitting}
@@ -118,9 +118,11 @@ function InvoiceForm({
           <TaxFields />
           <NumberField name="total" label={t('common.fields.total')} />
         </Card>
-        <SumAdvice />
+
         <SectionTitle title={t('common.fields.lineItems')} />
         <LineItemFields />
+        {/* Last, so that it never moves the field that is being typed in. */}
+        <SumAdvice />
       </Screen>
     </FormProvider>
   );

@@ -138,6 +138,12 @@ describe('rows', () => {
     expect(screen.getByText('Tax $20.00')).toBeOnTheScreen();
   });
 
+  test('a tagged invoice names its tags', async () => {
+    await renderList();
+
+    expect(await screen.findByText('Mar 14 · Travel')).toBeOnTheScreen();
+  });
+
   test('sorted by date, they are grouped by month', async () => {
     await renderList();
 

@@ -94,6 +94,7 @@ export const invoices = {
     title: 'Export for your accountant',
     contents:
       'One ZIP file with a spreadsheet, the totals, the tax by rate and every original.',
+    filtered: 'as filtered',
     before: 'Before you export',
     needsReview_one: '{{count}} still needs review.',
     needsReview_other: '{{count}} still need review.',
@@ -184,6 +185,7 @@ export const invoices = {
       'The lines add up to {{computed}}, but the total is {{stated}}.',
     subtotalToTotal:
       'The subtotal, tax and extras come to {{computed}}, but the total is {{stated}}.',
+    explain: 'See why',
     correct: 'Correct the amounts',
     use: {
       subtotal: 'Use {{amount}} as the subtotal',

@@ -97,6 +97,7 @@ export const invoices: typeof english = {
     title: 'Exportar para tu gestor',
     contents:
       'Un archivo ZIP con una hoja de cálculo, los totales, los impuestos por tipo y todos los originales.',
+    filtered: 'con tus filtros',
     before: 'Antes de exportar',
     needsReview_one: '{{count}} sigue pendiente de revisión.',
     needsReview_other: '{{count}} siguen pendientes de revisión.',
@@ -187,6 +188,7 @@ export const invoices: typeof english = {
     linesToTotal: 'Las líneas suman {{computed}}, pero el total es {{stated}}.',
     subtotalToTotal:
       'El subtotal, los impuestos y los extras suman {{computed}}, pero el total es {{stated}}.',
+    explain: 'Ver por qué',
     correct: 'Corregir los importes',
     use: {
       subtotal: 'Usar {{amount}} como subtotal',

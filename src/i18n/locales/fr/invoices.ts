@@ -97,6 +97,7 @@ export const invoices: typeof english = {
     title: 'Exporter pour votre comptable',
     contents:
       'Un fichier ZIP avec un tableur, les totaux, les taxes par taux et tous les originaux.',
+    filtered: 'selon vos filtres',
     before: 'Avant d’exporter',
     needsReview_one: '{{count}} reste à vérifier.',
     needsReview_other: '{{count}} restent à vérifier.',
@@ -193,6 +194,7 @@ export const invoices: typeof english = {
       'Les lignes totalisent {{computed}}, mais le total est de {{stated}}.',
     subtotalToTotal:
       'Le sous-total, les taxes et les frais font {{computed}}, mais le total est de {{stated}}.',
+    explain: 'Voir pourquoi',
     correct: 'Corriger les montants',
     use: {
       subtotal: 'Prendre {{amount}} comme sous-total',

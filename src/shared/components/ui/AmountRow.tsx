@@ -41,11 +41,11 @@ export function AmountRow({
     >
       {leading}
       <View style={styles.fill}>
-        <View style={styles.line}>
+        <View style={[styles.line, styles.wrapping]}>
           <Text
             variant="bodyStrong"
             numberOfLines={isCramped ? 2 : 1}
-            style={styles.fill}
+            style={styles.title}
           >
             {title}
           </Text>
@@ -77,6 +77,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
+  // A very long amount moves under the title instead of squeezing it.
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 110, minWidth: 0 },
   fill: { flex: 1, minWidth: 0 },
 });

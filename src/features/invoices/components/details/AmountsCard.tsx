@@ -131,7 +131,7 @@ function LineItemRow({
   const detail = formatQuantityAndPrice(line, currency);
   return (
     <View accessible style={[styles.row, styles.lineItem]}>
-      <View style={styles.fill}>
+      <View style={styles.description}>
         <Text color={line.kind === 'item' ? 'text' : 'textSecondary'}>
           {line.description || NO_VALUE}
         </Text>
@@ -152,10 +152,15 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
   },
-  lineItem: { paddingVertical: spacing.md },
+  lineItem: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    paddingVertical: spacing.md,
+  },
+  description: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   taxLine: {
     marginTop: -spacing.sm,
     paddingBottom: spacing.sm + 2,

@@ -2,8 +2,15 @@ import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip, ChipGroup, StatusChip } from '../../../../shared/components/ui';
+import {
+  Chip,
+  ChipGroup,
+  StatusChip,
+  Text,
+  Touchable,
+} from '../../../../shared/components/ui';
 import { formatMoney, formatPlainNumber } from '../../../../shared/utils';
+import { spacing } from '../../../../theme';
 import type { FormValues } from '../../utils/formSchema';
 import { readTypedAmounts } from '../../utils/formValues';
 import { findSumMismatches, getSumChecks, isBalanced } from '../../utils/sums';
@@ -65,20 +72,33 @@ export function SumAdvice(): ReactElement {
 }
 
 /** One line above the Save button, in view whichever amount is being edited. */
-export function SumStatus(): ReactElement {
+export function SumStatus({
+  onShowAdvice,
+}: {
+  onShowAdvice: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const amounts = useTypedAmounts();
   const [mismatch] = findSumMismatches(amounts);
   return (
     <View aria-live="polite" style={styles.status}>
       {mismatch && (
-        <StatusChip
-          tone="warning"
-          icon="alert-outline"
-          label={t('invoices.sums.offBy', {
-            difference: formatMoney(mismatch.difference, amounts.currency),
-          })}
-        />
+        <Touchable
+          hitSlop={spacing.md}
+          onPress={onShowAdvice}
+          style={styles.link}
+        >
+          <StatusChip
+            tone="warning"
+            icon="alert-outline"
+            label={t('invoices.sums.offBy', {
+              difference: formatMoney(mismatch.difference, amounts.currency),
+            })}
+          />
+          <Text variant="captionStrong" color="accent">
+            {t('invoices.sums.explain')}
+          </Text>
+        </Touchable>
       )}
       {isBalanced(amounts) && (
         <StatusChip
@@ -92,5 +112,12 @@ export function SumStatus(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  link: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+  },
   status: { alignItems: 'center' },
 });

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { Invoice } from '../../../../services/api';
+import { useTags } from '../../../../services/data';
 import { RefreshControl, SectionTitle } from '../../../../shared/components/ui';
 import {
   formatDate,
@@ -24,6 +25,7 @@ export function InvoiceList({
   list: InvoiceListState;
 }): ReactElement {
   const navigation = useNavigation();
+  const { data: tags = [] } = useTags();
   const { totals, entries } = list;
   const { isSelecting, selectedIds, toggleInvoice } = list.selection;
   const hasMonthSections = entries[0]?.type === 'month';
@@ -69,6 +71,10 @@ export function InvoiceList({
         isFirst={entry.isFirst}
         isLast={entry.isLast}
         omitsYear={hasMonthSections}
+        tagNames={tags
+          .filter(tag => entry.invoice.tagIds.includes(tag.id))
+          .map(tag => tag.name)
+          .join(', ')}
         isSelected={isSelecting ? selectedIds.has(entry.invoice.id) : undefined}
         onPress={isSelecting ? selectInvoice : openInvoice}
         onLongPress={selectInvoice}

@@ -40,6 +40,8 @@ interface InvoiceRowProps {
   isLast: boolean;
   /** True under a month heading, which already names the year. */
   omitsYear?: boolean;
+  /** Shown instead of the invoice number unless it is empty. */
+  tagNames?: string;
   /** Replaces the status in the chip. */
   chipLabel?: string;
   /** Defined only while rows are being selected. */
@@ -48,7 +50,11 @@ interface InvoiceRowProps {
   onLongPress?: (invoice: Invoice) => void;
 }
 
-function getSubtitle(invoice: InvoiceListItem, omitsYear: boolean): string {
+function getSubtitle(
+  invoice: InvoiceListItem,
+  omitsYear: boolean,
+  tagNames: string,
+): string {
   if (invoice.status === 'failed') {
     return getFailureMessage(invoice);
   }
@@ -60,7 +66,9 @@ function getSubtitle(invoice: InvoiceListItem, omitsYear: boolean): string {
     omitsYear
       ? formatDate(invoice.effectiveDate, 'dayMonth')
       : formatShortDate(invoice.effectiveDate),
-    isCreditNote ? i18n.t('invoices.creditNote') : invoice.invoiceNumber,
+    isCreditNote
+      ? i18n.t('invoices.creditNote')
+      : tagNames || invoice.invoiceNumber,
   ]);
 }
 
@@ -69,6 +77,7 @@ function UnmemoizedInvoiceRow({
   isFirst,
   isLast,
   omitsYear = false,
+  tagNames = '',
   chipLabel,
   isSelected,
   onPress,
@@ -99,7 +108,7 @@ function UnmemoizedInvoiceRow({
             : !isCramped && <InvoiceAvatar invoice={invoice} />
         }
         title={getInvoiceTitle(invoice)}
-        subtitle={getSubtitle(invoice, omitsYear)}
+        subtitle={getSubtitle(invoice, omitsYear, tagNames)}
         amount={
           invoice.total === null ? undefined : formatField(invoice, 'total')
         }

@@ -12,6 +12,7 @@ import {
   Sheet,
   SheetRows,
 } from '../../../../shared/components/ui';
+import { joinDetails } from '../../../../shared/utils';
 import { sizes } from '../../../../theme';
 import type { InvoiceListState } from '../../hooks/useInvoiceListScreen';
 import { getPeriodLabel, SORT_ORDERS } from '../../utils/listFilters';
@@ -22,6 +23,10 @@ export function ListHeader({ list }: { list: InvoiceListState }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState<'export' | 'menu'>();
+  const { filter, filters } = list.filterState;
+  const hasOtherFilters = Object.values({ ...filter, period: undefined }).some(
+    Boolean,
+  );
   const hasRows = list.entries.length > 0;
   const sortOptions = (Object.keys(SORT_ORDERS) as SortOrder[]).map(value => ({
     value,
@@ -69,12 +74,15 @@ export function ListHeader({ list }: { list: InvoiceListState }): ReactElement {
       />
       <Sheet
         title={t('invoices.export.title')}
-        subtitle={getPeriodLabel(list.filterState.filters.period)}
+        subtitle={joinDetails([
+          getPeriodLabel(filters.period),
+          hasOtherFilters && t('invoices.export.filtered'),
+        ])}
         isOpen={openSheet === 'export'}
         onClose={closeSheet}
       >
         <ExportSummary
-          filter={list.filterState.filter}
+          filter={filter}
           onExported={closeSheet}
           onReview={closeSheetAnd(() =>
             navigation.navigate('Tabs', { screen: 'Review' }),
