@@ -34,7 +34,7 @@ export function RecentlyDeletedScreen({
     }
     return (
       <EmptyState
-        icon="delete-restore"
+        icon="delete-clock-outline"
         title={t('invoices.deleted.emptyTitle')}
         message={t('invoices.deleted.explanation')}
         action={{

@@ -135,7 +135,12 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  background: { backgroundColor: colors.surface, borderRadius: radii.sheet },
+  background: {
+    backgroundColor: colors.surface,
+    borderRadius: radii.sheet,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
   handle: { width: 36, backgroundColor: colors.border },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl },
   heading: { flexDirection: 'row', marginRight: -spacing.md },

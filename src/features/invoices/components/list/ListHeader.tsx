@@ -103,7 +103,7 @@ export function ListHeader({ list }: { list: InvoiceListState }): ReactElement {
             onPress={closeSheetAnd(list.selection.startSelecting)}
           />
           <Row
-            icon="delete-restore"
+            icon="delete-clock-outline"
             title={t('invoices.deleted.title')}
             onPress={closeSheetAnd(() =>
               navigation.navigate('RecentlyDeleted'),
