@@ -11,6 +11,7 @@ use crate::database;
 use crate::events::EventHub;
 use crate::identity::IdentityProviders;
 use crate::mail::Mailer;
+use crate::rate_limit::RequestLimiter;
 use crate::storage::Storage;
 use crate::tokens::TokenSigner;
 
@@ -28,6 +29,7 @@ pub struct AppState {
     pub storage: Storage,
     pub tokens: TokenSigner,
     pub events: EventHub,
+    pub request_limiter: RequestLimiter,
     pub mailer: Arc<dyn Mailer>,
     pub parser: Arc<dyn Parser>,
     pub identity_providers: IdentityProviders,
@@ -43,6 +45,7 @@ impl AppState {
         Ok(Arc::new(Self {
             tokens: TokenSigner::new(&config.secret_key)?,
             events: EventHub::default(),
+            request_limiter: RequestLimiter::new(config.rate_limits.requests_per_user),
             mailer: services.mailer,
             parser: services.parser,
             identity_providers: services.identity_providers,

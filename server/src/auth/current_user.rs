@@ -24,7 +24,10 @@ impl FromRequest for CurrentUser {
         let request = request.clone();
         Box::pin(async move {
             let token = get_bearer_token(&request).ok_or_else(build_unauthorized_error)?;
-            authenticate(get_state(&request), token).await
+            let state = get_state(&request);
+            let user = authenticate(state, token).await?;
+            state.request_limiter.consume(user.user_id)?;
+            Ok(user)
         })
     }
 }

@@ -38,12 +38,14 @@ pub struct Config {
     pub ocr_process_count: NonZero<usize>,
 }
 
-/// Requests per hour, counted across all instances.
+/// Requests per hour across all instances, unless noted.
 #[derive(Debug, Clone, Copy)]
 pub struct RateLimits {
     pub codes_per_address: u32,
     pub sign_ins_per_client: u32,
     pub uploads_per_user: u32,
+    /// Per minute and instance.
+    pub requests_per_user: u32,
 }
 
 impl Config {
@@ -63,6 +65,7 @@ impl Config {
             rate_limits: RateLimits {
                 codes_per_address: variables.get_or("RATE_LIMIT_CODES_PER_ADDRESS", 6)?,
                 sign_ins_per_client: variables.get_or("RATE_LIMIT_SIGN_INS_PER_CLIENT", 300)?,
+                requests_per_user: variables.get_or("RATE_LIMIT_REQUESTS_PER_USER", 6000)?,
                 uploads_per_user: variables.get_or("RATE_LIMIT_UPLOADS_PER_USER", 2000)?,
             },
             ocr_process_count: variables

@@ -7,12 +7,12 @@ use uuid::Uuid;
 
 use super::patch::InvoicePatch;
 use super::repository::{load_invoice, require_live_access};
-use super::{Invoice, InvoiceChange, InvoiceStatus, duplicates, editing, tagging};
+use super::{Invoice, InvoiceChange, InvoiceStatus, duplicates, editing, tagging, uploading};
 use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult, ErrorBody, ErrorCode};
 use crate::http::JsonBody;
 use crate::state::AppState;
-use crate::{processing, quota, rate_limit};
+use crate::{processing, quota};
 
 pub fn configure(config: &mut ServiceConfig) {
     config
@@ -86,13 +86,7 @@ async fn retry_invoice(
     user: CurrentUser,
     id: Path<Uuid>,
 ) -> ApiResult<Json<Invoice>> {
-    rate_limit::consume(
-        &state,
-        "upload",
-        &user.user_id.to_string(),
-        state.config.rate_limits.uploads_per_user,
-    )
-    .await?;
+    uploading::limit_upload_rate(&state, user.user_id).await?;
     let (mut change, invoice) = lock_invoice(&state, user, *id).await?;
     if invoice.status != InvoiceStatus::Failed {
         return Err(ApiError::new(

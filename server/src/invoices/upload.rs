@@ -13,12 +13,11 @@ use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::uploading::{Upload, UploadOutcome, accept_upload};
+use super::uploading::{Upload, UploadOutcome, accept_upload, limit_upload_rate};
 use super::{Invoice, MimeType};
 use crate::access::require_member;
 use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult, ErrorBody, ErrorCode};
-use crate::rate_limit;
 use crate::state::AppState;
 use crate::validation::{parse_text, truncate_text};
 
@@ -82,14 +81,7 @@ async fn upload_invoice(
         file,
     } = form.into_inner();
     require_member(&state.database, user.user_id, *workspace_id).await?;
-    // A failed parse costs no quota, so uploads need a limit of their own.
-    rate_limit::consume(
-        &state,
-        "upload",
-        &user.user_id.to_string(),
-        state.config.rate_limits.uploads_per_user,
-    )
-    .await?;
+    limit_upload_rate(&state, user.user_id).await?;
     if file.data.len() > MAX_FILE_BYTES {
         return Err(build_too_large_error());
     }

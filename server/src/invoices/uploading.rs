@@ -13,7 +13,7 @@ use super::{Invoice, InvoiceChange, MimeType};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::state::AppState;
 use crate::storage::{build_original_key, deletions};
-use crate::{processing, quota};
+use crate::{processing, quota, rate_limit};
 
 /// A stored file that has no invoice after this long is deleted.
 const COMMIT_TIMEOUT: Duration = Duration::from_secs(120);
@@ -32,6 +32,17 @@ pub enum UploadOutcome {
     Created(Invoice),
     /// The invoice of an earlier upload with the same idempotency key.
     Repeated(Invoice),
+}
+
+/// A failed parse costs no quota, so uploads and retries need a limit of their own.
+pub(super) async fn limit_upload_rate(state: &AppState, user_id: Uuid) -> ApiResult<()> {
+    rate_limit::consume(
+        state,
+        "upload",
+        &user_id.to_string(),
+        state.config.rate_limits.uploads_per_user,
+    )
+    .await
 }
 
 pub async fn accept_upload(state: &AppState, upload: Upload) -> ApiResult<UploadOutcome> {

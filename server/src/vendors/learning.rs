@@ -1,10 +1,11 @@
 //! Assigns invoices to vendors, and carries a user's corrections over to the vendor's next invoice.
 
-use tallyfold_extraction::ExtractedInvoice;
+use tallyfold_extraction::{Correction, ExtractedInvoice};
 use uuid::Uuid;
 
 use super::identity::VendorIdentity;
 use super::repository::{self, Vendor};
+use crate::decimal::Amount;
 use crate::error::ApiResult;
 use crate::invoices::InvoiceChange;
 use crate::invoices::content::InvoiceContent;
@@ -13,7 +14,7 @@ use crate::invoices::content::InvoiceContent;
 /// corrections applied.
 pub async fn recognize_vendor(
     change: &mut InvoiceChange,
-    invoice: ExtractedInvoice,
+    mut invoice: ExtractedInvoice,
 ) -> ApiResult<(Option<Uuid>, ExtractedInvoice)> {
     let identity = VendorIdentity::from_extraction(&invoice);
     let vendor = match repository::find_vendor(change, &identity).await? {
@@ -22,6 +23,7 @@ pub async fn recognize_vendor(
         None => repository::create_vendor(change, &identity).await?,
     };
     repository::add_identifiers(change, vendor.id, &identity).await?;
+    vendor.parse_profile().apply(&mut invoice);
     Ok((Some(vendor.id), invoice))
 }
 
@@ -42,7 +44,25 @@ pub async fn learn_from_review(
         let corrected = VendorIdentity::from_name(reviewed.vendor_name.as_deref());
         vendor = reassign_vendor(change, invoice_id, vendor, &printed, &corrected).await?;
     }
+    if let (Some(vendor), Some(extraction)) = (&vendor, &extraction) {
+        let mut profile = vendor.parse_profile();
+        profile.learn(extraction, &build_correction(reviewed));
+        repository::save_profile(&mut change.transaction, vendor.id, &profile).await?;
+    }
     Ok(vendor.map(|vendor| vendor.id))
+}
+
+fn build_correction(content: &InvoiceContent) -> Correction {
+    Correction {
+        vendor_name: content.vendor_name.clone(),
+        invoice_number: content.invoice_number.clone(),
+        invoice_date: content.invoice_date,
+        due_date: content.due_date,
+        currency: content.currency.clone(),
+        subtotal: content.subtotal.map(Amount::to_decimal),
+        tax: content.tax.map(Amount::to_decimal),
+        total: content.total.map(Amount::to_decimal),
+    }
 }
 
 /// Moves the invoice to the vendor that has the corrected name, if there is one.

@@ -1,4 +1,6 @@
+use anyhow::Context;
 use sqlx::PgConnection;
+use tallyfold_extraction::VendorProfile;
 use uuid::Uuid;
 
 use super::identity::VendorIdentity;
@@ -11,7 +13,17 @@ const TAG_HISTORY_LENGTH: i64 = 10;
 pub struct Vendor {
     pub id: Uuid,
     pub printed_name_key: Option<String>,
-    pub profile: Option<String>,
+    profile: Option<String>,
+}
+
+impl Vendor {
+    /// A profile that this release cannot read is learned again.
+    pub fn parse_profile(&self) -> VendorProfile {
+        self.profile
+            .as_ref()
+            .and_then(|json| serde_json::from_str(json).ok())
+            .unwrap_or_default()
+    }
 }
 
 /// Returns the vendor that shares the most identifiers with `identity`.
@@ -102,6 +114,22 @@ pub async fn add_identifiers(
         &identity.identifiers,
     )
     .execute(&mut *change.transaction)
+    .await?;
+    Ok(())
+}
+
+pub async fn save_profile(
+    connection: &mut PgConnection,
+    vendor_id: Uuid,
+    profile: &VendorProfile,
+) -> ApiResult<()> {
+    let json = serde_json::to_string(profile).context("cannot serialize the vendor profile")?;
+    sqlx::query!(
+        "UPDATE vendors SET profile = $2 WHERE id = $1",
+        vendor_id,
+        json
+    )
+    .execute(connection)
     .await?;
     Ok(())
 }

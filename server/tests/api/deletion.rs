@@ -29,10 +29,9 @@ async fn create_used_invoice(app: &TestApp, user: &TestUser) -> Value {
         .await
         .expect_status(200);
     let unfinished_jobs = "apalis.jobs WHERE status <> 'Done'";
-    wait_until("the job is done", async || {
-        (app.count_rows(unfinished_jobs).await == 0).then_some(())
-    })
-    .await;
+    app.test_database
+        .wait_for_row_count(unfinished_jobs, 0)
+        .await;
     invoice
 }
 
@@ -124,10 +123,9 @@ async fn an_invoice_deleted_while_queued_is_parsed_after_its_restore() {
     user.delete_invoice(&invoice).await;
     app.start_worker();
     let unfinished_jobs = "apalis.jobs WHERE status <> 'Done'";
-    wait_until("the job is done", async || {
-        (app.count_rows(unfinished_jobs).await == 0).then_some(())
-    })
-    .await;
+    app.test_database
+        .wait_for_row_count(unfinished_jobs, 0)
+        .await;
 
     user.post_action(&invoice, "restore")
         .await

@@ -226,3 +226,16 @@ async fn sigterm_lets_a_running_parse_finish() {
         1
     );
 }
+
+#[tokio::test]
+async fn one_users_requests_beyond_the_rate_limit_are_refused() {
+    // Signing in through `create_user` makes one request with the session.
+    let app = TestApp::start_with_variables(&[("RATE_LIMIT_REQUESTS_PER_USER", "2")]).await;
+    let (user, other_user) = (app.create_user().await, app.create_user().await);
+    user.get("/workspaces").await.expect_status(200);
+
+    user.get("/workspaces")
+        .await
+        .expect_error(429, "rate_limited");
+    other_user.get("/workspaces").await.expect_status(200);
+}

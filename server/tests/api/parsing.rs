@@ -271,10 +271,7 @@ async fn two_workers_share_the_queue() {
 
     // One worker parses four text PDFs at a time.
     let condition = "invoices WHERE status = 'extracting' AND parse_attempt_count = 1";
-    wait_until("all eight are extracting", async || {
-        (app.count_rows(condition).await == 8).then_some(())
-    })
-    .await;
+    app.test_database.wait_for_row_count(condition, 8).await;
 }
 
 #[tokio::test]
@@ -306,10 +303,9 @@ async fn a_parse_does_not_restore_a_deleted_invoice() {
     user.delete_invoice(&invoice).await;
 
     app.parser.release_held_files();
-    wait_until("the parse ends", async || {
-        (app.count_rows("invoices WHERE status = 'parsed'").await == 1).then_some(())
-    })
-    .await;
+    app.test_database
+        .wait_for_row_count("invoices WHERE status = 'parsed'", 1)
+        .await;
 
     user.get(&build_invoice_path(&invoice, ""))
         .await

@@ -103,10 +103,7 @@ async fn a_slow_transaction_is_not_lost() {
     let sync_then_commit = async {
         let blocked =
             "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
-        wait_until("the edit waits", async || {
-            (app.count_rows(blocked).await > 0).then_some(())
-        })
-        .await;
+        app.test_database.wait_for_row_count(blocked, 1).await;
         let page = user.sync("").await.expect_status(200);
         slow_change.commit().await.unwrap();
         page

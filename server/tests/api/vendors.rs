@@ -116,3 +116,56 @@ async fn only_the_tags_that_a_vendor_always_gets_are_suggested() {
         [&json!([usual_id]), &json!([])]
     );
 }
+
+#[tokio::test]
+async fn a_corrected_name_applies_to_the_vendors_next_invoice() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    let corrected = correct_name(
+        &user,
+        &create_vendor_invoice(&user, "AMZN Mktp", &[]).await,
+        "Amazon",
+    )
+    .await;
+
+    let next = create_vendor_invoice(&user, "AMZN Mktp", &[]).await;
+
+    assert_eq!(
+        [&next["vendorName"], &next["vendorId"]],
+        [&corrected["vendorName"], &corrected["vendorId"]]
+    );
+}
+
+#[tokio::test]
+async fn a_corrected_currency_applies_to_the_vendors_next_invoice() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    let build_file = || FakeFile::new().with(|invoice| invoice.is_currency_assumed = true);
+    let invoice = user.create_invoice(&build_file()).await;
+    user.edit_invoice(&invoice, json!({ "currency": "CAD" }))
+        .await
+        .expect_status(200);
+
+    let next = user.create_invoice(&build_file()).await;
+
+    assert_eq!(
+        [&next["currency"], &next["isCurrencyAssumed"]],
+        [&json!("CAD"), &json!(false)]
+    );
+}
+
+#[tokio::test]
+async fn a_correction_teaches_no_other_workspace() {
+    let app = TestApp::start().await;
+    let (user, stranger) = (app.create_user().await, app.create_user().await);
+    correct_name(
+        &user,
+        &create_vendor_invoice(&user, "AMZN Mktp", &[]).await,
+        "Amazon",
+    )
+    .await;
+
+    let invoice = create_vendor_invoice(&stranger, "AMZN Mktp", &[]).await;
+
+    assert_eq!(invoice["vendorName"], "AMZN Mktp");
+}

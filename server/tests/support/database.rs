@@ -3,21 +3,29 @@
 use sha2::{Digest, Sha256};
 use sqlx::postgres::PgPoolOptions;
 use sqlx::{AssertSqlSafe, Connection, PgConnection, PgPool};
+use tokio::sync::{Semaphore, SemaphorePermit};
 use url::Url;
 use uuid::Uuid;
 
+use super::wait_until;
+
 const DEFAULT_DATABASE_URL: &str = "postgres://localhost/tallyfold";
 const POOL_SIZE: u32 = 3;
+
+/// Keeps the tests within PostgreSQL's default of 100 connections on a machine with many cores.
+static DATABASE_PERMITS: Semaphore = Semaphore::const_new(4);
 
 pub struct TestDatabase {
     pub url: Url,
     pub pool: PgPool,
     name: String,
+    _permit: SemaphorePermit<'static>,
 }
 
 impl TestDatabase {
     /// Copies a migrated template, which is faster than migrating.
     pub async fn create() -> Self {
+        let permit = DATABASE_PERMITS.acquire().await.unwrap();
         let mut connection = connect_to_server().await;
         let template_name = prepare_template(&mut connection).await;
         let name = format!("{}_test_{}", get_name_prefix(), Uuid::new_v4().simple());
@@ -31,7 +39,12 @@ impl TestDatabase {
             .max_connections(POOL_SIZE)
             .connect_lazy(url.as_str())
             .unwrap();
-        Self { url, pool, name }
+        Self {
+            url,
+            pool,
+            name,
+            _permit: permit,
+        }
     }
 
     pub async fn execute_sql(&self, statement: &str) {
@@ -48,6 +61,14 @@ impl TestDatabase {
             .fetch_one(&self.pool)
             .await
             .unwrap()
+    }
+
+    pub async fn wait_for_row_count(&self, source: &str, expected_count: i64) {
+        let description = format!("{source} has {expected_count} rows");
+        wait_until(&description, async || {
+            (self.count_rows(source).await == expected_count).then_some(())
+        })
+        .await;
     }
 
     /// Ends every connection to this database, and to no other.

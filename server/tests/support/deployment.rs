@@ -114,7 +114,6 @@ impl Deployment {
     }
 }
 
-/// Killed with SIGKILL when dropped.
 pub struct ServerProcess {
     pub child: Child,
     log_file: NamedTempFile,
@@ -123,6 +122,12 @@ pub struct ServerProcess {
 impl ServerProcess {
     pub fn read_log(&self) -> String {
         std::fs::read_to_string(self.log_file.path()).unwrap()
+    }
+
+    /// Sends SIGKILL.
+    pub fn kill(&mut self) {
+        self.child.kill().unwrap();
+        self.child.wait().unwrap();
     }
 
     pub fn send_sigterm(&self) {
@@ -145,8 +150,7 @@ impl ServerProcess {
 
 impl Drop for ServerProcess {
     fn drop(&mut self) {
-        self.child.kill().ok();
-        self.child.wait().ok();
+        self.kill();
     }
 }
 
