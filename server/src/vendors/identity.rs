@@ -1,5 +1,6 @@
 //! What identifies the issuer of one invoice.
 
+use tallyfold_extraction::candidates::build_name_key;
 use tallyfold_extraction::{ExtractedInvoice, VendorIdentifier};
 
 use crate::invoices::content::MAX_VENDOR_NAME_LENGTH;
@@ -27,7 +28,9 @@ impl VendorIdentity {
     }
 
     pub fn from_name(name: Option<&str>) -> Self {
-        let name_key = name.map(build_name_key).filter(|key| !key.is_empty());
+        let name_key = name
+            .map(|name| truncate_text(&build_name_key(name), MAX_VENDOR_NAME_LENGTH))
+            .filter(|key| !key.is_empty());
         let identifier = name_key
             .clone()
             .map(|key| format_identifier(&VendorIdentifier::Name(key)));
@@ -36,15 +39,6 @@ impl VendorIdentity {
             identifiers: identifier.into_iter().collect(),
         }
     }
-}
-
-/// Makes `ACME, Inc.` equal `Acme Inc`.
-fn build_name_key(name: &str) -> String {
-    let letters = name.chars().filter(|character| character.is_alphanumeric());
-    letters
-        .flat_map(char::to_lowercase)
-        .take(MAX_VENDOR_NAME_LENGTH)
-        .collect()
 }
 
 fn format_identifier(identifier: &VendorIdentifier) -> String {

@@ -1,5 +1,5 @@
-//! Fault tests of the production binary with the real parser, on loopback. They take a few minutes,
-//! so `cargo test` skips them: run `npm run test:faults`.
+//! Fault tests of the production binary with the real parser, on loopback. Those that run under load
+//! take minutes, so they are ignored by default.
 
 #[path = "../support/mod.rs"]
 mod support;
@@ -35,6 +35,7 @@ fn set_link(link_path: &Path, target_path: &Path) {
 }
 
 #[tokio::test(flavor = "multi_thread")]
+#[ignore = "run with `npm run test:faults`"]
 async fn killing_the_server_and_the_worker_loses_nothing() {
     let deployment = Deployment::create().await;
     let roles = ["all", "worker"];
@@ -63,6 +64,7 @@ async fn killing_the_server_and_the_worker_loses_nothing() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
+#[ignore = "run with `npm run test:faults`"]
 async fn dropping_the_database_connections_loses_nothing() {
     let deployment = Deployment::create().await;
     let _server = deployment.start_process("all").await;
@@ -82,6 +84,7 @@ async fn dropping_the_database_connections_loses_nothing() {
 }
 
 #[tokio::test(flavor = "multi_thread")]
+#[ignore = "run with `npm run test:faults`"]
 async fn storage_outages_lose_nothing() {
     let deployment = Deployment::create().await;
     let (link_path, volume) = (
