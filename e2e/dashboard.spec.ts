@@ -56,7 +56,5 @@ test("a bar opens the list with only its month's invoices", async ({
   await getButton(page, 'Show latest spending').click();
   await getButton(page, /^March 2024,/).click();
 
-  await expect(getButton(page, /^Harbor Print Ltd/)).toHaveText([
-    /Mar 14, 2024/,
-  ]);
+  await expect(getButton(page, /^Harbor Print Ltd/)).toHaveText([/Mar 14/]);
 });

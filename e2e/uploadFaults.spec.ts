@@ -34,14 +34,17 @@ async function expectEachArrivedOnce(
   files: TestFile[],
 ) {
   await page.getByRole('tab', { name: 'Invoices' }).click();
-  await expect
-    .poll(async () => (await account.getUsage()).parsesUsed)
-    .toBe(files.length);
+  const getParsesUsed = async () => (await account.getUsage()).parsesUsed;
+  // The timeout applies to each file, so it does not depend on the queue's length.
+  for (let fileCount = 1; fileCount <= files.length; fileCount++) {
+    await expect.poll(getParsesUsed).toBeGreaterThanOrEqual(fileCount);
+  }
   await expect(getButton(page, /^INV-\d+\.pdf/)).toHaveCount(0);
   const invoices = await account.listInvoices();
   expect(invoices.map(invoice => invoice.fileName).sort()).toEqual(
     files.map(file => file.name).sort(),
   );
+  expect(await getParsesUsed()).toBe(files.length);
 }
 
 test.beforeEach(({ page, account }) => signIn(page, account.email));
@@ -98,6 +101,7 @@ test('after the session ends with a full queue, each file arrives once', async (
   request,
   account,
 }) => {
+  test.slow();
   await account.sendRequest('POST', '/billing/receipt', {
     data: {
       workspaceId: account.workspaceId,

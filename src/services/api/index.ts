@@ -8,4 +8,4 @@ export {
 } from './errors';
 export type * from './types';
 export { getRemainingParseCount } from './usage';
-export { isFieldDoubtful } from './fieldDoubts';
+export { FIELD_NAMES, isFieldDoubtful } from './invoiceFields';

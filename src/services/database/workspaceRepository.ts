@@ -54,19 +54,16 @@ export async function findWorkspaceDetail<Name extends keyof WorkspaceDetails>(
   return row?.payload ? JSON.parse(row.payload) : null;
 }
 
-/** Returns whether `value` differs from the stored one. */
 export async function saveWorkspaceDetail<Name extends keyof WorkspaceDetails>(
   executor: SqlExecutor,
   workspaceId: string,
   name: Name,
   value: WorkspaceDetails[Name],
-): Promise<boolean> {
-  const payload = JSON.stringify(value);
-  const changedRows = await executor.execute(
-    `UPDATE workspaces SET ${name} = ? WHERE id = ? AND ${name} IS NOT ? RETURNING id`,
-    [payload, workspaceId, payload],
-  );
-  return changedRows.length > 0;
+): Promise<void> {
+  await executor.execute(`UPDATE workspaces SET ${name} = ? WHERE id = ?`, [
+    JSON.stringify(value),
+    workspaceId,
+  ]);
 }
 
 export async function getSyncPosition(

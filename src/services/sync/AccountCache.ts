@@ -5,6 +5,7 @@ import type { Invitation, Invoice, InvoiceChanges, Workspace } from '../api';
 import {
   deleteInvoices,
   deleteWorkspaceInvoices,
+  findWorkspaceDetail,
   getSyncPosition,
   queryKeys,
   refreshQueries,
@@ -66,11 +67,15 @@ export class AccountCache {
     name: Name,
     value: WorkspaceDetails[Name],
   ): Promise<void> {
-    if (
+    const storedValue = await findWorkspaceDetail(
+      this.dependencies.database,
+      workspaceId,
+      name,
+    );
+    if (JSON.stringify(storedValue) !== JSON.stringify(value)) {
       await this.write(executor =>
         saveWorkspaceDetail(executor, workspaceId, name, value),
-      )
-    ) {
+      );
       await this.refresh('workspaceDetails');
     }
   }
@@ -81,27 +86,23 @@ export class AccountCache {
     changes: InvoiceChanges,
   ): Promise<boolean> {
     await this.saveDetail(workspaceId, 'tags', changes.tags);
-    const { deletedIds, hadSynced } = await this.write(async executor => {
-      const { hasSynced } = await getSyncPosition(executor, workspaceId);
+    const { database, fileCache } = this.dependencies;
+    const { cursor, hasSynced } = await getSyncPosition(database, workspaceId);
+    const hasChanges =
+      changes.invoices.length + changes.deletedInvoiceIds.length > 0;
+    if (hasSynced && !hasChanges && cursor === changes.cursor) {
+      return false;
+    }
+    const deletedIds = await this.write(async executor => {
       await saveInvoices(executor, changes.invoices);
       await saveSyncPosition(executor, workspaceId, {
         cursor: changes.cursor,
         hasSynced: hasSynced || !changes.hasMore,
       });
-      return {
-        deletedIds: await deleteInvoices(executor, changes.deletedInvoiceIds),
-        hadSynced: hasSynced,
-      };
+      return deleteInvoices(executor, changes.deletedInvoiceIds);
     });
-    await this.dependencies.fileCache.deleteInvoiceFiles(
-      workspaceId,
-      deletedIds,
-    );
-    const hasChanges =
-      changes.invoices.length + changes.deletedInvoiceIds.length > 0;
-    if (hasChanges || !hadSynced) {
-      await this.refresh('invoices');
-    }
+    await this.refresh('invoices');
+    await fileCache.deleteInvoiceFiles(workspaceId, deletedIds);
     return hasChanges;
   }
 

@@ -1,6 +1,6 @@
-import { isFieldDoubtful } from '../../../services/api';
+import { FIELD_NAMES, isFieldDoubtful } from '../../../services/api';
 import type { FieldName, Invoice, InvoicePatch } from '../../../services/api';
-import { FIELD_NAMES, findEvidence } from './fields';
+import { findEvidence } from './fields';
 
 /** The values that the user picked among the alternatives and has not saved yet. */
 export type FieldChoices = Partial<Record<FieldName, string>>;

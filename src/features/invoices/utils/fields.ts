@@ -2,17 +2,6 @@ import { i18n } from '../../../i18n';
 import type { FieldEvidence, FieldName, Invoice } from '../../../services/api';
 import { formatDate, formatMoney } from '../../../shared/utils';
 
-export const FIELD_NAMES = [
-  'vendorName',
-  'invoiceNumber',
-  'invoiceDate',
-  'dueDate',
-  'currency',
-  'subtotal',
-  'tax',
-  'total',
-] as const satisfies readonly FieldName[];
-
 /** Stands for a value that the invoice does not have. */
 export const NO_VALUE = '—';
 

@@ -1,11 +1,11 @@
 import Big from 'big.js';
+import { FIELD_NAMES } from '../../../services/api';
 import type { Invoice, InvoicePatch } from '../../../services/api';
 import {
   AMOUNT_PLACES,
   formatPlainNumber,
   sumAmounts,
 } from '../../../shared/utils';
-import { FIELD_NAMES } from './fields';
 import { parseAmount, parseQuantity } from './formSchema';
 import type { FormOutput, FormValues } from './formSchema';
 import type { InvoiceAmounts } from './sums';

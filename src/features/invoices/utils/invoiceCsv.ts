@@ -1,8 +1,8 @@
 import { i18n } from '../../../i18n';
+import { FIELD_NAMES } from '../../../services/api';
 import type { Invoice, LineItem } from '../../../services/api';
 import { formatPlainNumber } from '../../../shared/utils';
 import type { DecimalSeparator } from '../../../shared/utils';
-import { FIELD_NAMES } from './fields';
 
 const BYTE_ORDER_MARK = '\uFEFF';
 const LINE_COLUMNS = [

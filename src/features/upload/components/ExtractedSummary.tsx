@@ -42,7 +42,6 @@ function SummaryRow({
         variant="bodyStrong"
         color={isDoubtful ? 'warning' : 'text'}
         align="right"
-        isTabular
         style={styles.value}
       >
         {value}

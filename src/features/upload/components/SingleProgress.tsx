@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useUploadQueue } from '../../../services/data';
 import { Header, Screen } from '../../../shared/components/layout';
-import { Avatar, Button, Notice, Text } from '../../../shared/components/ui';
+import { Avatar, Button, Text } from '../../../shared/components/ui';
 import { spacing } from '../../../theme';
 import { useUploadActions } from '../hooks/useUploadActions';
 import { getStagePresentation } from '../utils/stagePresentation';
@@ -57,7 +57,11 @@ export function SingleProgress(trackedUpload: TrackedUpload): ReactElement {
           {upload.fileName}
         </Text>
       </View>
-      {message !== '' && <Notice tone={tone} message={message} />}
+      {message !== '' && (
+        <Text color="textSecondary" align="center" style={styles.message}>
+          {message}
+        </Text>
+      )}
       {isOnTrack && <StageSteps {...trackedUpload} />}
       {stage === 'workspace_lost' && <WorkspaceRow />}
     </Screen>
@@ -68,5 +72,6 @@ const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingBottom: spacing.lg },
   centered: { justifyContent: 'center' },
   problemIcon: { alignSelf: 'center' },
+  message: { paddingHorizontal: spacing.lg },
   titles: { gap: spacing.xs },
 });

@@ -1,19 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useUploadProgress } from '../../../services/data';
-import {
-  Avatar,
-  StatusChip,
-  Text,
-  Touchable,
-} from '../../../shared/components/ui';
+import { AmountRow, Avatar } from '../../../shared/components/ui';
 import { useIsCramped } from '../../../shared/hooks';
 import type { RootNavigation } from '../../../shared/navigation';
-import { formatMoney, joinDetails } from '../../../shared/utils';
-import { spacing } from '../../../theme';
+import { formatMoney } from '../../../shared/utils';
 import { getStagePresentation } from '../utils/stagePresentation';
 import { isSuccessStage, type TrackedUpload } from '../utils/uploadStage';
 
@@ -27,8 +20,6 @@ export function UploadRow(trackedUpload: TrackedUpload): ReactElement {
     getStagePresentation(trackedUpload);
   const sentFraction = useUploadProgress(upload.id);
   const invoice = isSuccessStage(stage) ? trackedUpload.invoice : null;
-  const total = invoice?.total && formatMoney(invoice.total, invoice.currency);
-  const name = invoice?.vendorName ?? upload.fileName;
 
   function getSubtitle(): string {
     if (invoice) {
@@ -51,46 +42,15 @@ export function UploadRow(trackedUpload: TrackedUpload): ReactElement {
   }
 
   return (
-    <Touchable
-      aria-label={joinDetails([name, getSubtitle(), total, chipLabel])}
+    <AmountRow
+      leading={!isCramped && <Avatar icon={icon} tone={tone} />}
+      title={invoice?.vendorName ?? upload.fileName}
+      subtitle={getSubtitle()}
+      subtitleLineCount={invoice ? 1 : 2}
+      amount={invoice?.total && formatMoney(invoice.total, invoice.currency)}
+      chipLabel={chipLabel}
+      chipTone={tone}
       onPress={openUpload}
-      style={styles.row}
-    >
-      {!isCramped && <Avatar icon={icon} tone={tone} />}
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.fill}>
-            {name}
-          </Text>
-          <Text variant="bodyStrong" isTabular>
-            {total}
-          </Text>
-        </View>
-        <View style={styles.line}>
-          <Text
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={invoice ? 1 : 2}
-            style={styles.fill}
-          >
-            {getSubtitle()}
-          </Text>
-          <StatusChip label={chipLabel} tone={tone} />
-        </View>
-      </View>
-    </Touchable>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-  lines: { flex: 1, gap: 2 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  fill: { flex: 1 },
-});

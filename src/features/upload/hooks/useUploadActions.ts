@@ -63,15 +63,15 @@ function useFailedInvoiceActions({ upload }: TrackedUpload): UploadAction[] {
 
   return [
     {
-      label: t('common.retry'),
+      label: t('upload.actions.enterManually'),
       variant: 'primary',
-      isLoading: retry.isPending,
-      onPress: () => retry.mutate(invoiceId, { onError }),
+      onPress: () => navigation.replace('InvoiceEdit', { invoiceId }),
     },
     {
-      label: t('upload.actions.enterManually'),
+      label: t('common.retry'),
       variant: 'secondary',
-      onPress: () => navigation.replace('InvoiceEdit', { invoiceId }),
+      isLoading: retry.isPending,
+      onPress: () => retry.mutate(invoiceId, { onError }),
     },
     {
       label: t('common.delete'),

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Header, Screen } from '../../../shared/components/layout';
+import { Footnote } from '../../../shared/components/ui';
 import type { RootScreenProps } from '../../../shared/navigation';
 import { DraftFooter } from '../components/DraftFooter';
 import { DraftPreview } from '../components/DraftPreview';
@@ -21,6 +22,7 @@ export function UploadScreen(props: RootScreenProps<'Upload'>): ReactElement {
       }
     >
       <SourceOptions sources={sources} />
+      {draft.files.length === 0 && <Footnote text={t('upload.shareHint')} />}
       <DraftPreview draft={draft} />
     </Screen>
   );

@@ -10,6 +10,8 @@ export const upload = {
     photos: 'Photos',
     photosHint: 'Choose from your library',
   },
+  shareHint:
+    'Add up to 30 invoices at once. You can also share files to Tallyfold from your email or any other app.',
   readyToUpload: 'Ready to upload',
   removeFile: 'Remove {{fileName}}',
   notAdded: 'Not added: {{fileNames}}',

@@ -12,6 +12,8 @@ export const upload: typeof english = {
     photos: 'Fotos',
     photosHint: 'Elige de tu galería',
   },
+  shareHint:
+    'Añade hasta 30 facturas a la vez. También puedes compartir archivos con Tallyfold desde tu correo o cualquier otra app.',
   readyToUpload: 'Listo para subir',
   removeFile: 'Quitar {{fileName}}',
   notAdded: 'No se añadió: {{fileNames}}',

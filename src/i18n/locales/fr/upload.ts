@@ -12,6 +12,8 @@ export const upload: typeof english = {
     photos: 'Photos',
     photosHint: 'Choisissez dans votre photothèque',
   },
+  shareHint:
+    'Ajoutez jusqu’à 30 factures à la fois. Vous pouvez aussi partager des fichiers avec Tallyfold depuis vos e-mails ou toute autre app.',
   readyToUpload: 'Prêt à envoyer',
   removeFile: 'Retirer {{fileName}}',
   notAdded: 'Non ajouté : {{fileNames}}',

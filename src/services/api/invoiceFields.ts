@@ -1,6 +1,17 @@
 import { MIN_FIELD_CONFIDENCE } from '../../config';
 import type { FieldName, Invoice } from './types';
 
+export const FIELD_NAMES = [
+  'vendorName',
+  'invoiceNumber',
+  'invoiceDate',
+  'dueDate',
+  'currency',
+  'subtotal',
+  'tax',
+  'total',
+] as const satisfies readonly FieldName[];
+
 const REQUIRED_FIELDS: FieldName[] = [
   'vendorName',
   'invoiceDate',
