@@ -1,6 +1,5 @@
 import Big from 'big.js';
 import { getDecimalSeparator } from './locale';
-import type { DecimalSeparator } from './locale';
 
 const SEPARATOR_CHARACTERS = { point: '.', comma: ',' } as const;
 const IGNORED_CHARACTERS = /[\s'’$€£¥₹]/g;
@@ -10,25 +9,10 @@ const NUMBER_PATTERNS = {
   comma: /^(\d*|[1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,
 };
 
-function readNumber(
-  text: string,
-  separator: DecimalSeparator,
-  maxPlaces: number,
-): Big | null {
-  const match = NUMBER_PATTERNS[separator].exec(text);
-  if (!match || !/\d/.test(text)) {
-    return null;
-  }
-  const [, integerDigits = '', fractionDigits = ''] = match;
-  return fractionDigits.length > maxPlaces
-    ? null
-    : new Big(`0${integerDigits.replace(/\D/g, '')}.${fractionDigits}0`);
-}
-
 /**
  * Reads `1.234,50` and `1,234.50` alike and returns a decimal string, or null if `text` is not a
- * number of at most `maxPlaces` decimals. Where both readings are valid, as in `1,789` with
- * `maxPlaces` 6, `preferredSeparator` decides.
+ * number of at most `maxPlaces` decimals. Where both readings are possible, `preferredSeparator`
+ * decides: with a decimal point, `12.345` has three decimals and is never 12345.
  */
 export function parseTypedNumber(
   text: string,
@@ -38,12 +22,19 @@ export function parseTypedNumber(
   const signedText = text.replace(IGNORED_CHARACTERS, '');
   const unsignedText = signedText.replace(/^[-−–+]/, '');
   const otherSeparator = preferredSeparator === 'point' ? 'comma' : 'point';
-  const value =
-    readNumber(unsignedText, preferredSeparator, maxPlaces) ??
-    readNumber(unsignedText, otherSeparator, maxPlaces);
-  if (value === null) {
+  const match =
+    NUMBER_PATTERNS[preferredSeparator].exec(unsignedText) ??
+    NUMBER_PATTERNS[otherSeparator].exec(unsignedText);
+  const [, integerDigits = '', fractionDigits = ''] = match ?? [];
+  if (
+    integerDigits + fractionDigits === '' ||
+    fractionDigits.length > maxPlaces
+  ) {
     return null;
   }
+  const value = new Big(
+    `0${integerDigits.replace(/\D/g, '')}.${fractionDigits}0`,
+  );
   return (/^[-−–]/.test(signedText) ? value.neg() : value).toFixed();
 }
 
