@@ -18,6 +18,7 @@ pub mod table;
 mod tax_rates;
 #[cfg(test)]
 mod testing;
+mod titles;
 pub mod values;
 pub mod vocabulary;
 

@@ -16,12 +16,14 @@ use crate::corpus::LabelledDocument;
 use crate::expected::{Expected, Label};
 use crate::report::evaluate_document;
 use crate::scorer::{Group, train_scorer};
-use crate::synthetic::generate_sample;
+use crate::synthetic::{Sample, count_written_documents, generate_sample, vary_written_document};
 use crate::table::TableTrainer;
 use crate::targets::match_candidates;
 
 /// The weight of a real layout relative to a synthetic sample. Its documents share it.
 const LAYOUT_WEIGHT: f32 = 5.0;
+/// For this many generated samples there is one variation of a written document.
+const WRITTEN_DIVISOR: u64 = 5;
 
 /// One document's features, with the right candidates of each field in `ScoredField::ALL`.
 struct Example {
@@ -69,32 +71,22 @@ pub struct Trainer<'a> {
 
 impl<'a> Trainer<'a> {
     pub fn new(sample_count: u64, documents: &'a [LabelledDocument], scope: Scope) -> Result<Self> {
-        let build_example = |seed| {
-            let sample = generate_sample(seed);
-            Example::new(
-                &Analysis::from_document(&sample.document),
-                &sample.expected,
-                1.0,
-            )
-        };
         let example_count = if scope == Scope::LineItems {
             0
         } else {
             sample_count
         };
-        Ok(Self {
-            table_trainer: (scope != Scope::HeaderFields)
-                .then(|| TableTrainer::new(sample_count))
-                .transpose()?,
-            synthetic_examples: (0..example_count)
-                .into_par_iter()
-                .map(build_example)
-                .collect(),
-            documents,
-        })
-    }
+        let generated = (0..example_count).into_par_iter().map(generate_sample);
+let written = (0..example_count / WRITTEN_DIVISOR).into_par_iter().map(|seed| vary_written_document(seed as usize % count_written_documents(), seed));
+let build_example = |sample: Sample| Example::new(&Analysis::from_document(&sample.document), &sample.expected, 1.0);
+Ok(Self {
+table_trainer: (scope != Scope::HeaderFields).then(|| TableTrainer::new(sample_count)).transpose()?,
+synthetic_examples: generated.chain(written).map(build_example).collect(),
+documents,
+})
+}
 
-    /// Trains uncalibrated models on the trainable documents that satisfy `is_included`.
+/// Trains uncalibrated models on the trainable documents that satisfy `is_included`.
     pub fn train_models(&self, is_included: impl Fn(&LabelledDocument) -> bool) -> Result<Models> {
         let documents: Vec<&LabelledDocument> = self
             .documents

@@ -9,6 +9,7 @@ use crate::vocabulary::{Concept, fold_text, match_phrases, split_words};
 const MAX_TOKEN_COUNT: usize = 9;
 /// "(UK)" is a part of a name, and a longer parenthesis is a remark.
 const MAX_QUALIFIER_LENGTH: usize = 4;
+const MAX_BRAND_ROW_INDEX: usize = 3;
 const MIN_BRAND_LENGTH: usize = 4;
 const SEPARATORS: [char; 10] = ['|', '·', '•', '-', '–', '—', '/', '*', '∙', '©'];
 /// The concepts that words of a name often have.
@@ -114,6 +115,12 @@ pub fn find_names(layout: &Layout) -> Vec<(Name, Span)> {
                 token_range,
             );
         }
+        // A brand can be any word, including one that the vocabulary has.
+        let is_brand = segment_id.row_index < MAX_BRAND_ROW_INDEX
+            && matches!(&segment.tokens[..], [word] if word.is_word() && !word.text.ends_with(':') && !word.concepts.contains_any(&PARTY_LABELS));
+        if is_brand && !is_name(&segment.tokens) {
+            add_name(segment.text.clone(), NameOrigin::WholeSegment, 0..1);
+        }
         if let Some(below) = find_second_line(layout, segment_id) {
             add_name(
                 format!("{} {}", segment.text, below.text),
@@ -135,6 +142,11 @@ fn list_name_ranges(tokens: &[Token]) -> Vec<(Range<usize>, NameOrigin)> {
                 .take_while(|token| is_party_label(token))
                 .count();
             ranges.push((start..end, NameOrigin::SegmentPart));
+            let phrase_length = tokens[start..end]
+                .iter()
+                .take_while(|token| token.concepts.contains_any(&PARTY_LABELS))
+                .count();
+            ranges.push((start + phrase_length..end, NameOrigin::SegmentPart));
             ranges.push((start + label_length..end, NameOrigin::SegmentPart));
             start = end;
         }
@@ -174,8 +186,8 @@ fn is_separator(token: &Token) -> bool {
 }
 
 fn is_party_label(token: &Token) -> bool {
-    let is_filler = token.concepts.contains(Concept::FunctionWord)
-        && token.text.starts_with(char::is_lowercase);
+    let is_filler =
+        token.concepts == Concept::FunctionWord.into() && !token.text.contains(char::is_uppercase);
     token.concepts.contains_any(&PARTY_LABELS)
         || is_filler
         || is_separator(token)
@@ -240,15 +252,17 @@ fn is_name(tokens: &[Token]) -> bool {
 fn find_second_line(layout: &Layout, id: SegmentId) -> Option<&Segment> {
     let segment = layout.get_segment(id);
     let below = layout.get_segment(segment.below?);
-    let is_company_suffix = below
-        .concepts
-        .contains_any(&[Concept::LegalForm, Concept::BusinessType]);
+    let is_company_suffix = below.text.starts_with('&')
+        || below
+            .concepts
+            .contains_any(&[Concept::LegalForm, Concept::BusinessType]);
     let is_logo = segment.bounds.height().min(below.bounds.height())
         > 1.3 * layout.get_page(id.row_index).text_height;
     let is_wrapped = below.block_index == segment.block_index
         && (is_company_suffix || is_logo)
         && is_name(&segment.tokens)
-        && !segment.concepts.contains(Concept::LegalForm)
+        && (!segment.concepts.contains(Concept::LegalForm)
+            || below.tokens.iter().all(is_legal_form))
         && below
             .tokens
             .iter()

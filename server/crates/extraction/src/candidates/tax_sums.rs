@@ -36,6 +36,21 @@ pub fn build_tax_sums(layout: &Layout, amounts: &[Candidate<Amount>]) -> Vec<Can
         }
     }
     sums.truncate(MAX_SUM_COUNT);
+    // A hotel bill spreads its tax rows among the charges of each night.
+    let labelled_indices: Vec<usize> = part_indices
+        .into_iter()
+        .filter(|&index| {
+            amounts[index].labels.left.role == AmountRole::Tax
+                && amounts[index].labels.left.skipped_count == 0
+        })
+        .collect();
+    if labelled_indices.len() > 1
+        && sums
+            .iter()
+            .all(|sum| sum.value.part_indices != labelled_indices)
+    {
+        sums.push(build_sum(amounts, labelled_indices));
+    }
     sums
 }
 

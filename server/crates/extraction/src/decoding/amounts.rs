@@ -1,13 +1,14 @@
 //! Chooses subtotal, tax and total together, preferring the printed values that add up.
 
 use super::adjustments::{AdjustmentRows, Explanation, TOLERANCE};
-use super::document_kind::has_credit_note_title;
+
 use super::line_items::reconcile_lines;
 use super::ranking::{Choice, Ranking, build_field};
 use super::tax_lines::build_tax_lines;
 use crate::candidates::{Amount, AmountRole, Candidate, Cents, from_cents, to_cents};
 use crate::scoring::ScoredField;
 use crate::table::Table;
+use crate::titles::has_credit_note_title;
 use crate::{Analysis, ExtractedInvoice};
 
 const MAX_CHOICE_COUNT: usize = 4;

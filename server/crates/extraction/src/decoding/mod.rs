@@ -4,21 +4,27 @@ mod adjustments;
 mod amounts;
 mod currency;
 mod dates;
-mod document_kind;
+
 mod line_items;
 mod ranking;
 mod tax_lines;
 
 use crate::candidates::Name;
+use crate::layout::Layout;
 use crate::parties::collect_vendor_identifiers;
 use crate::scoring::{Models, ScoredField};
 use crate::table::Table;
+use crate::titles::{has_invoice_title, has_other_title};
 use crate::{Analysis, ExtractedInvoice, ExtractionOptions, Field};
 
 use ranking::{Ranking, build_field};
 
 /// Below this probability the best name is more likely the buyer's or no name at all.
 const MIN_VENDOR_PROBABILITY: f32 = 0.1;
+/// An invoice has a probable total, or else an invoice title and a probable number.
+const MIN_TITLED_TOTAL_PRESENCE: f32 = 0.1;
+const MIN_UNTITLED_TOTAL_PRESENCE: f32 = 0.25;
+const MIN_NUMBER_PROBABILITY: f32 = 0.9;
 
 pub fn decode_invoice(
     analysis: &Analysis,
@@ -34,15 +40,15 @@ pub fn decode_invoice(
     } = analysis;
     let score = |field| models.score_candidates(field, features);
     let summary = amounts::decode_summary(analysis, table, score);
-    if !document_kind::is_invoice(layout, summary.total_presence) {
+    let numbers = Ranking::from_probabilities(&score(ScoredField::InvoiceNumber), |index| {
+        candidates.identifiers[index].value.as_str()
+    });
+    if !is_invoice(layout, summary.total_presence, &numbers) {
         return ExtractedInvoice::default();
     }
 
     let mut invoice = ExtractedInvoice::default();
     decode_vendor(&mut invoice, analysis, &score(ScoredField::VendorName));
-    let numbers = Ranking::from_probabilities(&score(ScoredField::InvoiceNumber), |index| {
-        candidates.identifiers[index].value.as_str()
-    });
     invoice.invoice_number = build_field(layout, &candidates.identifiers, &numbers, String::clone);
     dates::decode_dates(&mut invoice, analysis, score);
     amounts::write_summary(&mut invoice, analysis, table, &summary);
@@ -55,6 +61,17 @@ pub fn decode_invoice(
     calibrate_confidences(&mut invoice, models);
     cap_doubtful_fields(&mut invoice, analysis, &summary);
     invoice
+}
+
+/// `total_presence` is the probability that the document prints a total.
+fn is_invoice(layout: &Layout, total_presence: f32, numbers: &Ranking) -> bool {
+    if has_invoice_title(layout) {
+        let number = numbers.get_best();
+        total_presence >= MIN_TITLED_TOTAL_PRESENCE
+            || (number.index.is_some() && number.probability >= MIN_NUMBER_PROBABILITY)
+    } else {
+        !has_other_title(layout) && total_presence >= MIN_UNTITLED_TOTAL_PRESENCE
+    }
 }
 
 fn decode_vendor(invoice: &mut ExtractedInvoice, analysis: &Analysis, probabilities: &[f32]) {

@@ -5,6 +5,7 @@ use super::arithmetic::Arithmetic;
 use super::context::add_context;
 use crate::candidates::{Amount, AmountRole, Candidate};
 use crate::layout::Layout;
+use crate::titles::has_invoice_title;
 use crate::vocabulary::Concept::{self, *};
 use crate::vocabulary::ConceptSet;
 
@@ -41,8 +42,9 @@ const COLUMN_CONCEPTS: [Concept; 10] = [
     Quantity,
     Discount,
 ];
-const NEARBY_CONCEPTS: [Concept; 4] = [Summary, Tax, Description, Terms];
-const SUMMARY_ROLES: [AmountRole; 8] = [
+const NEARBY_CONCEPTS: [Concept; 5] = [Savings, Summary, Tax, Description, Terms];
+const SUMMARY_ROLES: [AmountRole; 9] = [
+    AmountRole::Unrelated,
     AmountRole::Payment,
     AmountRole::Rounding,
     AmountRole::Tax,
@@ -53,12 +55,17 @@ const SUMMARY_ROLES: [AmountRole; 8] = [
     AmountRole::AmountDue,
 ];
 const NEARBY_ROW_COUNT: usize = 3;
+const MIN_PROSE_TOKEN_COUNT: usize = 10;
 
 pub fn describe_amounts(layout: &Layout, candidates: &[Candidate<Amount>]) -> FeatureTable {
     let printed =
         &candidates[..candidates.partition_point(|candidate| candidate.value.is_printed())];
     let arithmetic = Arithmetic::analyze(layout, candidates, printed.len());
+    let document = describe_document(layout);
     FeatureTable::build(candidates.len(), |table, index| {
+        for (name, value) in document {
+            table.add(name, value);
+        }
         let candidate = &candidates[index];
         add_context(table, layout, candidate);
         add_labels(table, layout, candidate);
@@ -77,6 +84,44 @@ pub fn describe_amounts(layout: &Layout, candidates: &[Candidate<Amount>]) -> Fe
         add_parts(table, printed, &candidate.value);
         arithmetic.add_features(table, index);
     })
+}
+
+/// The features that tell an invoice from another document with amounts.
+fn describe_document(layout: &Layout) -> [(&'static str, f32); 4] {
+    let count_rows = |concept| {
+        layout
+            .rows
+            .iter()
+            .filter(|row| row.concepts.contains(concept))
+            .count() as f32
+    };
+    let first_page = || {
+        layout
+            .rows
+            .iter()
+            .take_while(|row| row.page_index == layout.rows[0].page_index)
+    };
+    let prose_rows = first_page().filter(|row| {
+        row.segments
+            .iter()
+            .any(|segment| segment.tokens.len() >= MIN_PROSE_TOKEN_COUNT)
+    });
+    let cent_amounts = layout
+        .iter_tokens()
+        .filter_map(|token| token.get_number())
+        .filter(|number| number.value.scale() == 2);
+    [
+        (
+            "document.has_invoice_title",
+            has_invoice_title(layout).into(),
+        ),
+        ("document.other_kind_row_count", count_rows(OtherDocument)),
+        (
+            "document.prose_share",
+            prose_rows.count() as f32 / first_page().count() as f32,
+        ),
+        ("document.has_cents", (cent_amounts.count() > 0).into()),
+    ]
 }
 
 fn add_labels(table: &mut FeatureTable, layout: &Layout, candidate: &Candidate<Amount>) {
@@ -152,6 +197,16 @@ fn add_other_amounts(
             .filter(is_different)
             .any(|other| other.value.role == role)
     });
+    let currency = candidate.value.number.currency;
+    let other_currencies = printed.iter().filter(|other| {
+        currency
+            .zip(other.value.number.currency)
+            .is_some_and(|(own, other)| !own.contains(&other[0]) && !other.contains(&own[0]))
+    });
+    table.add(
+        "other_currency_share",
+        other_currencies.count() as f32 / printed.len() as f32,
+    );
     table.add_count(
         "same_role_count",
         printed

@@ -35,7 +35,17 @@ const LABEL_CONCEPTS: [Concept; 21] = [
     FunctionWord,
 ];
 const NEAREST_CONCEPTS: [Concept; 5] = [Date, Due, Invoice, Period, Addressee];
-const ROW_CONCEPTS: [Concept; 7] = [Invoice, Due, Terms, Order, Period, Payment, Delivery];
+const ROW_CONCEPTS: [Concept; 9] = [
+    DirectDebit,
+    Discount,
+    Invoice,
+    Due,
+    Terms,
+    Order,
+    Period,
+    Payment,
+    Delivery,
+];
 
 /// What the label of a date says that it is.
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
@@ -56,7 +66,7 @@ const DATE_ROLES: [DateRole; 5] = [
 ];
 
 fn classify_date(concepts: ConceptSet) -> DateRole {
-    if concepts.contains_any(&[Due, AmountDue, Terms]) {
+    if concepts.contains_any(&[Due, AmountDue, Terms, DirectDebit]) {
         DateRole::Due
     } else if concepts.contains_any(&[Period, Previous]) {
         DateRole::Other

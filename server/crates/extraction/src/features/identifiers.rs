@@ -2,8 +2,9 @@
 
 use super::FeatureTable;
 use super::context::{add_context, compute_share};
-use crate::candidates::{Candidate, Label};
+use crate::candidates::{Candidate, Label, Span};
 use crate::layout::Layout;
+use crate::titles::has_credit_note_title;
 use crate::vocabulary::Concept::{self, *};
 use crate::vocabulary::find_concepts;
 
@@ -32,6 +33,8 @@ const LABEL_CONCEPTS: [Concept; 23] = [
     ItemCode,
     FunctionWord,
 ];
+/// The joined groups of an identifier precede its single groups by at most this many candidates.
+const MAX_PART_COUNT: usize = 7;
 const TITLE_CONCEPTS: [Concept; 3] = [Invoice, Receipt, CreditNote];
 const OTHER_OWNER_CONCEPTS: [Concept; 16] = [
     Order,
@@ -53,10 +56,13 @@ const OTHER_OWNER_CONCEPTS: [Concept; 16] = [
 ];
 
 /// Ranks how surely `label` names the document's own number, from 0 to 6.
-fn rank_label(label: &Label) -> usize {
+fn rank_label(label: &Label, is_credit_note: bool) -> usize {
     let has = |concept| label.concepts.contains(concept);
     if label.concepts.contains_any(&OTHER_OWNER_CONCEPTS) {
         0
+    } else if is_credit_note && has(Invoice) && !has(CreditNote) {
+        // The number of the invoice that is credited.
+        2
     } else if has(Invoice) || has(CreditNote) {
         if has(Number) { 6 } else { 5 }
     } else if has(Receipt) || has(Document) {
@@ -71,9 +77,10 @@ fn rank_label(label: &Label) -> usize {
 }
 
 pub fn describe_identifiers(layout: &Layout, candidates: &[Candidate<String>]) -> FeatureTable {
+    let is_credit_note = has_credit_note_title(layout);
     let ranks: Vec<usize> = candidates
         .iter()
-        .map(|candidate| rank_label(candidate.labels.get_primary()))
+        .map(|candidate| rank_label(candidate.labels.get_primary(), is_credit_note))
         .collect();
     FeatureTable::build(candidates.len(), |table, index| {
         let candidate = &candidates[index];
@@ -87,6 +94,21 @@ pub fn describe_identifiers(layout: &Layout, candidates: &[Candidate<String>]) -
                 .map(|(_, &rank)| rank)
         };
         table.add_count("label_rank", ranks[index]);
+        table.add_count(
+            "left_label.rank",
+            rank_label(&candidate.labels.left, is_credit_note),
+        );
+        table.add_count(
+            "above_label.rank",
+            rank_label(&candidate.labels.above, is_credit_note),
+        );
+        table.add_flag("is_credit_note", is_credit_note);
+        table.add_flag(
+            "is_part_of_longer",
+            candidates[index.saturating_sub(MAX_PART_COUNT)..index]
+                .iter()
+                .any(|other| contains_span(&other.span, &candidate.span)),
+        );
         table.add_count("occurrence_count", select_ranks(true).count());
         table.add_count(
             "same_value.best_label_rank",
@@ -127,8 +149,7 @@ fn add_labels(table: &mut FeatureTable, layout: &Layout, candidate: &Candidate<S
         &[Date, Street, Days, FunctionWord],
         labels.suffix_concepts,
     );
-    table.add_count("left_label.rank", rank_label(&labels.left));
-    table.add_count("above_label.rank", rank_label(&labels.above));
+
     table.add_optional(
         "rows_below_title",
         title_distance.map(|distance| distance as f32),
@@ -173,4 +194,10 @@ fn add_shape(table: &mut FeatureTable, layout: &Layout, candidate: &Candidate<St
             token.get_date().is_none() && token.text.contains(char::is_numeric)
         }),
     );
+}
+
+fn contains_span(outer: &Span, inner: &Span) -> bool {
+    outer.segment_id == inner.segment_id
+        && outer.token_range.start <= inner.token_range.start
+        && inner.token_range.end <= outer.token_range.end
 }

@@ -145,6 +145,7 @@ fn add_shape(table: &mut FeatureTable, layout: &Layout, candidate: &Candidate<Na
         "ends_with_legal_form",
         tokens[tokens.len() - 1].concepts.contains(LegalForm),
     );
+    table.add_flag("is_place", is_place(layout, candidate));
     table.add_count("length", text.len());
     table.add_count("token_count", tokens.len());
     table.add_count(
@@ -404,4 +405,17 @@ fn count_mentions(
         .find(|word| word.len() > 2);
     word.and_then(|word| word_counts.get(&word).copied())
         .unwrap_or_default()
+}
+
+/// Whether the candidate is a part of an address line, such as its street or its city.
+fn is_place(layout: &Layout, candidate: &Candidate<Name>) -> bool {
+    let segment = layout.get_segment(candidate.span.segment_id);
+    let preceding = &segment.tokens[..candidate.span.token_range.start];
+    let following = segment.tokens.get(candidate.span.token_range.end);
+    let follows_number = preceding
+        .iter()
+        .any(|token| token.concepts.contains(Street) || token.text.starts_with(char::is_numeric));
+    is_address_line(segment)
+        && (follows_number
+            || following.is_none_or(|token| token.text.starts_with(char::is_numeric)))
 }

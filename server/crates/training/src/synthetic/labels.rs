@@ -32,7 +32,9 @@ pub fn add_labels(sample: &mut Sample, writer: &Writer, bill: &Bill) {
     let has_subtotal = is_printed(Role::Subtotal) && !bill.is_tax_included;
     sample.expected = Expected {
         is_invoice: true,
-        vendor_name: Label::Value(bill.vendor_name.clone()),
+        vendor_name: is_printed(Role::VendorName)
+            .then(|| bill.vendor_name.clone())
+            .into(),
         invoice_number: is_printed(Role::InvoiceNumber)
             .then(|| bill.number.clone())
             .into(),

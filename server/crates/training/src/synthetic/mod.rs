@@ -18,6 +18,7 @@ mod sheets;
 mod tax_rows;
 mod text;
 mod writer;
+mod written;
 
 use tallyfold_document::{Page, Rect, TextSource, Word};
 
@@ -27,6 +28,7 @@ use random::Random;
 pub use sample::{Annotation, Role, Sample};
 use sheets::Sheets;
 use writer::Writer;
+pub use written::{count_written_documents, vary_written_document};
 
 /// Returns the same sample for the same `seed`: 64% invoices, 29% receipts and 7% other documents.
 pub fn generate_sample(seed: u64) -> Sample {

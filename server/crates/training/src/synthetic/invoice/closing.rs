@@ -77,7 +77,9 @@ pub fn add_footers(writer: &Writer, style: &Style, needs_vendor: bool, sheets: &
             "{vendor}\n{address}",
             "{vendor}\n{address}",
             "{vendor}\n{address}",
+            "{vendor}\n{address}",
             "© {year} {vendor}\n{address}",
+            "{address}",
         ])));
         groups.push(Text::join(writer.write_distinct("contact", 0, 3), "\n"));
         groups.push(writer.write_optional("bank_lines", 0.6));

@@ -73,7 +73,7 @@ fn print_vendor(writer: &Writer, roll: &Roll, bill: &Bill) -> Block {
                 "{vendor}",
                 "{vendor}",
                 "{vendor}",
-                "{vendor} {registration}",
+                "{vendor}",
                 "{vendor} #{d4}",
                 "{welcome} {vendor}",
             ])),

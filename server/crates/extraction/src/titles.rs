@@ -1,26 +1,18 @@
-//! Tells invoices from other documents, and credit notes from invoices.
+//! What the titles of a document say that it is.
 
 use crate::layout::{Layout, Segment};
 use crate::vocabulary::Concept;
 
 const INVOICE_TITLES: [Concept; 3] = [Concept::Invoice, Concept::Receipt, Concept::CreditNote];
 const MAX_TITLE_WORD_COUNT: usize = 4;
-/// The least probability of a printed total, for a document with and without an invoice title.
-const MIN_TITLED_TOTAL_PRESENCE: f32 = 0.1;
-const MIN_UNTITLED_TOTAL_PRESENCE: f32 = 0.4;
 
-pub fn is_invoice(layout: &Layout, total_presence: f32) -> bool {
-    let count_titles = |concepts: &[Concept]| {
-        iter_titles(layout)
-            .filter(|title| title.concepts.contains_any(concepts))
-            .count()
-    };
-    if count_titles(&INVOICE_TITLES) > 0 {
-        total_presence >= MIN_TITLED_TOTAL_PRESENCE
-    } else {
-        count_titles(&[Concept::OtherDocument]) == 0
-            && total_presence >= MIN_UNTITLED_TOTAL_PRESENCE
-    }
+pub fn has_invoice_title(layout: &Layout) -> bool {
+    iter_titles(layout).any(|title| title.concepts.contains_any(&INVOICE_TITLES))
+}
+
+/// Whether a title names a quote, a delivery note, a bank statement or the like.
+pub fn has_other_title(layout: &Layout) -> bool {
+    iter_titles(layout).any(|title| title.concepts.contains(Concept::OtherDocument))
 }
 
 /// Whether the largest title says "credit note". A row of a table that says so has an amount.
