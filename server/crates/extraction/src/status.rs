@@ -108,3 +108,6 @@ impl Amounts<'_> {
 pub(crate) fn exceeds_tolerance(computed: Decimal, printed: Decimal) -> bool {
     (computed - printed).abs() > SUM_TOLERANCE
 }
+
+#[cfg(test)]
+mod tests;

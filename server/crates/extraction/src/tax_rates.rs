@@ -23,6 +23,7 @@ pub struct RateMatch {
     pub rate: Decimal,
     /// `None` when the matching amount includes the tax.
     pub net_cents: Option<Cents>,
+    pub gross_cents: Cents,
 }
 
 pub fn is_plausible_rate(rate: Decimal) -> bool {
@@ -73,7 +74,12 @@ pub fn find_row_rate(
         .find_map(|rate| {
             let percent = rate.to_f64()?;
             let net_cents = bases().find(|&net| matches_rate(net, tax, percent));
-            let is_included = || bases().any(|gross| matches_rate(gross - tax, tax, percent));
-            (net_cents.is_some() || is_included()).then_some(RateMatch { rate, net_cents })
+            let printed_gross = || bases().find(|&gross| matches_rate(gross - tax, tax, percent));
+            let gross_cents = net_cents.map(|net| net + tax).or_else(printed_gross)?;
+            Some(RateMatch {
+                rate,
+                net_cents,
+                gross_cents,
+            })
         })
 }

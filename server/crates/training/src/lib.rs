@@ -1,6 +1,7 @@
 //! Generates synthetic invoices, trains the extraction models and evaluates them.
 
 pub mod calibration;
+mod constraints;
 pub mod corpus;
 pub mod expected;
 pub mod inspection;

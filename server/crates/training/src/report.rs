@@ -53,6 +53,7 @@ struct SubsetMetrics<'a> {
     undetected_error_rate: Ratio,
     rejection_rate: Ratio,
     candidate_recall: Ratio,
+    field_accuracies: BTreeMap<&'static str, Ratio>,
 }
 
 impl<'a> SubsetMetrics<'a> {
@@ -64,6 +65,10 @@ impl<'a> SubsetMetrics<'a> {
         }
         for field in outcome.fields.iter().filter(|field| field.is_counted) {
             self.header_accuracy.record(field.is_correct);
+            self.field_accuracies
+                .entry(field.get_name())
+                .or_default()
+                .record(field.is_correct);
         }
         self.line_item_f1.count += 2 * outcome.lines.match_count;
         self.line_item_f1.total_count += outcome.lines.expected_count + outcome.lines.actual_count;
@@ -119,7 +124,7 @@ pub fn print_report<'a>(
         "| Subset | Layouts | Header accuracy | Line item F1 | Parsed | Undetected errors | Rejected | Candidate recall |"
     );
     println!("{}|", "| --- ".repeat(8));
-    for (subset, metrics) in subsets {
+    for (subset, metrics) in &subsets {
         let SubsetMetrics {
             header_accuracy,
             line_item_f1,
@@ -133,6 +138,18 @@ pub fn print_report<'a>(
         println!(
             "| {subset} | {layout_count} | {header_accuracy} | {line_item_f1} | {parsed_rate} | {undetected_error_rate} | {rejection_rate} | {candidate_recall} |"
         );
+    }
+    println!();
+    for (subset, metrics) in subsets
+        .iter()
+        .filter(|(_, metrics)| !metrics.field_accuracies.is_empty())
+    {
+        let fields: Vec<String> = metrics
+            .field_accuracies
+            .iter()
+            .map(|(name, accuracy)| format!("{name} {accuracy}"))
+            .collect();
+        println!("{subset}: {}", fields.join(", "));
     }
 }
 

@@ -6,13 +6,15 @@ use anyhow::{Result, ensure};
 use hessboost::objective::{CustomLoss, GradPair};
 use hessboost::prelude::{BoostedModel, DMatrix, Objective, TrainingParams, TreeMethod, train};
 use tallyfold_extraction::features::FeatureTable;
-use tallyfold_extraction::scoring::compute_probabilities;
+use tallyfold_extraction::scoring::{ScoredField, compute_probabilities};
 
-const TREE_COUNT: usize = 160;
+use crate::constraints::list_constraints;
+
+const TREE_COUNT: usize = 200;
 const MAX_DEPTH: usize = 6;
 const LEARNING_RATE: f64 = 0.14;
 /// Sampling few features per tree makes the model use redundant evidence.
-const FEATURE_SAMPLE_RATIO: f64 = 0.4;
+const FEATURE_SAMPLE_RATIO: f64 = 0.3;
 const L2_PENALTY: f64 = 8.0;
 const MAX_BIN_COUNT: usize = 32;
 const MIN_HESSIAN: f32 = 1e-6;
@@ -27,7 +29,7 @@ pub struct Group<'a> {
 }
 
 /// Maximizes the probability that each group's softmax gives to its right candidates together.
-pub fn train_scorer(groups: &[Group]) -> Result<BoostedModel> {
+pub fn train_scorer(field: ScoredField, groups: &[Group]) -> Result<BoostedModel> {
     let (mut values, mut labels, mut row_ranges) = (Vec::new(), Vec::new(), Vec::new());
     for group in groups.iter().filter(|group| !group.matches.is_empty()) {
         values.extend_from_slice(group.features.get_values());
@@ -40,8 +42,13 @@ pub fn train_scorer(groups: &[Group]) -> Result<BoostedModel> {
     ensure!(!labels.is_empty(), "the training data has no candidates");
     let matrix = DMatrix::from_dense(&values, labels.len(), values.len() / labels.len())?
         .with_labels(&labels)?;
+    let names = groups
+        .iter()
+        .map(|group| group.features.get_names())
+        .find(|names| !names.is_empty());
     let parameters = TrainingParams::builder()
         .objective(Objective::custom(build_loss(row_ranges)))
+        .monotone_constraints(list_constraints(field, names.unwrap_or_default())?)
         .tree_method(TreeMethod::Hist)
         .max_depth(MAX_DEPTH)
         .eta(LEARNING_RATE)

@@ -77,16 +77,26 @@ impl<'a> Trainer<'a> {
             sample_count
         };
         let generated = (0..example_count).into_par_iter().map(generate_sample);
-let written = (0..example_count / WRITTEN_DIVISOR).into_par_iter().map(|seed| vary_written_document(seed as usize % count_written_documents(), seed));
-let build_example = |sample: Sample| Example::new(&Analysis::from_document(&sample.document), &sample.expected, 1.0);
-Ok(Self {
-table_trainer: (scope != Scope::HeaderFields).then(|| TableTrainer::new(sample_count)).transpose()?,
-synthetic_examples: generated.chain(written).map(build_example).collect(),
-documents,
-})
-}
+        let written = (0..example_count / WRITTEN_DIVISOR)
+            .into_par_iter()
+            .map(|seed| vary_written_document(seed as usize % count_written_documents(), seed));
+        let build_example = |sample: Sample| {
+            Example::new(
+                &Analysis::from_document(&sample.document),
+                &sample.expected,
+                1.0,
+            )
+        };
+        Ok(Self {
+            table_trainer: (scope != Scope::HeaderFields)
+                .then(|| TableTrainer::new(sample_count))
+                .transpose()?,
+            synthetic_examples: generated.chain(written).map(build_example).collect(),
+            documents,
+        })
+    }
 
-/// Trains uncalibrated models on the trainable documents that satisfy `is_included`.
+    /// Trains uncalibrated models on the trainable documents that satisfy `is_included`.
     pub fn train_models(&self, is_included: impl Fn(&LabelledDocument) -> bool) -> Result<Models> {
         let documents: Vec<&LabelledDocument> = self
             .documents
@@ -134,7 +144,7 @@ documents,
                         weight: example.weight,
                     })
                 });
-            train_scorer(&groups.collect::<Vec<_>>())
+            train_scorer(field, &groups.collect::<Vec<_>>())
                 .with_context(|| format!("cannot train the {} scorer", field.get_name()))
         };
         ScoredField::ALL.into_par_iter().map(train_field).collect()

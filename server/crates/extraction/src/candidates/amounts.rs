@@ -11,6 +11,9 @@ use crate::vocabulary::Concept;
 /// An amount in hundredths of its currency.
 pub type Cents = i64;
 
+/// The largest difference between a printed sum and its computed value that is rounding.
+pub const TOLERANCE: Cents = 2;
+
 /// A document with fewer amounts in money notation may print its amounts as plain integers.
 const MIN_MONETARY_COUNT: usize = 3;
 

@@ -1,6 +1,7 @@
 //! Lists every printed amount, date, identifier and name that could be a header field.
 
 mod amounts;
+mod dates;
 mod identifiers;
 mod label;
 mod names;
@@ -15,7 +16,7 @@ use crate::Location;
 use crate::layout::{Layout, SegmentId, Token, join_tokens, unite_bounds};
 use crate::values::PrintedDate;
 
-pub use amounts::{Amount, Cents, from_cents, to_cents};
+pub use amounts::{Amount, Cents, TOLERANCE, from_cents, to_cents};
 pub use label::{Label, Labels};
 pub use names::{Name, NameOrigin, build_name_key};
 pub use roles::AmountRole;
@@ -45,6 +46,14 @@ impl Span {
 
     pub fn get_bounds(&self, layout: &Layout) -> Rect {
         unite_bounds(self.get_tokens(layout).iter().map(|token| token.bounds))
+    }
+
+    /// Returns the lowest recognition confidence of the tokens.
+    pub fn get_confidence(&self, layout: &Layout) -> f32 {
+        self.get_tokens(layout)
+            .iter()
+            .map(|token| token.confidence)
+            .fold(1.0, f32::min)
     }
 
     pub fn get_location(&self, layout: &Layout) -> Location {
@@ -90,11 +99,9 @@ impl Candidates {
     pub fn find(layout: &Layout) -> Self {
         let mut amounts = amounts::find_amounts(layout);
         amounts.extend(tax_sums::build_tax_sums(layout, &amounts));
-        let dates =
-            iter_token_spans(layout).filter_map(|(span, token)| Some((token.get_date()?, span)));
         Self {
             amounts,
-            dates: build_candidates(layout, dates.collect()),
+            dates: build_candidates(layout, dates::find_printed_dates(layout)),
             identifiers: build_candidates(layout, identifiers::find_identifiers(layout)),
             names: build_candidates(layout, names::find_names(layout)),
         }

@@ -242,6 +242,9 @@ fn is_name(tokens: &[Token]) -> bool {
     };
     let is_legal_name = tokens.len() > 1 && tokens.last().is_some_and(is_legal_form);
     tokens.len() <= MAX_TOKEN_COUNT
+        && tokens
+            .first()
+            .is_some_and(|first| first.text.contains(char::is_alphanumeric))
         && !tokens
             .iter()
             .any(|token| is_value(token) || token.text.ends_with(':'))

@@ -2,10 +2,8 @@
 
 use std::ops::Range;
 
-use crate::candidates::{Amount, AmountRole, Candidate, Cents};
+use crate::candidates::{Amount, AmountRole, Candidate, Cents, TOLERANCE};
 
-/// The status rule accepts a difference of this size.
-pub const TOLERANCE: Cents = 2;
 const MAX_ROW_COUNT: usize = 6;
 const MAX_ROUNDING: Cents = 100;
 

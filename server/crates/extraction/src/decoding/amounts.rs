@@ -1,11 +1,11 @@
 //! Chooses subtotal, tax and total together, preferring the printed values that add up.
 
-use super::adjustments::{AdjustmentRows, Explanation, TOLERANCE};
+use super::adjustments::{AdjustmentRows, Explanation};
 
 use super::line_items::reconcile_lines;
 use super::ranking::{Choice, Ranking, build_field};
 use super::tax_lines::build_tax_lines;
-use crate::candidates::{Amount, AmountRole, Candidate, Cents, from_cents, to_cents};
+use crate::candidates::{Amount, AmountRole, Candidate, Cents, TOLERANCE, from_cents, to_cents};
 use crate::scoring::ScoredField;
 use crate::table::Table;
 use crate::titles::has_credit_note_title;
@@ -225,6 +225,23 @@ fn marginalize(amounts: &[Candidate<Amount>], hypotheses: &[Hypothesis]) -> [Ran
     rankings
 }
 
+/// Whether the document is a credit note by its title or by the sign of the total at `index`.
+fn is_credit(analysis: &Analysis, table: &Table, index: Option<usize>) -> bool {
+    let total = index.map(|index| &analysis.candidates.amounts[index].value);
+    // A minus before the sum of positive lines is a leader dash, or the sign of a payment.
+    let sums_positive_lines = |total: &Amount| {
+        table.list_sums().first().is_some_and(|&(sum, _)| {
+            sum.is_sign_positive()
+                && 2 * to_cents(sum) > total.cents
+                && to_cents(sum) <= total.cents
+        })
+    };
+    let is_negative = |total: &Amount| {
+        total.is_negative() && total.role != AmountRole::Payment && !sums_positive_lines(total)
+    };
+    total.is_some_and(is_negative) || has_credit_note_title(&analysis.layout)
+}
+
 /// Writes the amounts, tax lines and line items, negated for a credit note.
 pub fn write_summary(
     invoice: &mut ExtractedInvoice,
@@ -235,10 +252,7 @@ pub fn write_summary(
     let (layout, amounts) = (&analysis.layout, &analysis.candidates.amounts);
     let [subtotal, tax, total] =
         [&summary.subtotal, &summary.tax, &summary.total].map(|ranking| ranking.get_best().index);
-    let is_total_negative = total.is_some_and(|index| {
-        amounts[index].value.is_negative() && amounts[index].value.role != AmountRole::Payment
-    });
-    let sign = if is_total_negative || has_credit_note_title(layout) {
+    let sign = if is_credit(analysis, table, total) {
         -1
     } else {
         1

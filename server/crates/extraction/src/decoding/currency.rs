@@ -2,7 +2,7 @@
 
 use std::collections::BTreeMap;
 
-use super::DOUBTFUL_CONFIDENCE;
+use super::doubts::DOUBTFUL_CONFIDENCE;
 use crate::layout::{Token, TokenKind};
 use crate::values::{CurrencyMark, is_ambiguous_code};
 use crate::vocabulary::Language;

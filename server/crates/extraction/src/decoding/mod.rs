@@ -4,10 +4,13 @@ mod adjustments;
 mod amounts;
 mod currency;
 mod dates;
+mod doubts;
 
 mod line_items;
 mod ranking;
 mod tax_lines;
+#[cfg(test)]
+mod tests;
 
 use crate::candidates::Name;
 use crate::layout::Layout;
@@ -15,7 +18,7 @@ use crate::parties::collect_vendor_identifiers;
 use crate::scoring::{Models, ScoredField};
 use crate::table::Table;
 use crate::titles::{has_invoice_title, has_other_title};
-use crate::{Analysis, ExtractedInvoice, ExtractionOptions, Field};
+use crate::{Analysis, ExtractedInvoice, ExtractionOptions};
 
 use ranking::{Ranking, build_field};
 
@@ -59,7 +62,7 @@ pub fn decode_invoice(
         options,
     );
     calibrate_confidences(&mut invoice, models);
-    cap_doubtful_fields(&mut invoice, analysis, &summary);
+    doubts::apply_doubts(&mut invoice, analysis, &summary);
     invoice
 }
 
@@ -99,35 +102,5 @@ fn calibrate_confidences(invoice: &mut ExtractedInvoice, models: &Models) {
             .calibration
             .get_scale(field)
             .scale_probability(*confidence);
-    }
-}
-
-/// Lowers the confidences that the models cannot judge.
-fn cap_doubtful_fields(
-    invoice: &mut ExtractedInvoice,
-    analysis: &Analysis,
-    summary: &amounts::Summary,
-) {
-    cap_if_absent(&mut invoice.vendor_name);
-    cap_if_absent(&mut invoice.invoice_date);
-    cap_if_absent(&mut invoice.total);
-    dates::apply_order_doubt(&mut invoice.invoice_date, analysis);
-    dates::apply_order_doubt(&mut invoice.due_date, analysis);
-    let total = summary
-        .total
-        .get_best()
-        .index
-        .map(|index| &analysis.candidates.amounts[index].value);
-    if total.is_some_and(|total| total.number.value.normalize().scale() > 2) {
-        invoice.total.confidence = invoice.total.confidence.min(DOUBTFUL_CONFIDENCE);
-    }
-}
-
-/// The confidence of a value that always needs review.
-const DOUBTFUL_CONFIDENCE: f32 = 0.5;
-
-fn cap_if_absent<T>(field: &mut Field<T>) {
-    if field.value.is_none() {
-        field.confidence = field.confidence.min(DOUBTFUL_CONFIDENCE);
     }
 }

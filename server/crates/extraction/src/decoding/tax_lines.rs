@@ -1,9 +1,11 @@
 //! Breaks the chosen tax down by rate.
 
+use rust_decimal::Decimal;
+
 use crate::TaxLine;
 use crate::candidates::{Amount, Candidate, Cents, from_cents};
 use crate::layout::{Layout, Token};
-use crate::tax_rates::{RateMatch, find_row_rate, is_plausible_rate, matches_rate};
+use crate::tax_rates::{find_row_rate, is_plausible_rate, matches_rate};
 
 /// Returns one line for each printed row of the tax at `tax_index`.
 pub fn build_tax_lines(
@@ -19,12 +21,10 @@ pub fn build_tax_lines(
     }
     let printed = &amounts[..amounts.partition_point(|amount| amount.value.is_printed())];
     let build_line = |index: usize| {
-        let rate_match = find_rate(layout, printed, index, subtotal);
+        let (rate, net_cents) = find_rate(layout, printed, index, subtotal).unzip();
         TaxLine {
-            rate: rate_match.map(|found| found.rate.normalize()),
-            net_amount: rate_match
-                .and_then(|found| found.net_cents)
-                .map(|net| from_cents(sign * net)),
+            rate: rate.map(|rate| rate.normalize()),
+            net_amount: net_cents.flatten().map(|net| from_cents(sign * net)),
             tax_amount: from_cents(sign * printed[index].value.get_tax_cents()),
         }
     };
@@ -58,17 +58,19 @@ pub fn build_tax_lines(
     }
 }
 
-/// Finds the rate in any row that prints this tax, or else the document's rate that gives it.
+/// Returns the rate and the net amount from any row that prints this tax, or else from the
+/// document's rates and amounts.
 fn find_rate(
     layout: &Layout,
     printed: &[Candidate<Amount>],
     index: usize,
     subtotal: Option<Cents>,
-) -> Option<RateMatch> {
+) -> Option<(Decimal, Option<Cents>)> {
     let tax = printed[index].value.cents;
     let mut occurrences = (0..printed.len()).filter(|&other| printed[other].value.cents == tax);
     occurrences
         .find_map(|other| find_row_rate(layout, printed, other))
+        .map(|found| (found.rate, found.net_cents))
         .or_else(|| {
             let row = &layout.rows[printed[index].span.get_row_index()];
             let mut rates = layout
@@ -86,9 +88,9 @@ fn find_rate(
             let mut nets = subtotal
                 .into_iter()
                 .chain(printed.iter().map(|amount| amount.value.cents));
-            Some(RateMatch {
+            Some((
                 rate,
-                net_cents: nets.find(|&net| matches_rate(net, tax, rate.as_f64())),
-            })
+                nets.find(|&net| matches_rate(net, tax, rate.as_f64())),
+            ))
         })
 }

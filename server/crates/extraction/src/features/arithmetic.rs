@@ -3,7 +3,7 @@
 use std::collections::{BTreeSet, HashMap};
 
 use super::FeatureTable;
-use crate::candidates::{Amount, AmountRole, Candidate, Cents};
+use crate::candidates::{Amount, AmountRole, Candidate, Cents, TOLERANCE};
 use crate::layout::{Layout, Token};
 use crate::tax_rates::{COMMON_RATES, find_row_rate, is_plausible_rate, matches_rate};
 
@@ -38,6 +38,8 @@ enum Relation {
     PaymentMinusChange,
     TaxRowSum,
     TaxRowTerm,
+    /// The tax of rows whose gross amounts add up to a labelled total.
+    CompleteTax,
     /// The amounts before and after a row with this label, which is their difference.
     BeforePayment,
     AfterPayment,
@@ -49,7 +51,7 @@ enum Relation {
     AfterSurcharge,
 }
 
-const RELATIONS: [Relation; 27] = {
+const RELATIONS: [Relation; 28] = {
     use Relation::*;
     [
         NetAtPrintedRate,
@@ -71,6 +73,7 @@ const RELATIONS: [Relation; 27] = {
         PaymentMinusChange,
         TaxRowSum,
         TaxRowTerm,
+        CompleteTax,
         BeforePayment,
         AfterPayment,
         BeforeRounding,
@@ -83,9 +86,10 @@ const RELATIONS: [Relation; 27] = {
 };
 
 /// The relations by which another value has a better claim.
-const RIVAL_RELATIONS: [Relation; 6] = {
+const RIVAL_RELATIONS: [Relation; 7] = {
     use Relation::*;
     [
+        CompleteTax,
         GrossAtPrintedRate,
         GrossOfLabelledTax,
         SummarySum,
@@ -120,6 +124,7 @@ impl<'a> Arithmetic<'a> {
         arithmetic.relate_by_label();
         arithmetic.relate_by_column();
         arithmetic.relate_by_difference();
+        arithmetic.relate_by_breakdown();
         arithmetic
     }
 
@@ -250,6 +255,29 @@ impl<'a> Arithmetic<'a> {
                 pair[0].value.cents - pair[1].value.cents,
                 Relation::PaymentMinusChange,
             );
+        }
+    }
+
+    fn relate_by_breakdown(&mut self) {
+        let totals = self.collect_values(AmountRole::is_total);
+        for (index, candidate) in self.candidates.iter().enumerate() {
+            let parts = if candidate.value.is_printed() {
+                &[index][..]
+            } else {
+                &candidate.value.part_indices
+            };
+            let gross: Option<Cents> = parts
+                .iter()
+                .map(|&part| Some(find_row_rate(self.layout, self.printed, part)?.gross_cents))
+                .sum();
+            if gross.is_some_and(|gross| {
+                totals
+                    .range(gross - TOLERANCE..=gross + TOLERANCE)
+                    .next()
+                    .is_some()
+            }) {
+                self.record(candidate.value.cents, Relation::CompleteTax);
+            }
         }
     }
 

@@ -172,13 +172,7 @@ fn add_shape(table: &mut FeatureTable, layout: &Layout, candidate: &Candidate<Na
         "ends_sentence",
         tokens[tokens.len() - 1].text.ends_with(['.', '!', '?']),
     );
-    table.add(
-        "ocr_confidence",
-        tokens
-            .iter()
-            .map(|token| token.confidence)
-            .fold(1.0, f32::min),
-    );
+    table.add("ocr_confidence", candidate.span.get_confidence(layout));
 }
 
 fn add_surroundings(table: &mut FeatureTable, layout: &Layout, candidate: &Candidate<Name>) {

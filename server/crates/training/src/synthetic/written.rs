@@ -18,7 +18,17 @@ use super::text::Text;
 use super::{Role, Sample, read_sheets};
 use crate::expected::{Expected, Label};
 
-const FILES: &[&str] = &[include_str!("../../documents/a.txt")];
+const FILES: &[&str] = &[
+    include_str!("../../documents/french_and_dutch.txt"),
+    include_str!("../../documents/german.txt"),
+    include_str!("../../documents/non_invoices.txt"),
+    include_str!("../../documents/receipts.txt"),
+    include_str!("../../documents/software.txt"),
+    include_str!("../../documents/spanish_italian_portuguese.txt"),
+    include_str!("../../documents/trades.txt"),
+    include_str!("../../documents/travel_and_retail.txt"),
+    include_str!("../../documents/utilities.txt"),
+];
 const COLUMN_WIDTH: f32 = 5.4;
 const MARGIN: f32 = 30.0;
 const PAGE_WIDTH: f32 = 595.0;
@@ -176,4 +186,18 @@ fn mark_vendor(text: &str, vendor_name: &str) -> Text {
         }
     };
     Text::join(text.split(' ').map(mark_word), " ")
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn each_invoice_header_has_all_labels() {
+        for index in 0..count_written_documents() {
+            let header = DOCUMENTS[index].lines().next().unwrap();
+            let sample = vary_written_document(index, 1);
+            assert_eq!(sample.expected.is_invoice, header.contains('|'), "{header}");
+        }
+    }
 }

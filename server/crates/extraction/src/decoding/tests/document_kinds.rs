@@ -1,0 +1,48 @@
+use super::*;
+
+#[test]
+fn a_credit_note_is_negative_throughout() {
+    let invoice = extract_page(&HEADER.replace("    INVOICE", "Credit note"), TOTALS);
+    assert_eq!(format_sums(&invoice), ["-100.00", "-20.00", "-120.00"]);
+    let amounts: Vec<String> = invoice
+        .line_items
+        .iter()
+        .map(|line| line.amount.to_string())
+        .collect();
+    assert_eq!(amounts, ["-60.00", "-40.00"]);
+}
+
+#[test]
+fn a_mention_of_a_credit_note_does_not_negate_an_invoice() {
+    let invoice = extract_page(
+        HEADER,
+        &format!("{TOTALS}\n\nReturns are settled by credit note within 14 days."),
+    );
+    assert_eq!(format_value(&invoice.total), "120.00");
+}
+
+#[test]
+fn a_letter_is_not_an_invoice() {
+    let letter = "\
+Fernbrook Joinery Ltd
+4 Mill Lane
+
+17 March 2026
+
+Dear neighbours,
+Our workshop will be closed for 2 weeks while the roof is repaired.
+We apologise for the noise and thank you for your understanding.";
+    assert!(!extract_pages(&[letter], None).is_invoice());
+}
+
+#[test]
+fn a_quotation_is_not_an_invoice() {
+    let header = "Fernbrook Joinery Ltd          QUOTATION\n4 Mill Lane                    Date:  17 Mar 2026\n";
+    assert!(!extract_page(header, TOTALS).is_invoice());
+}
+
+#[test]
+fn a_document_without_words_is_not_an_invoice() {
+    assert!(!extract_pages(&[], None).is_invoice());
+    assert!(!extract_pages(&[""], None).is_invoice());
+}

@@ -1,0 +1,106 @@
+use super::*;
+use crate::{CONFIDENCE_THRESHOLD, VendorIdentifier};
+
+const BUYER_ONLY_HEADER: &str = "\
+INVOICE
+
+Bill to:                       Invoice number:     FJ-2041
+Harlow Interiors Ltd           Invoice date:   17 Mar 2026
+9 Canal Street
+York YO1 7HH
+VAT number: GB123456782
+";
+
+fn extract_with_footer(footer: &str) -> ExtractedInvoice {
+    extract_page(
+        BUYER_ONLY_HEADER,
+        &format!("{TOTALS}{}{footer}", "\n".repeat(25)),
+    )
+}
+
+fn extract_currency(
+    address: &str,
+    total: &str,
+    default_currency: Option<&str>,
+) -> ExtractedInvoice {
+    let header = format!(
+        "Fernbrook Joinery                   INVOICE\n{address}\n\nInvoice date:   17 Mar 2026\n"
+    );
+    extract_pages(
+        &[&build_page(&header, &format!("{:30}Total {total:>22}", ""))],
+        default_currency,
+    )
+}
+
+#[test]
+fn the_issuer_in_the_footer_is_the_vendor() {
+    let invoice = extract_with_footer("Fernbrook Joinery Ltd · 4 Mill Lane · Leeds LS1 4AP");
+    assert_eq!(format_value(&invoice.vendor_name), "Fernbrook Joinery Ltd");
+}
+
+#[test]
+fn the_buyer_is_not_the_vendor_when_no_issuer_is_printed() {
+    let vendor = extract_with_footer("").vendor_name;
+    assert_eq!(vendor.value, None);
+    assert!(vendor.confidence < CONFIDENCE_THRESHOLD);
+}
+
+#[test]
+fn the_tax_id_of_the_buyer_does_not_identify_the_vendor() {
+    let invoice = extract_with_footer("Fernbrook Joinery Ltd · 4 Mill Lane · Leeds LS1 4AP");
+    assert_eq!(
+        invoice.vendor_identifiers,
+        [VendorIdentifier::Name("fernbrookjoinery".to_owned())]
+    );
+}
+
+#[test]
+fn the_vendor_has_its_identifiers_from_most_to_least_specific() {
+    let invoice = extract_with_footer(
+        "Fernbrook Joinery Ltd · www.fernbrook.example\nVAT number: GB 987 6543 21\nIBAN: GB82 WEST 1234 5698 7654 32",
+    );
+    let expected = [
+        VendorIdentifier::TaxId("GB987654321".to_owned()),
+        VendorIdentifier::Iban("GB82WEST12345698765432".to_owned()),
+        VendorIdentifier::Domain("fernbrook.example".to_owned()),
+        VendorIdentifier::Name("fernbrookjoinery".to_owned()),
+    ];
+    assert_eq!(invoice.vendor_identifiers, expected);
+}
+
+#[test]
+fn the_account_of_a_direct_debit_does_not_identify_the_vendor() {
+    let invoice = extract_with_footer(
+        "Fernbrook Joinery Ltd · 4 Mill Lane\nPaid by direct debit from\nIBAN: GB82 WEST 1234 5698 7654 32",
+    );
+    assert_eq!(
+        invoice.vendor_identifiers,
+        [VendorIdentifier::Name("fernbrookjoinery".to_owned())]
+    );
+}
+
+#[test]
+fn the_address_resolves_a_shared_symbol() {
+    let invoice = extract_currency("Toronto, ON M5V 2T6", "$100.00", Some("USD"));
+    assert_eq!(format_value(&invoice.currency), "CAD");
+}
+
+#[test]
+fn a_printed_code_outweighs_the_address() {
+    let invoice = extract_currency("Toronto, ON M5V 2T6", "USD $100.00", None);
+    assert_eq!(format_value(&invoice.currency), "USD");
+}
+
+#[test]
+fn a_shared_symbol_that_fits_the_default_currency_is_evidence() {
+    let invoice = extract_currency("", "$100.00", Some("AUD"));
+    assert_eq!(format_value(&invoice.currency), "AUD");
+    assert!(!invoice.is_currency_assumed && invoice.currency.confidence >= CONFIDENCE_THRESHOLD);
+}
+
+#[test]
+fn without_evidence_the_default_currency_is_assumed() {
+    let invoice = extract_currency("", "100.00", Some("SEK"));
+    assert_eq!(format_value(&invoice.currency), "SEK");
+    assert!(invoice.is_currency_assumed && invoice.currency.confidence < CONFIDENCE_THRESHOLD);
+}
