@@ -57,7 +57,7 @@ interface DocumentPreviewProps extends Pick<UploadSource, 'uri' | 'mimeType'> {
   isScanning?: boolean;
 }
 
-/** The top of the user's own document, with a moving beam while it is being read. */
+/** The user's own document, with a moving beam while it is being read. */
 export function DocumentPreview({
   uri,
   mimeType,
@@ -79,6 +79,7 @@ export function DocumentPreview({
         ) : (
           <Image
             source={{ uri }}
+            resizeMode="contain"
             resizeMethod="resize"
             style={StyleSheet.absoluteFill}
           />

@@ -6,7 +6,7 @@ export const upload = {
     cameraDenied: 'Camera access is off',
     openSettings: 'Open Settings',
     files: 'Files',
-    filesHint: 'PDF, JPG or PNG, up to 15 MB',
+    filesHint: 'PDF, JPG or PNG, up to 15\u00a0MB',
     photos: 'Photos',
     photosHint: 'Choose from your library',
   },

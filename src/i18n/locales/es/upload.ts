@@ -8,7 +8,7 @@ export const upload: typeof english = {
     cameraDenied: 'El acceso a la cámara está desactivado',
     openSettings: 'Abrir Ajustes',
     files: 'Archivos',
-    filesHint: 'PDF, JPG o PNG, hasta 15 MB',
+    filesHint: 'PDF, JPG o PNG, hasta 15\u00a0MB',
     photos: 'Fotos',
     photosHint: 'Elige de tu galería',
   },

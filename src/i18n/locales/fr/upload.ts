@@ -8,7 +8,7 @@ export const upload: typeof english = {
     cameraDenied: 'L’accès à l’appareil photo est désactivé',
     openSettings: 'Ouvrir Réglages',
     files: 'Fichiers',
-    filesHint: 'PDF, JPG ou PNG, jusqu’à 15 Mo',
+    filesHint: 'PDF, JPG ou PNG, jusqu’à 15\u00a0Mo',
     photos: 'Photos',
     photosHint: 'Choisissez dans votre photothèque',
   },
