@@ -247,3 +247,15 @@ async fn uploads_beyond_the_rate_limit_are_refused() {
         .await
         .expect_error(429, "rate_limited");
 }
+
+#[tokio::test]
+async fn a_form_field_without_a_name_is_ignored() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+
+    let form = user.build_upload_form("invoice.pdf", FakeFile::new().to_bytes());
+
+    user.upload_form(form.text("", "value"))
+        .await
+        .expect_status(201);
+}
