@@ -32,8 +32,7 @@ pub fn configure(config: &mut ServiceConfig) {
     // The file stays in memory: a temporary file would survive a crash, outside of the store.
     let form_config = MultipartFormConfig::default()
         .total_limit(MAX_FORM_BYTES)
-        .memory_limit(MAX_FORM_BYTES)
-        .error_handler(|error, _| convert_form_error(error).into());
+        .memory_limit(MAX_FORM_BYTES);
     config.app_data(form_config).service(upload_invoice);
 }
 
@@ -73,13 +72,13 @@ async fn upload_invoice(
     state: Data<AppState>,
     user: CurrentUser,
     request: HttpRequest,
-    form: MultipartForm<UploadForm>,
+    form: actix_web::Result<MultipartForm<UploadForm>>,
 ) -> ApiResult<HttpResponse> {
     let UploadForm {
         workspace_id,
         allow_duplicate,
         file,
-    } = form.into_inner();
+    } = form.map_err(convert_form_error)?.into_inner();
     require_member(&state.database, user.user_id, *workspace_id).await?;
     limit_upload_rate(&state, user.user_id).await?;
     if file.data.len() > MAX_FILE_BYTES {
@@ -129,12 +128,13 @@ fn clean_file_name(sent_name: &str, mime_type: MimeType) -> String {
     }
 }
 
-fn convert_form_error(error: MultipartError) -> ApiError {
-    match error {
-        MultipartError::Payload(PayloadError::Overflow) => build_too_large_error(),
-        MultipartError::Field { name, source } => ApiError::invalid_field(&name, source),
-        MultipartError::MissingField(name) => ApiError::invalid_field(&name, "is missing"),
-        error => ApiError::invalid_field("body", error),
+/// `MultipartFormConfig::error_handler` would miss the errors about the `Content-Type` header.
+fn convert_form_error(error: actix_web::Error) -> ApiError {
+    match error.as_error() {
+        Some(MultipartError::Payload(PayloadError::Overflow)) => build_too_large_error(),
+        Some(MultipartError::Field { name, source }) => ApiError::invalid_field(name, source),
+        Some(MultipartError::MissingField(name)) => ApiError::invalid_field(name, "is missing"),
+        _ => ApiError::invalid_field("body", error),
     }
 }
 

@@ -259,3 +259,13 @@ async fn a_form_field_without_a_name_is_ignored() {
         .await
         .expect_status(201);
 }
+
+#[tokio::test]
+async fn a_body_that_is_not_a_form_gets_a_json_error() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+
+    let response = user.post("/invoices", serde_json::json!({})).await;
+
+    response.expect_invalid_field("body");
+}
