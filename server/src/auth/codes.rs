@@ -10,6 +10,7 @@ use crate::state::AppState;
 use crate::validation::EmailAddress;
 
 pub const CODE_LIFETIME_MINUTES: i32 = 10;
+const RATE_LIMIT_SCOPE: &str = "code";
 const MAX_ATTEMPT_COUNT: i32 = 5;
 
 /// Mails a new code, which replaces the address's previous one.
@@ -20,13 +21,22 @@ pub async fn send_code(
 ) -> ApiResult<()> {
     rate_limit::consume(
         state,
-        "code",
+        RATE_LIMIT_SCOPE,
         email.as_str(),
         state.config.rate_limits.codes_per_address,
     )
     .await?;
     let code = format!("{:06}", rand::random_range(0..1_000_000));
     let code_hash = hash_secret(&code).await?;
+    // Storing the code last keeps a refunded request from resetting the attempt limit.
+    if let Err(error) = state
+        .mailer
+        .send(build_code_mail(email, &code, language))
+        .await
+    {
+        rate_limit::refund(state, RATE_LIMIT_SCOPE, email.as_str()).await?;
+        return Err(ApiError::unavailable(error));
+    }
     sqlx::query!(
         "INSERT INTO email_codes (email, code_hash, expires_at)
          VALUES ($1, $2, now() + make_interval(mins => $3))
@@ -38,11 +48,7 @@ pub async fn send_code(
     )
     .execute(&state.database)
     .await?;
-    state
-        .mailer
-        .send(build_code_mail(email, &code, language))
-        .await
-        .map_err(ApiError::unavailable)
+    Ok(())
 }
 
 /// Succeeds once for the address's current code. Spaces in `code` are ignored.

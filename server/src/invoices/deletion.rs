@@ -170,6 +170,7 @@ async fn mark_deleted(change: &mut InvoiceChange, invoice_ids: &[Uuid]) -> ApiRe
 /// An invoice that was deleted while queued gave up its parse, so it is admitted and queued again.
 async fn mark_restored(change: &mut InvoiceChange, invoice_ids: &[Uuid]) -> ApiResult<()> {
     let usage = quota::load_usage(&mut *change.transaction, change.workspace_id).await?;
+    duplicates::link_to_later_uploads(change, invoice_ids).await?;
     let mut invoices = sqlx::query!(
         r#"UPDATE invoices SET deleted_at = NULL, change_version = $2, updated_at = now()
            WHERE id = ANY($1) AND deleted_at IS NOT NULL

@@ -37,6 +37,24 @@ pub async fn find_original(
     Ok(original_id)
 }
 
+/// Before a restore, links each deleted invoice to an upload of its file since its deletion.
+pub async fn link_to_later_uploads(
+    change: &mut InvoiceChange,
+    invoice_ids: &[Uuid],
+) -> ApiResult<()> {
+    sqlx::query!(
+        "UPDATE invoices AS deleted SET duplicate_of_id = later.id
+         FROM invoices AS later
+         WHERE deleted.id = ANY($1) AND deleted.status IN ('parsed', 'needs_review')
+           AND later.workspace_id = deleted.workspace_id AND later.file_sha256 = deleted.file_sha256
+           AND later.created_at > deleted.deleted_at AND later.deleted_at IS NULL AND later.status <> 'failed'",
+        invoice_ids,
+    )
+    .execute(&mut *change.transaction)
+    .await?;
+    Ok(())
+}
+
 pub async fn dismiss_suspicion(change: &mut InvoiceChange, invoice_id: Uuid) -> ApiResult<()> {
     sqlx::query!(
         "UPDATE invoices SET duplicate_of_id = NULL WHERE id = $1",

@@ -332,3 +332,19 @@ async fn an_expired_forged_or_file_token_is_no_session() {
             .expect_error(401, "unauthorized");
     }
 }
+
+#[tokio::test]
+async fn an_undelivered_code_does_not_count_against_the_address() {
+    let app = TestApp::start_with_variables(&[("RATE_LIMIT_CODES_PER_ADDRESS", "1")]).await;
+    app.mailbox.set_failing(true);
+    app.client
+        .post("/auth/code", json!({ "email": EMAIL }))
+        .await
+        .expect_error(503, "service_unavailable");
+
+    app.mailbox.set_failing(false);
+
+    verify_code(&app, &app.request_code(EMAIL).await)
+        .await
+        .expect_status(200);
+}

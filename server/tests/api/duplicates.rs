@@ -165,3 +165,20 @@ async fn an_edit_keeps_the_suspicion_only_while_the_values_match() {
         [&original["id"], &Value::Null]
     );
 }
+
+#[tokio::test]
+async fn restoring_an_invoice_whose_file_was_uploaded_again_flags_it() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    let file = FakeFile::new();
+    let deleted = user.create_invoice(&file).await;
+    user.delete_invoice(&deleted).await;
+    let replacement = user.create_invoice(&file).await;
+
+    let restored = user
+        .post_action(&deleted, "restore")
+        .await
+        .expect_status(200);
+
+    assert_eq!(restored["duplicateOfId"], replacement["id"]);
+}

@@ -200,7 +200,7 @@ async fn sigterm_lets_a_running_parse_finish() {
     let mut server = deployment.start_process("all").await;
     let user = deployment.create_user().await;
     let mut blocker = deployment.database.pool.begin().await.unwrap();
-    sqlx::query("LOCK TABLE vendors")
+    sqlx::query("LOCK TABLE vendor_identifiers")
         .execute(&mut *blocker)
         .await
         .unwrap();

@@ -9,7 +9,7 @@ use reqwest::{Method, RequestBuilder};
 use serde_json::{Value, json};
 use uuid::Uuid;
 
-use super::{FakeFile, wait_until};
+use super::{FakeFile, WAIT_TIMEOUT, wait_until};
 
 #[derive(Clone)]
 pub struct ApiClient {
@@ -23,6 +23,7 @@ impl ApiClient {
         // Loading the system's root certificates is slow, and loopback needs none.
         let http = reqwest::Client::builder()
             .no_proxy()
+            .timeout(WAIT_TIMEOUT)
             .tls_certs_only([])
             .build()
             .unwrap();
