@@ -188,7 +188,7 @@ test('a quarter goes from a pile of files to the accountant', async ({
       .trim()
       .split('\r\n')
       .slice(1)
-      .map(row => row.split(','));
+      .map(row => row.replace(/"/g, '').split(','));
     expect(listTotals.map(([currency]) => currency)).toEqual(['EUR', 'USD']);
     expect(
       totalRows.map(([currency, count, , tax, total]) => [
