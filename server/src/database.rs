@@ -3,13 +3,15 @@
 use std::time::Duration;
 
 use anyhow::Context;
-use sqlx::PgPool;
 use sqlx::postgres::PgPoolOptions;
+use sqlx::{Connection, PgPool};
 
 use crate::config::Config;
 use crate::jobs;
 
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
+/// A connection that was used more recently is not pinged first, which saves a round trip a query.
+const MAX_UNTESTED_IDLE_TIME: Duration = Duration::from_secs(1);
 
 /// SQLSTATE classes: connection exception, insufficient resources and operator intervention.
 const CONNECTION_ERROR_CLASSES: [&str; 3] = ["08", "53", "57"];
@@ -18,6 +20,15 @@ pub async fn connect(config: &Config) -> anyhow::Result<PgPool> {
     PgPoolOptions::new()
         .max_connections(config.database_pool_size)
         .acquire_timeout(ACQUIRE_TIMEOUT)
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for > MAX_UNTESTED_IDLE_TIME {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
         .connect_with(config.database.clone())
         .await
         .context("cannot connect to the PostgreSQL server at DATABASE_URL")
