@@ -43,7 +43,6 @@ interface InvoiceFormState {
 export function useInvoiceForm(
   invoice: Invoice,
   choices: FieldChoices,
-  onConflict: () => void,
 ): InvoiceFormState {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -88,7 +87,6 @@ export function useInvoiceForm(
       changedKeys: findChangedKeys(baseValues, latestValues),
     });
     setBaseInvoice(latestInvoice);
-    onConflict();
   }
 
   async function submitEdits(output: FormOutput): Promise<void> {

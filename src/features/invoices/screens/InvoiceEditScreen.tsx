@@ -59,8 +59,14 @@ function InvoiceForm({
   const { form, conflict, errorMessage, save } = useInvoiceForm(
     invoice,
     choices,
-    () => scrollRef.current?.scrollTo({ y: 0 }),
   );
+
+  useEffect(() => {
+    if (conflict) {
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+    }
+  }, [conflict]);
+
   const { setFocus } = form;
   useEffect(() => {
     if (focusedField) {
