@@ -4,7 +4,7 @@
 //! `text_box` outlines each line, `recognition` and `decoding` read it, `orientation` detects an
 //! upside-down page, and `rectification` places the words on an upright page.
 
-mod columns;
+mod alignment;
 mod crop;
 mod decoding;
 mod detection;

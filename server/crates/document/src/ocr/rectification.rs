@@ -4,7 +4,7 @@ use std::f64::consts::PI;
 
 use kurbo::{Point, Rect, Size, Vec2};
 
-use super::columns::ColumnTilt;
+use super::alignment::{Tilt, TiltSearch};
 use super::decoding::DecodedWord;
 use super::orientation::Reading;
 use super::recognition::Line;
@@ -15,6 +15,20 @@ use crate::{Page, TextSource, Word};
 /// The font size as a fraction of the text box's height.
 const FONT_SIZE_RATIO: f64 = 0.78;
 
+/// In text heights: the distances within which two lines share a column or a row.
+const COLUMN_TOLERANCE: f64 = 0.6;
+const ROW_TOLERANCE: f64 = 0.5;
+
+/// Rows need more evidence than columns, since a shift by one whole row also aligns many lines.
+const MIN_COLUMN_SCORE_FACTOR: f64 = 1.1;
+const MIN_ROW_SCORE_FACTOR: f64 = 1.6;
+
+/// About 8°.
+const MAX_COLUMN_TILT: f64 = 0.14;
+
+/// How far a fold can shift one end of a row against the other, in text heights.
+const MAX_ROW_SHIFT: f64 = 1.5;
+
 pub fn build_page(reading: &Reading, slope_field: &SlopeField, image_size: Size) -> Page {
     let lines = &reading.lines;
     let text_angle = slope_field.rotation + if reading.is_reversed { PI } else { 0.0 };
@@ -24,7 +38,7 @@ pub fn build_page(reading: &Reading, slope_field: &SlopeField, image_size: Size)
         .map(|line| line.text_box.center.to_vec2())
         .sum();
     let text_center = (center_sum / lines.len().max(1) as f64).to_point();
-    let level_bounds: Vec<Rect> = lines
+    let mut level_bounds: Vec<Rect> = lines
         .iter()
         .map(|line| {
             let row_y =
@@ -40,7 +54,8 @@ pub fn build_page(reading: &Reading, slope_field: &SlopeField, image_size: Size)
         })
         .collect();
     let text_height = compute_median(lines.iter().map(get_font_size)).unwrap_or(1.0);
-    let tilt = ColumnTilt::fit(&level_bounds, text_height);
+    align_rows(&mut level_bounds, text_height);
+    let tilt = fit_column_tilt(&level_bounds, text_height);
 
     let mut words = Vec::new();
     let mut page_bounds = frame.size.to_rect();
@@ -73,6 +88,52 @@ pub fn build_page(reading: &Reading, slope_field: &SlopeField, image_size: Size)
         source: TextSource::Ocr,
         words: words.into_iter().map(build_word).collect(),
     }
+}
+
+/// A fold in the gap between labels and amounts bends the rows where no text shows it.
+fn align_rows(lines: &mut [Rect], text_height: f64) {
+    let transpose = |point: Point| Point::new(point.y, point.x);
+    let area = unite_lines(lines);
+    let tilt = Tilt::fit(
+        &[lines.iter().map(|line| transpose(line.center())).collect()],
+        TiltSearch {
+            area: Rect::new(area.y0, area.x0, area.y1, area.x1),
+            tolerance: ROW_TOLERANCE * text_height,
+            max_tilt: MAX_ROW_SHIFT * text_height / area.width().max(text_height),
+            min_score_factor: MIN_ROW_SCORE_FACTOR,
+        },
+    );
+    for line in lines {
+        let center = line.center();
+        *line = *line + Vec2::new(0.0, tilt.straighten_x(transpose(center)) - center.y);
+    }
+}
+
+/// In perspective, columns converge. They show as lines that share a left edge or a right edge.
+fn fit_column_tilt(lines: &[Rect], text_height: f64) -> Tilt {
+    let edge_sets = [Rect::min_x, Rect::max_x].map(|get_edge| {
+        lines
+            .iter()
+            .map(|line| Point::new(get_edge(line), line.center().y))
+            .collect()
+    });
+    Tilt::fit(
+        &edge_sets,
+        TiltSearch {
+            area: unite_lines(lines),
+            tolerance: COLUMN_TOLERANCE * text_height,
+            max_tilt: MAX_COLUMN_TILT,
+            min_score_factor: MIN_COLUMN_SCORE_FACTOR,
+        },
+    )
+}
+
+fn unite_lines(lines: &[Rect]) -> Rect {
+    lines
+        .iter()
+        .copied()
+        .reduce(|area, line| area.union(line))
+        .unwrap_or_default()
 }
 
 fn get_font_size(line: &Line) -> f64 {

@@ -12,7 +12,7 @@ use super::region::Region;
 use crate::geometry::compute_median;
 
 /// A shorter region does not show its direction.
-const MIN_SAMPLE_ELONGATION: f64 = 4.0;
+const MIN_SAMPLE_ELONGATION: f64 = 2.3;
 
 /// A region at a larger angle to the page's rotation, in radians, is not part of a row.
 pub const MAX_ROW_DEVIATION: f64 = 0.35;
@@ -21,10 +21,10 @@ pub const MAX_ROW_DEVIATION: f64 = 0.35;
 const MAX_WEIGHTED_ELONGATION: f64 = 40.0;
 
 /// The weight that pulls the local term toward zero.
-const LOCAL_PRIOR_WEIGHT: f64 = 400.0;
+const LOCAL_PRIOR_WEIGHT: f64 = 4.0;
 
-/// The range of the local term along and across the rows, in region thicknesses.
-const LOCAL_RANGE: Vec2 = Vec2::new(40.0, 12.0);
+/// The range of the local term, in region thicknesses.
+const LOCAL_RANGE: f64 = 10.0;
 
 /// Two regions share a row if they are within this many thicknesses of it.
 const MAX_LINK_OFFSET: f64 = 0.9;
@@ -76,9 +76,9 @@ impl SlopeField {
         let range = LOCAL_RANGE * self.row_thickness;
         let (mut residual_sum, mut weight_sum) = (0.0, LOCAL_PRIOR_WEIGHT);
         for sample in &self.samples {
-            let offset = sample.position - position;
-            let distance_squared = (offset.x / range.x).powi(2) + (offset.y / range.y).powi(2);
-            let weight = sample.weight / (1.0 + distance_squared).powi(2);
+            let distance_squared = sample.position.distance_squared(position) / range.powi(2);
+            // Folds matter more here than measurement noise, so short regions count for more.
+            let weight = sample.weight.sqrt() / (1.0 + distance_squared).powi(2);
             residual_sum += weight * self.perspective.compute_residual(sample);
             weight_sum += weight;
         }
