@@ -2,12 +2,10 @@
 
 use std::io::Cursor;
 
-use fast_image_resize::images::{TypedImage, TypedImageRef};
-use fast_image_resize::pixels::U8x3;
-use fast_image_resize::{FilterType, ResizeAlg, ResizeOptions, Resizer};
 use image::codecs::jpeg::JpegEncoder;
 use image::{DynamicImage, ImageDecoder, ImageFormat, ImageReader, Rgb, RgbImage};
 use kurbo::{Rect, Size};
+use pic_scale::{ImageStore, ImageStoreMut, PicScaleError, ResamplingFunction, Scaler};
 
 use crate::ReadError;
 
@@ -67,18 +65,28 @@ pub fn compute_max_scale(size: Size) -> f64 {
 /// Scales the part of `image` inside `area` to `size`.
 pub fn resize_area(image: &RgbImage, area: Rect, size: Size) -> RgbImage {
     let mut resized = RgbImage::new((size.width as u32).max(1), (size.height as u32).max(1));
-    let options = ResizeOptions::new()
-        .resize_alg(ResizeAlg::Convolution(FilterType::CatmullRom))
-        .crop(area.x0, area.y0, area.width(), area.height());
-    // The typed interface compiles the resizer for one pixel type instead of thirteen.
-    let source = TypedImageRef::<U8x3>::from_buffer(image.width(), image.height(), image)
-        .expect("the buffer matches its dimensions");
-    let mut target = TypedImage::from_buffer(resized.width(), resized.height(), &mut resized)
-        .expect("the buffer matches its dimensions");
-    Resizer::new()
-        .resize_typed(&source, &mut target, &options)
-        .expect("`area` is inside the image");
+    resample_area(image, area, &mut resized).expect("`area` is inside `image` and not empty");
     resized
+}
+
+fn resample_area(
+    image: &RgbImage,
+    area: Rect,
+    resized: &mut RgbImage,
+) -> Result<(), PicScaleError> {
+    let source =
+        ImageStore::<u8, 3>::from_slice(image, image.width() as usize, image.height() as usize)?;
+    let source = source.crop(
+        area.x0 as usize,
+        area.y0 as usize,
+        area.width() as usize,
+        area.height() as usize,
+    )?;
+    let (width, height) = (resized.width() as usize, resized.height() as usize);
+    let mut target = ImageStoreMut::from_slice(resized, width, height)?;
+    Scaler::new(ResamplingFunction::CatmullRom)
+        .plan_rgb_resampling(source.size(), target.size())?
+        .resample(&source, &mut target)
 }
 
 fn shrink_to_page_limits(image: RgbImage) -> RgbImage {

@@ -10,7 +10,7 @@ const MEMORY_LIMIT_BYTES: u64 = 1 << 30;
 
 /// The limits count CPU time, so a busy server does not fail a valid file.
 pub const BASE_CPU_TIME_LIMIT: Duration = Duration::from_secs(5);
-pub const CPU_TIME_LIMIT_PER_OCR_PAGE: Duration = Duration::from_secs(25);
+pub const CPU_TIME_LIMIT_PER_OCR_PAGE: Duration = Duration::from_secs(40);
 
 /// A subprocess that stalls without using CPU time is killed after this multiple of its limit.
 pub const TIMEOUT_FACTOR: u32 = 10;

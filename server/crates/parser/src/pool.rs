@@ -50,8 +50,6 @@ impl Pool {
         }
     }
 
-    /// A process returns to the pool only after a complete reply. An error or a cancellation
-    /// drops it, and the next request starts its replacement.
     async fn send_request(
         &self,
         request: &Request,
@@ -62,10 +60,25 @@ impl Pool {
             .acquire()
             .await
             .expect("the semaphore is never closed");
-        let mut process = match self.take_idle_process() {
-            Some(process) => process,
-            None => Process::start(&self.settings).await?,
-        };
+        if let Some(process) = self.take_idle_process() {
+            match self.use_process(process, request, file).await {
+                // Memory that earlier files left allocated is not this file's fault.
+                Err(error) if error.is_abort() => {}
+                result => return result,
+            }
+        }
+        self.use_process(Process::start(&self.settings).await?, request, file)
+            .await
+    }
+
+    /// A process returns to the pool only after a complete reply. An error or a cancellation
+    /// drops it, and the next request starts its replacement.
+    async fn use_process(
+        &self,
+        mut process: Process,
+        request: &Request,
+        file: &[u8],
+    ) -> Result<(Response, Vec<u8>), ProcessError> {
         let reply = process.send_request(request, file).await?;
         if !matches!(reply.0, Response::Error(_)) {
             self.lock_idle_processes().push(process);

@@ -1,6 +1,6 @@
 //! The server's handle on one subprocess.
 
-use std::io;
+use std::io::{self, ErrorKind};
 use std::os::unix::process::ExitStatusExt;
 use std::path::PathBuf;
 use std::process::{ExitStatus, Stdio};
@@ -33,6 +33,11 @@ pub enum ProcessError {
 }
 
 impl ProcessError {
+    /// Whether the subprocess aborted, as it does when an allocation fails.
+    pub fn is_abort(&self) -> bool {
+        matches!(self, Self::Exit(status) if status.signal() == Some(Signal::ABORT.as_raw()))
+    }
+
     /// Blames the file only for what a file can cause. `SIGKILL`, for example, comes from outside.
     pub fn classify_failure(&self) -> ParseFailure {
         let Self::Exit(status) = self else {
@@ -99,11 +104,19 @@ impl Process {
         request: &Request,
         file: &[u8],
     ) -> Result<(Response, Vec<u8>), ProcessError> {
-        self.input
-            .write_all(&encode_message(request, file)?)
-            .await?;
-        match read_response(&mut self.output).await {
-            Err(error) if error.kind() == io::ErrorKind::UnexpectedEof => {
+        let exchange = async {
+            self.input
+                .write_all(&encode_message(request, file)?)
+                .await?;
+            read_response(&mut self.output).await
+        };
+        match exchange.await {
+            Err(error)
+                if matches!(
+                    error.kind(),
+                    ErrorKind::BrokenPipe | ErrorKind::UnexpectedEof
+                ) =>
+            {
                 Err(ProcessError::Exit(self.child.wait().await?))
             }
             result => Ok(result?),

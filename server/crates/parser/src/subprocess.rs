@@ -40,9 +40,11 @@ pub fn run_subprocess(arguments: SubprocessArguments) -> io::Result<()> {
 fn receive_requests() -> Receiver<(Request, Vec<u8>)> {
     let (sender, receiver) = mpsc::channel();
     thread::spawn(move || {
-        while let Ok(message) = read_request(&mut io::stdin())
-            && sender.send(message).is_ok()
-        {}
+        while let Ok(message) = read_request(&mut io::stdin()) {
+            if sender.send(message).is_err() {
+                break;
+            }
+        }
         process::exit(0);
     });
     receiver

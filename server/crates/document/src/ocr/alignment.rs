@@ -5,7 +5,7 @@ use kurbo::{Point, Rect};
 /// A search tries this many steps in both directions, for each side of the page.
 const STEP_COUNT: i32 = 12;
 
-/// A tilt must add this many aligned pairs.
+/// A large tilt must add this many aligned pairs.
 const MIN_SCORE_GAIN: f64 = 2.0;
 
 #[derive(Debug, Clone, Copy)]
@@ -15,7 +15,7 @@ pub struct TiltSearch {
     /// Two points are aligned if their straightened `x` is within this distance.
     pub tolerance: f64,
     pub max_tilt: f64,
-    /// A tilt must multiply the number of aligned pairs by this factor.
+    /// A large tilt must multiply the number of aligned pairs by this factor.
     pub min_score_factor: f64,
 }
 
@@ -47,15 +47,15 @@ impl Tilt {
             left: 0.0,
             right: 0.0,
         };
-        let coarse_step = max_tilt / f64::from(STEP_COUNT);
-        let best = untilted
-            .search_around(coarse_step, compute_score)
-            .search_around(coarse_step / f64::from(STEP_COUNT), compute_score);
-        if compute_score(&best) > compute_score(&untilted) * min_score_factor + MIN_SCORE_GAIN {
-            best
+        let coarse = untilted.search_around(max_tilt, compute_score);
+        let min_score = compute_score(&untilted) * min_score_factor + MIN_SCORE_GAIN;
+        let start = if compute_score(&coarse) > min_score {
+            coarse
         } else {
             untilted
-        }
+        };
+        // The fine search moves no point beyond the tolerance, so it needs no such evidence.
+        start.search_around(tolerance / area.height().max(tolerance), compute_score)
     }
 
     /// Returns the `x` at which the tilted line through `point` crosses the middle of the area.
@@ -65,19 +65,25 @@ impl Tilt {
         point.x - tilt * (point.y - self.area.center().y)
     }
 
-    fn search_around(self, step: f64, compute_score: impl Fn(&Self) -> f64) -> Self {
-        let list_offsets = || (-STEP_COUNT..=STEP_COUNT).map(|index| f64::from(index) * step);
-        list_offsets()
-            .flat_map(|left_offset| {
-                list_offsets().map(move |right_offset| Self {
+    /// Returns the best tilt within `range` of this one, which wins a tie.
+    fn search_around(self, range: f64, compute_score: impl Fn(&Self) -> f64) -> Self {
+        let step = range / f64::from(STEP_COUNT);
+        let offsets = (-STEP_COUNT..=STEP_COUNT).map(|index| f64::from(index) * step);
+        let (mut best, mut best_score) = (self, compute_score(&self));
+        for left_offset in offsets.clone() {
+            for right_offset in offsets.clone() {
+                let candidate = Self {
                     left: self.left + left_offset,
                     right: self.right + right_offset,
                     ..self
-                })
-            })
-            .map(|candidate| (candidate, compute_score(&candidate)))
-            .max_by(|first, second| first.1.total_cmp(&second.1))
-            .map_or(self, |(candidate, _)| candidate)
+                };
+                let score = compute_score(&candidate);
+                if score > best_score {
+                    (best, best_score) = (candidate, score);
+                }
+            }
+        }
+        best
     }
 
     /// A pair counts as 1 if its positions coincide, and as 0 if they are `tolerance` apart.

@@ -57,7 +57,7 @@ impl OcrEngine {
         areas: &[Rect],
     ) -> Result<Page, ReadError> {
         let mut regions = Vec::new();
-        for &area in areas {
+        for &area in areas.iter().filter(|area| !area.is_zero_area()) {
             regions.extend(self.detector.detect_regions(image, area)?);
         }
         if regions.len() > MAX_REGION_COUNT {

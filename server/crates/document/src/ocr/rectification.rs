@@ -21,7 +21,7 @@ const ROW_TOLERANCE: f64 = 0.5;
 
 /// Rows need more evidence than columns, since a shift by one whole row also aligns many lines.
 const MIN_COLUMN_SCORE_FACTOR: f64 = 1.1;
-const MIN_ROW_SCORE_FACTOR: f64 = 1.6;
+const MIN_ROW_SCORE_FACTOR: f64 = 1.3;
 
 /// About 8°.
 const MAX_COLUMN_TILT: f64 = 0.14;

@@ -5,7 +5,7 @@
 
 use std::f64::consts::{FRAC_PI_2, PI};
 
-use kurbo::{Affine, Line, Point, Vec2};
+use kurbo::{Affine, Point, Vec2};
 
 use super::perspective::{Perspective, Sample};
 use super::region::Region;
@@ -21,16 +21,10 @@ pub const MAX_ROW_DEVIATION: f64 = 0.35;
 const MAX_WEIGHTED_ELONGATION: f64 = 40.0;
 
 /// The weight that pulls the local term toward zero.
-const LOCAL_PRIOR_WEIGHT: f64 = 4.0;
+const LOCAL_PRIOR_WEIGHT: f64 = 3.0;
 
 /// The range of the local term, in region thicknesses.
 const LOCAL_RANGE: f64 = 10.0;
-
-/// Two regions share a row if they are within this many thicknesses of it.
-const MAX_LINK_OFFSET: f64 = 0.9;
-
-/// A link between two regions weighs as much as a region of this fraction of its length.
-const LINK_PRECISION: f64 = 0.7;
 
 const TRACE_STEP_COUNT: usize = 6;
 
@@ -38,36 +32,34 @@ pub struct SlopeField {
     /// The page's rotation in radians, from -π/2 to π/2. The text can be upside down.
     pub rotation: f64,
     /// The median thickness of the regions that are part of a row.
-    pub row_thickness: f64,
+    row_thickness: f64,
     perspective: Perspective,
     samples: Vec<Sample>,
 }
 
 impl SlopeField {
-    /// Fits the regions' own directions first. That reveals which regions share a row, and the
-    /// lines between those give the direction more precisely.
     pub fn fit(regions: &[Region]) -> Self {
         let long_regions: Vec<&Region> = regions
             .iter()
             .filter(|region| region.get_elongation() > MIN_SAMPLE_ELONGATION)
             .collect();
+        let rotation = estimate_rotation(&long_regions);
+        let samples: Vec<Sample> = long_regions
+            .iter()
+            .map(|region| Sample {
+                position: Affine::rotate(-rotation) * region.center,
+                angle: subtract_axis_angles(region.angle, rotation),
+                weight: region.get_elongation().min(MAX_WEIGHTED_ELONGATION).powi(2),
+            })
+            .filter(|sample| sample.angle.abs() < MAX_ROW_DEVIATION)
+            .collect();
         let thicknesses = long_regions.iter().map(|region| region.thickness);
-        let mut field = Self {
-            rotation: estimate_rotation(&long_regions),
+        Self {
+            rotation,
             row_thickness: compute_median(thicknesses).unwrap_or(1.0),
-            perspective: Perspective::default(),
-            samples: Vec::new(),
-        };
-        for region in &long_regions {
-            field.add_sample(region.center, region.angle, region.get_elongation());
+            perspective: Perspective::fit(&samples),
+            samples,
         }
-        field.perspective = Perspective::fit(&field.samples);
-        for link in field.link_row_neighbors(regions) {
-            let elongation = LINK_PRECISION * link.length() / field.row_thickness;
-            field.add_sample(link.midpoint(), (link.p1 - link.p0).angle(), elongation);
-        }
-        field.perspective = Perspective::fit(&field.samples);
-        field
     }
 
     /// Returns the direction of the row through `point`, in radians.
@@ -93,34 +85,6 @@ impl SlopeField {
             let deviation = self.estimate_angle(point + axis * step_length / 2.0) - self.rotation;
             point + (axis + axis.turn_90() * deviation.tan()) * step_length
         })
-    }
-
-    fn add_sample(&mut self, point: Point, angle: f64, elongation: f64) {
-        let angle = subtract_axis_angles(angle, self.rotation);
-        if angle.abs() < MAX_ROW_DEVIATION {
-            self.samples.push(Sample {
-                position: Affine::rotate(-self.rotation) * point,
-                angle,
-                weight: elongation.min(MAX_WEIGHTED_ELONGATION).powi(2),
-            });
-        }
-    }
-
-    /// Returns a line from each region's center to the center of the next region in its row.
-    fn link_row_neighbors(&self, regions: &[Region]) -> Vec<Line> {
-        let axis = Vec2::from_angle(self.rotation);
-        let find_link = |region: &Region| {
-            let direction = Vec2::from_angle(self.estimate_angle(region.center));
-            let offsets = regions.iter().map(|other| other.center - region.center);
-            offsets
-                .filter(|&offset| {
-                    offset.dot(axis) > 0.0
-                        && direction.cross(offset).abs() < MAX_LINK_OFFSET * self.row_thickness
-                })
-                .min_by(|first, second| first.length_squared().total_cmp(&second.length_squared()))
-                .map(|offset| Line::new(region.center, region.center + offset))
-        };
-        regions.iter().filter_map(find_link).collect()
     }
 }
 

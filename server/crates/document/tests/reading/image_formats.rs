@@ -134,8 +134,10 @@ fn an_image_above_the_pixel_limit_is_refused() {
 }
 
 #[test]
-fn an_image_of_one_pixel_has_no_words() {
-    let document = read_with_ocr(&encode_image(RgbImage::new(1, 1), ImageFormat::Png)).unwrap();
+fn an_image_that_is_one_pixel_thin_has_no_words() {
+    for (width, height) in [(1, 1), (1, 60_000), (60_000, 1)] {
+        let file = encode_image(RgbImage::new(width, height), ImageFormat::Png);
 
-    assert!(document.pages[0].words.is_empty());
+        assert!(read_with_ocr(&file).unwrap().pages[0].words.is_empty());
+    }
 }

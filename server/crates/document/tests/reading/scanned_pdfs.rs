@@ -105,19 +105,24 @@ fn text_drawn_as_outlines_needs_ocr() {
     ));
 }
 
-#[test]
-fn the_letterhead_has_only_the_words_of_the_logo() {
-    let logo = render_pdf(&build_pdf("BT /Bold 50 Tf 30 80 Td (Larkspur) Tj ET"), 600);
+/// Reads a page with one row of text and a logo whose bottom-left corner is at `x`, `y`.
+fn read_letterhead(x: i32, y: i32) -> Vec<String> {
+    let logo = render_pdf(&build_pdf("BT /Bold 50 Tf 30 40 Td (Larkspur) Tj ET"), 600);
     let content =
-        "q 90 0 0 60 0 140 cm /Picture Do Q\n".to_owned() + &draw_text(25, 60, "Total 42.10");
+        format!("q 90 0 0 60 {x} {y} cm /Picture Do Q\n") + &draw_text(25, 175, "Total 42.10");
     let file = create_builder(logo).add_page(&content).build();
+    let words = use_engine(|engine| Source::open(&file)?.read_letterhead(Some(engine)));
+    words.unwrap().into_iter().map(|word| word.text).collect()
+}
 
-    let words = use_engine(|engine| Source::open(&file)?.read_letterhead(Some(engine))).unwrap();
+#[test]
+fn the_letterhead_has_the_logo_and_not_the_text_beside_it() {
+    assert_eq!(read_letterhead(0, 140), ["Larkspur"]);
+}
 
-    assert_eq!(
-        words.iter().map(|word| &word.text).collect::<Vec<_>>(),
-        ["Larkspur"]
-    );
+#[test]
+fn the_letterhead_includes_the_footer() {
+    assert_eq!(read_letterhead(210, 0), ["Larkspur"]);
 }
 
 #[test]

@@ -1,6 +1,7 @@
 use std::fs;
 use std::os::unix::fs::PermissionsExt;
 
+use rustix::process::{Pid, Signal, kill_process};
 use tallyfold_parser::{OcrSettings, ParseFailure, ParserSettings, SubprocessParser};
 use tempfile::TempDir;
 
@@ -90,4 +91,20 @@ async fn a_killed_subprocess_is_replaced() {
         .unwrap_err();
 
     assert!(parse_bytes(&parser, &build_invoice_pdf()).await.is_ok());
+}
+
+#[tokio::test]
+async fn a_file_gets_a_new_subprocess_when_a_used_one_aborts() {
+    let (parser, directory) = create_scripted_parser("printf $$ > pid");
+    let file = build_invoice_pdf();
+    parse_bytes(&parser, &file).await.unwrap();
+    let pid = fs::read_to_string(directory.path().join("pid")).unwrap();
+    let pid = Pid::from_raw(pid.parse().unwrap()).unwrap();
+    // A stopped process keeps the abort pending until the request has been sent.
+    kill_process(pid, Signal::STOP).unwrap();
+    let abort = async { [Signal::ABORT, Signal::CONT].map(|signal| kill_process(pid, signal)) };
+
+    let (result, _) = tokio::join!(biased; parse_bytes(&parser, &file), abort);
+
+    assert!(result.is_ok(), "{result:?}");
 }
