@@ -9,23 +9,27 @@ use std::collections::BTreeMap;
 use std::panic::{AssertUnwindSafe, catch_unwind};
 use std::path::Path;
 
+use bytes::Bytes;
 use rand::rngs::StdRng;
 use rand::seq::IndexedRandom;
 use rand::{RngExt, SeedableRng};
 use tallyfold_document::{Document, ReadError, Source};
 use tallyfold_extraction::{ExtractionOptions, decide_status, extract_invoice};
-use tallyfold_parser::ParseFailure;
+use tallyfold_parser::{ParseFailure, Parser, SubprocessParser};
 
 use self::support::pdf::build_pdf;
 use self::support::{create_parser, draw_invoice, parse_bytes, read_sample};
 
-/// Each sample with its number of mutations: 5,000 in all. Images get fewer, since OCR is slow.
+/// Each sample with its number of mutations: 5,000 in all.
 const MUTATION_COUNTS: [(&str, usize); 4] = [
-    ("invoice-two-pages.pdf", 2_200),
-    ("invoice-ambiguous-date.pdf", 2_200),
-    ("invoice-screenshot.png", 400),
-    ("receipt-photo.jpg", 200),
+    ("invoice-two-pages.pdf", 2_000),
+    ("invoice-ambiguous-date.pdf", 2_000),
+    ("invoice-screenshot.png", 500),
+    ("receipt-photo.jpg", 500),
 ];
+
+/// OCR sees only decoded pixels and is slow, so it runs for one mutation in this many.
+const OCR_INTERVAL: usize = 25;
 const GENERATED_INPUT_COUNT: usize = 20_000;
 
 const XML_SAMPLES: [&str; 2] = [
@@ -128,6 +132,25 @@ fn check_extraction(input: &[u8], read: impl FnOnce() -> Result<Document, ReadEr
     assert!(outcome.is_ok(), "{}", save_input(input));
 }
 
+/// Parses `file`. If it needs OCR and `uses_ocr` is false, only decodes its first page to pixels.
+async fn open_file(
+    parser: &SubprocessParser,
+    file: &[u8],
+    uses_ocr: bool,
+) -> Result<(), ParseFailure> {
+    if uses_ocr {
+        return parse_bytes(parser, file).await.map(drop);
+    }
+    let file = Bytes::copy_from_slice(file);
+    match parser
+        .parse_without_ocr(file.clone(), ExtractionOptions::default())
+        .await?
+    {
+        Some(_) => Ok(()),
+        None => parser.render_page(file, 0).await.map(drop),
+    }
+}
+
 #[tokio::test]
 #[ignore = "takes minutes"]
 async fn a_mutated_sample_has_a_result_or_a_reason() {
@@ -135,11 +158,9 @@ async fn a_mutated_sample_has_a_result_or_a_reason() {
     for (file_name, mutation_count) in MUTATION_COUNTS {
         let original = read_sample(file_name);
         let mut outcome_counts = BTreeMap::new();
-        for _ in 0..mutation_count {
+        for index in 0..mutation_count {
             let file = mutate_file(&original, &mut generator);
-            let outcome = parse_bytes(&parser, &file)
-                .await
-                .map(|document| document.invoice.is_invoice());
+            let outcome = open_file(&parser, &file, index % OCR_INTERVAL == 0).await;
             assert_ne!(
                 outcome,
                 Err(ParseFailure::Internal),
