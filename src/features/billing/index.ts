@@ -1,5 +1,5 @@
 export { BillingHost } from './components/BillingHost';
-export { LegalLinks } from './components/LegalLinks';
 export { PlanCard } from './components/PlanCard';
 export { RestorePurchasesRow } from './components/RestorePurchasesRow';
+export { useLegalLinks } from './hooks/useLegalLinks';
 export { useUpgradeSheet } from './hooks/useUpgradeSheet';

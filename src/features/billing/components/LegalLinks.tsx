@@ -1,25 +1,19 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
-import { useConfig } from '../../../services/data';
+import { StyleSheet, View } from 'react-native';
 import { Text, Touchable } from '../../../shared/components/ui';
 import { sizes, spacing } from '../../../theme';
+import { useLegalLinks } from '../hooks/useLegalLinks';
 
 export function LegalLinks(): ReactElement {
-  const { t } = useTranslation();
-  const { termsUrl, privacyUrl } = useConfig();
-  const links = [
-    { label: t('billing.terms'), url: termsUrl },
-    { label: t('billing.privacy'), url: privacyUrl },
-  ];
+  const links = useLegalLinks();
   return (
     <View style={styles.links}>
-      {links.map(({ label, url }) => (
+      {links.map(({ label, onPress }) => (
         <Touchable
           key={label}
           role="link"
           aria-label={label}
-          onPress={() => Linking.openURL(url)}
+          onPress={onPress}
           style={styles.link}
         >
           <Text variant="caption" color="accent">

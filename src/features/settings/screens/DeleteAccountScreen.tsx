@@ -20,6 +20,7 @@ export function DeleteAccountScreen({
   const { email } = useUser();
   const selectWorkspace = useSelectWorkspace();
   const deletion = useAccountDeletion();
+  const isBlocked = deletion.sharedWorkspaces.length > 0;
 
   function openWorkspace(workspaceId: string): void {
     selectWorkspace(workspaceId);
@@ -31,11 +32,16 @@ export function DeleteAccountScreen({
       {deletion.errorMessage && (
         <Notice tone="error" message={deletion.errorMessage} />
       )}
+      {isBlocked && (
+        <Text variant="caption" color="textSecondary" align="center">
+          {t('errors.api.transfer_required')}
+        </Text>
+      )}
       <Button
         label={t('settings.deletion.submit')}
         variant="destructive"
         isLoading={deletion.isDeleting}
-        isDisabled={deletion.sharedWorkspaces.length > 0}
+        isDisabled={isBlocked}
         onPress={deletion.deleteAccount}
       />
     </>

@@ -8,13 +8,15 @@ import {
 } from '../../../services/data';
 import { Screen, TabHeader } from '../../../shared/components/layout';
 import {
+  Icon,
   OfflineBanner,
   Row,
   RowGroup,
   SectionTitle,
 } from '../../../shared/components/ui';
 import type { TabScreenProps } from '../../../shared/navigation';
-import { LegalLinks, PlanCard, RestorePurchasesRow } from '../../billing';
+import { sizes } from '../../../theme';
+import { PlanCard, RestorePurchasesRow, useLegalLinks } from '../../billing';
 import { InvitationList, WorkspaceCard } from '../../workspaces';
 import { AppearanceCard } from '../components/AppearanceCard';
 import { CsvExportSheet } from '../components/CsvExportSheet';
@@ -28,6 +30,7 @@ export function SettingsScreen({
   const workspace = useCurrentWorkspace();
   const { data: tags } = useTags();
   const isOnline = useIsOnline();
+  const legalLinks = useLegalLinks();
   const [isExporting, setIsExporting] = useState(false);
   return (
     <Screen header={<TabHeader title={t('common.tabs.Settings')} />}>
@@ -72,7 +75,23 @@ export function SettingsScreen({
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </RowGroup>
-      <LegalLinks />
+      <RowGroup>
+        {legalLinks.map(({ label, onPress }) => (
+          <Row
+            key={label}
+            icon="file-document-outline"
+            title={label}
+            trailing={
+              <Icon
+                name="open-in-new"
+                size={sizes.iconSmall}
+                color="textSecondary"
+              />
+            }
+            onPress={onPress}
+          />
+        ))}
+      </RowGroup>
       {isExporting && <CsvExportSheet onClose={() => setIsExporting(false)} />}
     </Screen>
   );

@@ -91,6 +91,7 @@ function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
         )
       }
       title={member.email}
+      isTruncated
       subtitle={joinDetails([
         t(isInvited ? 'workspaces.invited' : `workspaces.roles.${member.role}`),
         member.userId === user.id && t('workspaces.you'),

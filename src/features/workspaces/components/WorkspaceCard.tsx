@@ -25,7 +25,7 @@ export function WorkspaceCard(): ReactElement {
           leading={<Avatar name={name} size={sizes.control} isRound />}
           title={name}
           subtitle={subtitle}
-          isSubtitleTruncated
+          isTruncated
           trailing={
             <Icon name="unfold-more-horizontal" color="textSecondary" />
           }

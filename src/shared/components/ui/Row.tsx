@@ -9,7 +9,8 @@ import { Touchable } from './Touchable';
 interface RowProps {
   title: string;
   subtitle?: string;
-  isSubtitleTruncated?: boolean;
+  /** Keeps each text on one line and elides its middle, as suits an e-mail address. */
+  isTruncated?: boolean;
   /** Secondary text at the trailing edge. */
   value?: string;
   icon?: IconName;
@@ -27,7 +28,7 @@ interface RowProps {
 export function Row({
   title,
   subtitle,
-  isSubtitleTruncated = false,
+  isTruncated = false,
   value,
   icon,
   leading,
@@ -38,6 +39,7 @@ export function Row({
   isDisabled,
   accessibilityLabel,
 }: RowProps): ReactElement {
+  const ellipsizeMode = isTruncated ? 'middle' : 'tail';
   const content = (
     <>
       {leading}
@@ -48,7 +50,8 @@ export function Row({
         <Text
           variant={leading ? 'bodyStrong' : 'body'}
           color={isDestructive ? 'error' : 'text'}
-          numberOfLines={2}
+          numberOfLines={isTruncated ? 1 : 2}
+          ellipsizeMode={ellipsizeMode}
         >
           {title}
         </Text>
@@ -56,7 +59,8 @@ export function Row({
           <Text
             variant="caption"
             color="textSecondary"
-            numberOfLines={isSubtitleTruncated ? 1 : undefined}
+            numberOfLines={isTruncated ? 1 : undefined}
+            ellipsizeMode={ellipsizeMode}
           >
             {subtitle}
           </Text>
