@@ -1,5 +1,5 @@
-import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native/pure';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native/pure';
 import { FakeWebSocket } from './FakeWebSocket';
 
 jest.mock('@gorhom/bottom-sheet', () => ({
@@ -17,6 +17,9 @@ jest.mock(
 globalThis.WebSocket = FakeWebSocket as any;
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// React Query notifies components from a timer, which no test action encloses.
+notifyManager.setNotifyFunction(notify => act(notify));
 
 // React Query's garbage collection timers would keep Jest running for minutes.
 timeoutManager.setTimeoutProvider({

@@ -62,6 +62,7 @@ test('processing and success', async ({ page, context }) => {
   await page.route(`${apiUrl}/invoices?*`, route => route.abort());
   await confirmUpload(page);
   await expect(page.getByLabel('Extracting, in progress')).toBeVisible();
+  await page.locator('img').first().waitFor({ state: 'attached' });
   await captureScreen(page, 'processing');
 
   await page.unrouteAll();
@@ -71,6 +72,7 @@ test('processing and success', async ({ page, context }) => {
 
   await context.setOffline(true);
   await uploadFiles(page, [readSample('invoice-ambiguous-date.pdf')]);
+  await page.locator('img').first().waitFor({ state: 'attached' });
   await captureScreen(page, 'processing-offline');
 
   await context.setOffline(false);
