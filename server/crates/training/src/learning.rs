@@ -3,6 +3,7 @@
 use std::collections::{HashMap, HashSet};
 
 use serde::Serialize;
+use tallyfold_extraction::candidates::build_name_key;
 use tallyfold_extraction::learning::{Correction, VendorProfile};
 use tallyfold_extraction::scoring::Models;
 use tallyfold_extraction::{ExtractedInvoice, ExtractionOptions, VendorIdentifier};
@@ -46,10 +47,17 @@ impl Workspace {
             self.profiles.len() - 1
         });
         self.profiles[index].learn(invoice, correction);
-        for identifier in &invoice.vendor_identifiers {
-            self.profile_indices
-                .entry(identifier.clone())
-                .or_insert(index);
+        let corrected_name = correction
+            .vendor_name
+            .as_deref()
+            .map(|name| VendorIdentifier::Name(build_name_key(name)));
+        for identifier in invoice
+            .vendor_identifiers
+            .iter()
+            .cloned()
+            .chain(corrected_name)
+        {
+            self.profile_indices.entry(identifier).or_insert(index);
         }
     }
 }
@@ -57,12 +65,13 @@ impl Workspace {
 /// All layouts share one workspace, so that a profile can also harm another vendor.
 pub fn measure_learning<'a>(
     documents: impl Iterator<Item = &'a LabelledDocument>,
+    models: &Models,
     prints_errors: bool,
 ) -> LearningReport {
     let extract = |document: &LabelledDocument| {
         document
             .analysis
-            .extract_invoice(Models::get_embedded(), &ExtractionOptions::default())
+            .extract_invoice(models, &ExtractionOptions::default())
     };
     let mut layouts = HashSet::new();
     let (first_documents, other_documents): (Vec<&LabelledDocument>, Vec<_>) = documents

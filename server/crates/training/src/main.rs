@@ -175,6 +175,7 @@ fn run_learning_command(arguments: &CorpusArguments) -> Result<()> {
     for (title, is_holdout) in [("Outside the holdout", false), ("Holdout", true)] {
         let report = measure_learning(
             select_split(&documents, is_holdout),
+            Models::get_embedded(),
             arguments.prints_errors && !is_holdout,
         );
         println!("{title}\n{}", serde_json::to_string(&report)?);

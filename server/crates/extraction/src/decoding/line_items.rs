@@ -40,25 +40,17 @@ pub fn reconcile_lines(
         .or(untaxed_adjustments)
         .unwrap_or_default();
 
-    let targets = sums
-        .subtotal
-        .into_iter()
-        .chain([sums.total, sums.total - sums.tax]);
-    let targets: Vec<Decimal> = targets
-        .flat_map(|cents| [from_cents(cents), from_cents(-cents)])
-        .collect();
     let mut lines = Lines {
-        items: table.select_items(&targets),
+        items: Vec::new(),
         subtotal_rows: Vec::new(),
         adjustments,
         has_subtotal: sums.subtotal.is_some() && !is_tax_included,
     };
-    let selected_sum: Decimal = lines.items.iter().map(|item| item.amount).sum();
-    let other_sums = table.list_sums().into_iter().map(|(sum, _)| sum);
-    for item_sum in [selected_sum]
+    let mut explained_sum = None;
+    for (item_sum, _) in table
+        .list_sums()
         .into_iter()
-        .chain(other_sums)
-        .filter(|sum| !sum.is_zero())
+        .filter(|(sum, _)| !sum.is_zero())
     {
         let cents = to_cents(item_sum).abs();
         let is_new = |rows: &Vec<Adjustment>| {
@@ -83,11 +75,10 @@ pub fn reconcile_lines(
         } else {
             continue;
         }
-        if item_sum != selected_sum {
-            lines.items = table.select_items(&[item_sum]);
-        }
+        explained_sum = Some(item_sum);
         break;
     }
+    lines.items = table.select_items(explained_sum.as_slice());
     lines
 }
 

@@ -29,17 +29,16 @@ impl CurrencyRule {
         let field = &mut invoice.currency;
         let has_no_evidence = invoice.is_currency_assumed || field.value.is_none();
         let mark = read_mark(field);
-        // A user who replaces a currency that the mark cannot mean has converted the amounts.
+        // A code or a unique symbol needs no rule: a user who replaces it has converted the amounts.
         let can_mean_currency = mark.is_empty()
             || read_currency_mark(&mark).is_some_and(|codes| {
-                codes
-                    .iter()
-                    .any(|code| Some(code) == self.currency.as_ref())
+                codes.len() > 1
+                    && codes
+                        .iter()
+                        .any(|code| Some(code) == self.currency.as_ref())
             });
         let has_same_evidence = field.value == self.extracted_currency && mark == self.mark;
-        let is_applicable = field.value == self.currency
-            || has_no_evidence
-            || (has_same_evidence && can_mean_currency);
+        let is_applicable = has_no_evidence || (has_same_evidence && can_mean_currency);
         if self.currency.is_some() && is_applicable {
             replace_value(field, self.currency.clone());
             field.confidence = field.confidence.max(LEARNED_CONFIDENCE);

@@ -63,6 +63,10 @@ pub fn reread_dates(invoice: &mut ExtractedInvoice, order: Option<DateOrder>) {
 }
 
 fn reread_field(field: &mut Field<NaiveDate>, order: DateOrder) {
+    // Only a date from embedded XML is certain despite its ambiguous notation.
+    if field.confidence >= 1.0 {
+        return;
+    }
     if let Some(date) = field
         .printed_text
         .as_deref()

@@ -121,8 +121,12 @@ impl VendorProfile {
             (&self.tax, &mut invoice.tax),
             (&self.total, &mut invoice.total),
         ] {
-            let extracted = field.value;
+            let (extracted, confidence) = (field.value, field.confidence);
             rule.apply(&invoice.printed_values, field);
+            // The rules select magnitudes, so they cannot vouch for a negative sign.
+            if is_credit_note {
+                field.confidence = field.confidence.min(confidence);
+            }
             if is_credit_note && field.value != extracted {
                 field.value = field.value.map(|magnitude| -magnitude);
             }

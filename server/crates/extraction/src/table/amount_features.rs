@@ -1,6 +1,10 @@
 //! The features that tell an item's amount from every other figure.
 
-use super::grid::{Figure, Grid, compute_magnitude};
+use std::collections::HashMap;
+
+use tallyfold_document::Rect;
+
+use super::grid::{Figure, Grid, compute_magnitude, is_aligned};
 use super::headers::COLUMN_CONCEPTS;
 use super::products::{Product, find_product};
 use super::rows::{is_long_word, is_multiplier};
@@ -40,6 +44,8 @@ struct Context<'a> {
     money_share: f32,
     largest_sum: f64,
     first_item_header_row: Option<usize>,
+    /// For each page, the share of its figures that an earlier page has in the same row.
+    repeated_shares: Vec<f32>,
 }
 
 /// Returns one row of features for each of `grid.figures`.
@@ -101,6 +107,7 @@ impl<'a> Context<'a> {
                 .iter()
                 .find(|header| header.names_items())
                 .map(|header| header.rows.start),
+            repeated_shares: measure_repetition(grid),
             products,
             sums,
         }
@@ -222,9 +229,35 @@ impl<'a> Context<'a> {
         );
         table.add_flags("role", &AmountRole::KNOWN, |role| role == profile.role);
         table.add_concepts("row", &ROW_CONCEPTS, row.concepts);
+        table.add_flag(
+            "row.starts_with_tax",
+            row.segments[0].tokens[0].concepts.contains(Concept::Tax),
+        );
         table.add_flag("row.is_sum", profile.is_sum());
         table.add_count("row.unknown_word_count", profile.unknown_word_count);
+        table.add_count(
+            "row.unknown_label_word_count",
+            profile.unknown_label_word_count,
+        );
+        let description = grid
+            .find_header(figure.row_index)
+            .and_then(|header| header.find_heading(Concept::Description));
+        let is_in_description_column = |heading: Rect| {
+            row.segments
+                .iter()
+                .any(|segment| is_aligned(&segment.bounds, &heading))
+        };
+        table.add_optional(
+            "row.fills_description_column",
+            description.map(|heading| is_in_description_column(heading).into()),
+        );
         table.add_count("row.number_count", profile.number_count);
+        table.add_optional(
+            "row.text_height",
+            profile.main_text.map(|text| {
+                text.bounds.height() / grid.layout.get_page(figure.row_index).text_height
+            }),
+        );
         table.add_count("row.segment_count", row.segments.len());
         table.add_flag(
             "row.has_percentage",
@@ -339,6 +372,10 @@ impl<'a> Context<'a> {
         let earlier_count = count_between(&self.sum_rows, 0, row_index);
         let later_count = count_between(&self.sum_rows, row_index + 1, row_count);
         let next_sum_row = self.sum_rows.get(self.sum_rows.len() - later_count);
+        table.add(
+            "page.repeated_share",
+            self.repeated_shares[self.grid.layout.rows[row_index].page_index],
+        );
         table.add_count("sum_rows.earlier_count", earlier_count);
         table.add_count("sum_rows.later_count", later_count);
         table.add_optional(
@@ -430,6 +467,20 @@ impl<'a> Context<'a> {
         add("number_count_difference", &|_, other| {
             own.number_count as f32 - get_profile(other).number_count as f32
         });
+        add("height_ratio", &|_, other| {
+            other.token.bounds.height() / height
+        });
+        add("is_bold", &|_, other| other.token.is_bold.into());
+        add("is_opposite", &|_, other| {
+            (other.number.value == -figure.number.value).into()
+        });
+        add("is_ledger_row", &|_, other| {
+            matches!(
+                get_profile(other).role,
+                AmountRole::Unrelated | AmountRole::Payment
+            )
+            .into()
+        });
         add("is_sum", &|_, other| get_profile(other).is_sum().into());
         add("has_role", &|_, other| {
             (get_profile(other).role != AmountRole::Unknown).into()
@@ -450,6 +501,24 @@ impl<'a> Context<'a> {
             self.sums[index].preceding_term_count as f32
         });
     }
+}
+
+/// Finds the pages that are copies, such as the duplicate that follows an original.
+fn measure_repetition(grid: &Grid) -> Vec<f32> {
+    let rows = &grid.layout.rows;
+    let mut first_pages = HashMap::new();
+    let mut counts = vec![(0.0, 0.0); grid.layout.pages.len()];
+    for figure in &grid.figures {
+        let row = &rows[figure.row_index];
+        let key = (figure.number.value, row.segments[0].text.as_str());
+        let first_page = *first_pages.entry(key).or_insert(row.page_index);
+        counts[row.page_index].0 += f32::from(first_page < row.page_index);
+        counts[row.page_index].1 += 1.0;
+    }
+    counts
+        .iter()
+        .map(|(repeated_count, count)| repeated_count / count)
+        .collect()
 }
 
 /// Counts the values of the sorted `rows` in `start..end`.

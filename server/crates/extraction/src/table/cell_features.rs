@@ -9,7 +9,7 @@ use super::products::{Product, find_product};
 use super::rows::{count_letters, is_long_word, is_multiplier};
 use crate::candidates::AmountRole;
 use crate::features::FeatureTable;
-use crate::layout::{Token, TokenKind};
+use crate::layout::{Segment, Token, TokenKind};
 use crate::vocabulary::{Concept, ConceptSet};
 
 /// A cell is compared with the same column of this many items on each side.
@@ -51,6 +51,7 @@ pub fn describe_cells(grid: &Grid, figure_indices: &[usize], cells: &[Cell]) -> 
         context.add_header(table, cell);
         context.add_horizontal_position(table, cell);
         context.add_vertical_position(table, cell);
+        context.add_adjacent_lines(table, cell);
         context.add_table_ends(table);
     })
 }
@@ -87,6 +88,18 @@ fn add_token(table: &mut FeatureTable, cell: &Cell) {
     table.add_flag("is_multiplier", is_multiplier(token));
     table.add_flag("is_bold", token.is_bold);
     table.add_concepts("token", &[Concept::Unit, Concept::Quantity], token.concepts);
+    table.add_flag(
+        "segment.has_label",
+        tokens.iter().any(|token| token.text.ends_with(':')),
+    );
+    table.add_flag(
+        "segment.has_date",
+        tokens.iter().any(|token| token.get_date().is_some()),
+    );
+    table.add_flag(
+        "segment.starts_in_lowercase",
+        cell.segment.text.starts_with(char::is_lowercase),
+    );
     table.add_count("before.token_count", before.len());
     table.add_count("before.word_count", count_words(before));
     table.add_flag(
@@ -369,6 +382,36 @@ impl Context<'_> {
             bounds.height() / amount.token.bounds.height(),
         );
         table.add("worded_row_share", self.worded_row_share);
+    }
+
+    /// Compares the token's line with those above and below, of which a wrapped title is one.
+    fn add_adjacent_lines(&self, table: &mut FeatureTable, cell: &Cell) {
+        let (grid, text_height) = (self.grid, cell.segment.bounds.height());
+        let above = cell.segment.above.map(|id| grid.layout.get_segment(id));
+        let below = cell.segment.below.map(|id| grid.layout.get_segment(id));
+        for (prefix, neighbor) in [("above", above), ("below", below)] {
+            let mut add = |name: &str, measure: &dyn Fn(&Segment) -> f32| {
+                table.add_optional(&format!("{prefix}.{name}"), neighbor.map(measure))
+            };
+            let own = cell.segment.bounds;
+            add("distance", &|other| {
+                (other.bounds.center_y() - own.center_y()).abs() / text_height
+            });
+            add("indent", &|other| {
+                (own.left - other.bounds.left) / text_height
+            });
+            add("width_ratio", &|other| other.bounds.width() / own.width());
+            add("height_ratio", &|other| {
+                other.bounds.height() / own.height()
+            });
+            add("word_count", &|other| {
+                other
+                    .tokens
+                    .iter()
+                    .filter(|token| is_long_word(token))
+                    .count() as f32
+            });
+        }
     }
 
     /// Text above the first amount or below the last shows on which side the descriptions are.

@@ -3,29 +3,34 @@
 use super::grid::Grid;
 use crate::layout::{Segment, Token};
 
-const MAX_ROWS_ABOVE: isize = 4;
-const MAX_ROWS_BELOW: isize = 4;
+const MAX_ROWS_ABOVE: isize = 5;
+const MAX_ROWS_BELOW: isize = 5;
 /// Bounds the work for each row.
 const MAX_ROW_TOKEN_COUNT: usize = 48;
 
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 pub enum CellRole {
     Other,
-    Description,
+    /// The name of the item, which can wrap.
+    Title,
+    /// A further line about the item, such as its period.
+    Detail,
     Quantity,
     UnitPrice,
 }
 
 impl CellRole {
-    pub const ALL: [Self; 4] = [
+    pub const ALL: [Self; 5] = [
         Self::Other,
-        Self::Description,
+        Self::Title,
+        Self::Detail,
         Self::Quantity,
         Self::UnitPrice,
     ];
 }
 
 /// A token paired with an item. A token between two amounts is paired with both items.
+#[derive(Clone, Copy)]
 pub struct Cell<'a> {
     pub item_index: usize,
     pub row_index: usize,
@@ -50,10 +55,9 @@ pub fn list_cells<'a>(grid: &Grid<'a>, figure_indices: &[usize]) -> Vec<Cell<'a>
     for (item_index, &amount_row) in amount_rows.iter().enumerate() {
         let find_free_row = |offset: isize| {
             let row_index = grid.find_nearby_row(amount_row, offset)?;
-            amount_rows
-                .binary_search(&row_index)
-                .is_err()
-                .then_some(row_index)
+            let is_free = amount_rows.binary_search(&row_index).is_err()
+                && !(grid.profiles[row_index].is_sum() && grid.profiles[row_index].money_count > 0);
+            is_free.then_some(row_index)
         };
         let first_row = (1..=MAX_ROWS_ABOVE)
             .map_while(|offset| find_free_row(-offset))

@@ -7,12 +7,14 @@ use rust_decimal::prelude::ToPrimitive;
 use tallyfold_document::Rect;
 
 use super::headers::{Header, find_headers};
-use super::rows::{RowProfile, is_long_word};
+use super::rows::{RowProfile, is_long_word, share_interleaved_labels};
 use crate::layout::{Layout, Segment, Token, compute_horizontal_overlap};
 use crate::values::Number;
 
 /// A column of numbers continues across at most this many figures of other columns.
 const MAX_COLUMN_SEARCH_LENGTH: usize = 40;
+/// One row in this many may stick out of the text on each side.
+const OUTLIER_DIVISOR: usize = 7;
 
 /// A number that could be the amount of an item.
 pub struct Figure<'a> {
@@ -31,19 +33,23 @@ pub struct Grid<'a> {
     pub figures: Vec<Figure<'a>>,
     pub(super) profiles: Vec<RowProfile<'a>>,
     pub(super) headers: Vec<Header>,
+    /// The left and right edge of the text on each page.
+    page_extents: Vec<(f32, f32)>,
 }
 
 impl<'a> Grid<'a> {
     pub fn new(layout: &'a Layout) -> Self {
-        let profiles: Vec<RowProfile> = (0..layout.rows.len())
+        let mut profiles: Vec<RowProfile> = (0..layout.rows.len())
             .map(|index| RowProfile::new(layout, index))
             .collect();
+        share_interleaved_labels(&mut profiles);
         let mut figures = find_figures(layout);
         link_columns(&mut figures);
         Self {
             layout,
             figures,
             headers: find_headers(layout, &profiles),
+            page_extents: measure_page_extents(layout),
             profiles,
         }
     }
@@ -79,9 +85,30 @@ impl<'a> Grid<'a> {
 
     /// Returns `x` as a fraction of the width of the text on the row's page.
     pub(super) fn normalize_x(&self, row_index: usize, x: f32) -> f32 {
-        let bounds = self.layout.get_page(row_index).text_bounds;
-        (x - bounds.left) / bounds.width()
+        let (left, right) = self.page_extents[self.layout.rows[row_index].page_index];
+        (x - left) / (right - left)
     }
+}
+
+/// Ignores the outermost rows, since a photo can show other text beside the document.
+fn measure_page_extents(layout: &Layout) -> Vec<(f32, f32)> {
+    let mut extents = vec![(0.0, 0.0); layout.pages.len()];
+    for rows in layout
+        .rows
+        .chunk_by(|first, second| first.page_index == second.page_index)
+    {
+        let find_edge = |get_edge: fn(&Rect) -> f32| {
+            let mut edges: Vec<f32> = rows.iter().map(|row| get_edge(&row.bounds)).collect();
+            *edges
+                .select_nth_unstable_by(rows.len() / OUTLIER_DIVISOR, f32::total_cmp)
+                .1
+        };
+        extents[rows[0].page_index] = (
+            find_edge(|bounds| bounds.left),
+            -find_edge(|bounds| -bounds.right),
+        );
+    }
+    extents
 }
 
 fn find_figures(layout: &Layout) -> Vec<Figure<'_>> {

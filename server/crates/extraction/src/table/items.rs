@@ -6,104 +6,112 @@ use rust_decimal::Decimal;
 
 use super::cell_features::describe_cells;
 use super::cells::{Cell, CellRole, list_cells};
-use super::grid::Grid;
+use super::description::build_description;
+use super::grid::{Grid, compute_magnitude};
 use super::model::{RoleProbabilities, TableModel};
+use super::products::is_product;
 use super::readings::ItemAmount;
 use crate::candidates::from_cents;
-use crate::layout::{Token, join_tokens};
+use crate::layout::Token;
 use crate::{LineItem, LineItemKind};
 
-/// A less probable quantity or unit price is left out, since a missing one is better than a wrong one.
-const MIN_NUMBER_PROBABILITY: f32 = 0.7;
-const MIN_DESCRIPTION_PROBABILITY: f32 = 0.5;
-/// A description takes no further line that would make it longer than this, in characters.
-const MAX_DESCRIPTION_LENGTH: usize = 120;
+const MIN_CONFIRMED_PROBABILITY: f32 = 0.55;
+const MIN_UNCONFIRMED_PROBABILITY: f32 = 0.85;
 
-type ScoredCell<'a> = (Cell<'a>, RoleProbabilities);
+pub type ScoredCell<'a> = (Cell<'a>, RoleProbabilities);
 
 pub fn build_items(grid: &Grid, model: &TableModel, amounts: &[ItemAmount]) -> Vec<LineItem> {
     let figure_indices: Vec<usize> = amounts.iter().map(|amount| amount.figure_index).collect();
     let cells = list_cells(grid, &figure_indices);
     let probabilities = model.score_cells(&describe_cells(grid, &figure_indices, &cells));
     let mut cells_by_item: Vec<Vec<ScoredCell>> = amounts.iter().map(|_| Vec::new()).collect();
-    for scored in assign_shared_tokens(cells.into_iter().zip(probabilities).collect()) {
+    for scored in assign_shared_tokens(cells.into_iter().zip(probabilities)) {
         cells_by_item[scored.0.item_index].push(scored);
     }
-    let items = amounts
+    amounts
         .iter()
         .zip(&cells_by_item)
-        .map(|(amount, cells)| LineItem {
-            kind: LineItemKind::Item,
-            description: build_description(cells),
-            quantity: select_number(cells, CellRole::Quantity),
-            unit_price: select_number(cells, CellRole::UnitPrice),
-            amount: from_cents(amount.cents),
-        });
-    items.collect()
+        .map(|(amount, cells)| build_item(from_cents(amount.cents), cells))
+        .collect()
 }
 
-/// Keeps a token that lies between two amounts only for the item that it more probably belongs to.
-fn assign_shared_tokens(mut cells: Vec<ScoredCell>) -> Vec<ScoredCell> {
-    let mut owners: HashMap<*const Token, (usize, f32)> = HashMap::new();
-    for (cell, probabilities) in &cells {
-        let claim = (cell.item_index, probabilities[CellRole::Other as usize]);
-        let owner = owners.entry(cell.get_token()).or_insert(claim);
-        if claim.1 < owner.1 {
-            *owner = claim;
-        }
+fn build_item(amount: Decimal, cells: &[ScoredCell]) -> LineItem {
+    let (quantity, unit_price) = select_factors(amount, cells);
+    LineItem {
+        kind: LineItemKind::Item,
+        description: build_description(cells),
+        quantity,
+        unit_price,
+        amount,
     }
-    cells.retain(|(cell, _)| owners[&std::ptr::from_ref(cell.get_token())].0 == cell.item_index);
-    cells
 }
 
-fn find_most_probable<'a, 'b>(
-    cells: impl Iterator<Item = &'b ScoredCell<'a>>,
-    role: CellRole,
-) -> Option<(&'b Cell<'a>, f32)> {
-    let scored = cells.map(|(cell, probabilities)| (cell, probabilities[role as usize]));
-    scored.max_by(|first, second| first.1.total_cmp(&second.1))
-}
-
-fn select_number(cells: &[ScoredCell], role: CellRole) -> Option<Decimal> {
-    let (cell, probability) = find_most_probable(cells.iter(), role)?;
-    let number = cell
-        .get_token()
-        .get_number()
-        .filter(|_| probability >= MIN_NUMBER_PROBABILITY)?;
-    Some(number.value)
-}
-
-fn build_description(cells: &[ScoredCell]) -> String {
-    let words = cells.iter().filter(|(cell, _)| cell.get_token().is_word());
-    // An item with any word nearby gets a description, however doubtful.
-    let best_probability = find_most_probable(words, CellRole::Description)
-        .map_or(1.0, |(_, probability)| probability);
-    let threshold = MIN_DESCRIPTION_PROBABILITY * best_probability;
-    let is_description = |(_, probabilities): &ScoredCell| {
-        probabilities[CellRole::Description as usize] >= threshold
-    };
-    let mut description = String::new();
-    for segment_cells in
-        cells.chunk_by(|first, second| std::ptr::eq(first.0.segment, second.0.segment))
-    {
-        let (Some(first), Some(last)) = (
-            segment_cells.iter().position(is_description),
-            segment_cells.iter().rposition(is_description),
-        ) else {
+/// Gives a token between two amounts, with the probabilities of both pairings, to the item that it
+/// more probably belongs to.
+fn assign_shared_tokens<'a>(cells: impl Iterator<Item = ScoredCell<'a>>) -> Vec<ScoredCell<'a>> {
+    let mut assigned: Vec<ScoredCell> = Vec::new();
+    let mut indices: HashMap<*const Token, usize> = HashMap::new();
+    for (cell, probabilities) in cells {
+        let index = *indices.entry(cell.get_token()).or_insert(assigned.len());
+        let Some((rival, rival_probabilities)) = assigned.get(index) else {
+            assigned.push((cell, probabilities));
             continue;
         };
-        let line = join_tokens(
-            segment_cells[first..=last]
-                .iter()
-                .map(|(cell, _)| cell.get_token()),
+        let other = CellRole::Other as usize;
+        let owner = if probabilities[other] < rival_probabilities[other] {
+            cell
+        } else {
+            *rival
+        };
+        assigned[index] = (
+            owner,
+            std::array::from_fn(|role| (probabilities[role] + rival_probabilities[role]).min(1.0)),
         );
-        if !description.is_empty() {
-            if description.chars().count() + line.chars().count() >= MAX_DESCRIPTION_LENGTH {
-                break;
-            }
-            description.push(' ');
-        }
-        description.push_str(&line);
     }
-    description
+    assigned
+}
+
+/// Returns the quantity and the unit price. One that their product does not confirm must be more
+/// probable, since a missing value is better than a wrong one.
+fn select_factors(amount: Decimal, cells: &[ScoredCell]) -> (Option<Decimal>, Option<Decimal>) {
+    let select_number = |role: CellRole, min_probability| {
+        let scored = cells
+            .iter()
+            .map(|(cell, probabilities)| (cell, probabilities[role as usize]));
+        let (cell, probability) = scored.max_by(|first, second| first.1.total_cmp(&second.1))?;
+        let number = cell.get_token().get_number()?;
+        (probability >= min_probability).then_some(number.value)
+    };
+    let select_both = |min_probability| {
+        (
+            select_number(CellRole::Quantity, min_probability),
+            select_number(CellRole::UnitPrice, min_probability),
+        )
+    };
+    if let factors @ (Some(quantity), Some(price)) = select_both(MIN_CONFIRMED_PROBABILITY)
+        && is_product(
+            compute_magnitude(quantity),
+            compute_magnitude(price),
+            0.0,
+            compute_magnitude(amount),
+        )
+    {
+        return factors;
+    }
+    let (quantity, price) = select_both(MIN_UNCONFIRMED_PROBABILITY);
+    (
+        quantity,
+        price.filter(|&price| is_plausible_price(price, quantity, amount)),
+    )
+}
+
+fn is_plausible_price(price: Decimal, quantity: Option<Decimal>, amount: Decimal) -> bool {
+    match quantity {
+        // A number that equals the amount, where the quantity is not 1, is a second amount column.
+        Some(_) => price.abs() != amount.abs(),
+        // OCR can join a quantity to its price, which then does not divide the amount.
+        None => amount
+            .checked_rem(price)
+            .is_none_or(|remainder| remainder.is_zero()),
+    }
 }

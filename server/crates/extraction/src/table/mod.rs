@@ -6,6 +6,7 @@
 mod amount_features;
 mod cell_features;
 mod cells;
+mod description;
 mod grid;
 mod headers;
 mod items;
@@ -14,6 +15,8 @@ mod products;
 mod readings;
 mod rows;
 mod sums;
+#[cfg(test)]
+mod tests;
 
 use std::ops::Range;
 
@@ -72,13 +75,19 @@ impl Table<'_> {
     /// Returns the items of the most probable reading whose sum has the magnitude of one of
     /// `targets`. If no plausible reading has such a sum, returns the most probable items.
     pub fn select_items(&self, targets: &[Decimal]) -> Vec<LineItem> {
-        let matches_target =
-            |reading: &&Reading| targets.iter().any(|&target| reading.has_sum(target));
-        let reading = self
-            .readings
-            .iter()
-            .find(matches_target)
-            .unwrap_or(&self.readings[0]);
+        let reading = self.find_reading(targets).unwrap_or(&self.readings[0]);
         items::build_items(&self.grid, self.model, &reading.amounts)
+    }
+
+    /// Returns the indices in `Grid::figures` of the amounts whose sum is one of `targets`.
+    pub fn find_amounts(&self, targets: &[Decimal]) -> Option<Vec<usize>> {
+        let amounts = &self.find_reading(targets)?.amounts;
+        Some(amounts.iter().map(|amount| amount.figure_index).collect())
+    }
+
+    fn find_reading(&self, targets: &[Decimal]) -> Option<&Reading> {
+        self.readings
+            .iter()
+            .find(|reading| targets.iter().any(|&target| reading.has_sum(target)))
     }
 }

@@ -1,6 +1,6 @@
 //! Finds the quantity and unit price whose product is an amount.
 
-use super::grid::{Figure, Grid, compute_magnitude};
+use super::grid::{Figure, Grid, compute_magnitude, is_aligned};
 use crate::layout::Token;
 
 /// Only the last numbers of a row are tried, which bounds the work for each amount.
@@ -40,8 +40,7 @@ pub fn find_product<'a>(grid: &Grid<'a>, amount: &Figure<'a>) -> Option<Product<
             let row_index = grid.find_nearby_row(amount.row_index, row_offset)?;
             let tokens = grid.layout.rows[row_index].iter_tokens().rev();
             // In another row, a number in the amount's column is another amount.
-            let is_other_amount =
-                |token: &Token| super::grid::is_aligned(&token.bounds, &amount.token.bounds);
+            let is_other_amount = |token: &Token| is_aligned(&token.bounds, &amount.token.bounds);
             let mut values: Vec<(&Token, f64)> = tokens
                 .filter_map(|token| Some((token, read_magnitude(token)?)))
                 .take(MAX_ROW_FACTOR_COUNT)
@@ -52,6 +51,12 @@ pub fn find_product<'a>(grid: &Grid<'a>, amount: &Figure<'a>) -> Option<Product<
             values.retain(|(token, _)| !std::ptr::eq(*token, amount.token));
             find_row_product(&values, target, row_offset)
         })
+}
+
+/// Whether `left` × `right` − `discount` is `target`, allowing for a rounded unit price.
+pub fn is_product(left: f64, right: f64, discount: f64, target: f64) -> bool {
+    let rounding_error = (PRICE_ROUNDING_ERROR * left.max(right)).min(MAX_RELATIVE_ERROR * target);
+    (left * right - discount - target).abs() <= rounding_error.max(CENT_TOLERANCE)
 }
 
 fn read_magnitude(token: &Token) -> Option<f64> {
@@ -78,15 +83,14 @@ fn find_row_product<'a>(
             .map(move |left| (**left, **right))
     });
     let products = pairs.filter_map(|((left_token, left), (right_token, right))| {
-        let error = (PRICE_ROUNDING_ERROR * left.max(right)).min(MAX_RELATIVE_ERROR * target);
-        let is_target = |value: f64| (value - target).abs() <= error.max(CENT_TOLERANCE);
-        let product = left * right;
-        let is_adjusted = !is_target(product);
+        let is_adjusted = !is_product(left, right, 0.0, target);
         let mut others = values.iter().filter(|(token, _)| {
             !std::ptr::eq(*token, left_token) && !std::ptr::eq(*token, right_token)
         });
         let is_discounted = |&(_, other): &(&Token, f64)| {
-            is_target(product - other) || is_target(product * (1.0 - other / 100.0))
+            [other, left * right * other / 100.0]
+                .iter()
+                .any(|&discount| is_product(left, right, discount, target))
         };
         (!is_adjusted || others.any(is_discounted)).then_some(Product {
             factors: [left_token, right_token],

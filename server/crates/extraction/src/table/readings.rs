@@ -13,6 +13,12 @@ const BEAM_WIDTH: usize = 96;
 const MAX_COST: f32 = 9.0;
 /// The cost of reading a discount that is printed without a sign as negative.
 const NEGATION_COST: f32 = 1.0;
+/// No sum can refute an item of zero, so it needs more evidence.
+const ZERO_COST: f32 = 1.5;
+/// Every copy of the total sums to the total, so arithmetic cannot promote a less probable figure
+/// to the only item.
+const MIN_ONLY_ITEM_PROBABILITY: f32 = 0.1;
+const MIN_SUM_ROW_PROBABILITY: f32 = 0.5;
 const MAX_PROBABILITY: f32 = 0.99999;
 
 #[derive(Clone, Copy)]
@@ -55,7 +61,7 @@ struct State {
     parent_index: usize,
 }
 
-/// `probabilities` has one value for each figure. The most probable reading comes first.
+/// `probabilities` has one value for each figure. The most probable reading comes first, and always exists.
 pub fn list_readings(grid: &Grid, probabilities: &[f32]) -> Vec<Reading> {
     let mut beams = vec![vec![State {
         sum: 0,
@@ -76,6 +82,7 @@ pub fn list_readings(grid: &Grid, probabilities: &[f32]) -> Vec<Reading> {
             sum: from_cents(state.sum),
             cost: state.cost,
         })
+        .filter(|reading| !matches!(reading.amounts[..], [only] if probabilities[only.figure_index] < MIN_ONLY_ITEM_PROBABILITY))
         .collect()
 }
 
@@ -86,8 +93,13 @@ fn list_choices(grid: &Grid, probabilities: &[f32], row_index: usize) -> Vec<Cho
     }];
     for figure_index in grid.find_row_figures(row_index) {
         let probability = probabilities[figure_index].min(MAX_PROBABILITY);
-        let cost = ((1.0 - probability) / probability).ln();
+        // A subtotal always equals the sum, so choosing it by arithmetic would hide a mismatch.
+        if grid.profiles[row_index].is_sum() && probability < MIN_SUM_ROW_PROBABILITY {
+            continue;
+        }
         let cents = to_cents(grid.figures[figure_index].number.value);
+        let cost =
+            ((1.0 - probability) / probability).ln() + if cents == 0 { ZERO_COST } else { 0.0 };
         choices.push(Choice {
             amount: Some(ItemAmount {
                 figure_index,

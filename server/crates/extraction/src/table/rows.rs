@@ -15,6 +15,8 @@ pub struct RowProfile<'a> {
     pub money_count: usize,
     /// The role of the text that precedes the row's last number.
     pub role: AmountRole,
+    /// The count of words in that text that the vocabulary lacks.
+    pub unknown_label_word_count: usize,
     /// The segment with the most letters.
     pub main_text: Option<&'a Segment>,
     /// The blank space above, in text heights. Infinite for the first row of a page.
@@ -36,14 +38,17 @@ impl<'a> RowProfile<'a> {
         };
         let previous_row = row_index.checked_sub(1).map(|index| &layout.rows[index]);
         let previous_row = previous_row.filter(|previous| previous.page_index == row.page_index);
+        let label = find_label(row).map_or(&[][..], |label| &label.tokens);
         Self {
             word_count: words().count(),
             unknown_word_count: words().filter(|token| token.concepts.is_empty()).count(),
             number_count: numbers().count(),
             money_count: numbers().filter(|number| number.is_monetary()).count(),
-            role: find_label(row).map_or(AmountRole::Unknown, |label| {
-                AmountRole::classify(&label.tokens)
-            }),
+            role: AmountRole::classify(label),
+            unknown_label_word_count: label
+                .iter()
+                .filter(|token| is_long_word(token) && token.concepts.is_empty())
+                .count(),
             main_text: row
                 .segments
                 .iter()
@@ -61,7 +66,33 @@ impl<'a> RowProfile<'a> {
     pub fn is_sum(&self) -> bool {
         (self.role.is_total() || matches!(self.role, AmountRole::Subtotal | AmountRole::Net))
             && self.number_count > 0
-            && self.unknown_word_count <= MAX_SUMMARY_UNKNOWN_WORD_COUNT
+            && self.unknown_label_word_count <= MAX_SUMMARY_UNKNOWN_WORD_COUNT
+    }
+}
+
+/// Gives a row without words the role of the label that overlaps it vertically, as when a cell
+/// wraps or a receipt is curled.
+pub fn share_interleaved_labels(profiles: &mut [RowProfile]) {
+    for index in 0..profiles.len() {
+        if profiles[index].word_count > 0 || profiles[index].role != AmountRole::Unknown {
+            continue;
+        }
+        let above = index
+            .checked_sub(1)
+            .map(|above| (above, profiles[index].gap_above));
+        let below = profiles
+            .get(index + 1)
+            .map(|below| (index + 1, below.gap_above));
+        let labels = above.into_iter().chain(below).filter(|&(other, gap)| {
+            gap < 0.0
+                && profiles[other].word_count > 0
+                && profiles[other].money_count
+                    <= usize::from(profiles[other].role == AmountRole::Tax)
+        });
+        if let Some((other, _)) = labels.min_by(|first, second| first.1.total_cmp(&second.1)) {
+            profiles[index].role = profiles[other].role;
+            profiles[index].unknown_label_word_count = profiles[other].unknown_label_word_count;
+        }
     }
 }
 

@@ -47,7 +47,7 @@ impl Formats {
             month_names: locale.list_alternatives("months"),
             percent_sign: random.choose(&["%", "%", " %"]),
             has_padded_rates: random.draw_bool(0.25),
-            omits_zero_cents: random.draw_bool(0.05),
+            omits_zero_cents: random.draw_bool(0.08),
         }
     }
 

@@ -44,6 +44,9 @@ const FOOD: Sector = define_sector("item_food", (1.0, 40.0), (5.0, 11.0), (0.0, 
 const GROCERY: Sector = define_sector("item_grocery", (0.3, 25.0), (6.0, 18.0), (0.06, 0.0));
 const FUEL: Sector = define_sector("item_fuel", (1.2, 4.0), (60.0, 2.0), (1.0, 1.0));
 
+/// Sectors with lower prices have short descriptions.
+const MAX_TILL_PRICE: f64 = 50.0;
+
 pub const INVOICE_SECTORS: [Sector; 12] = [
     SERVICE, SERVICE, SERVICE, SOFTWARE, SOFTWARE, SOFTWARE, GOODS, GOODS, WHOLESALE, UTILITY,
     TRAVEL, FOOD,
@@ -77,9 +80,14 @@ pub fn generate_items(writer: &Writer, sector: Sector, tax_rates: &[Decimal]) ->
     let item_count = random.draw_logarithmic(1.0, sector.maximum_item_count + 1.0) as usize;
     let has_discounts = random.draw_bool(0.1);
     let single_unit_probability = random.choose(&[0.1, 0.5, 0.7, 1.0]);
+    let has_whole_prices = random.draw_bool(0.2);
     let mut items: Vec<Item> = Vec::new();
     for index in 0..item_count {
         let mut item = generate_item(writer, sector, single_unit_probability);
+        if has_whole_prices {
+            item.unit_price = item.unit_price.ceil();
+            item.amount = round_money(item.quantity * item.unit_price);
+        }
         item.tax_rate = random.choose(tax_rates);
         if has_discounts && random.draw_bool(0.6) {
             item.discount = random.choose(&[3, 5, 10, 15, 20, 25]).into();
@@ -88,7 +96,9 @@ pub fn generate_items(writer: &Writer, sector: Sector, tax_rates: &[Decimal]) ->
         match (items.last(), random.draw(0..100)) {
             (Some(previous), 0..4) => item = create_discount_item(writer, previous),
             (Some(previous), 4..9) => item = previous.clone(),
-            (Some(_), 9..13) => (item.unit_price, item.amount) = (Decimal::ZERO, Decimal::ZERO),
+            (_, 9..13) if index > 0 || item_count > 2 => {
+                (item.unit_price, item.amount) = (Decimal::ZERO, Decimal::ZERO)
+            }
             // A prorated charge, whose amount is not quantity × price.
             (_, 13..15) => item.amount = compute_share(item.amount, random.draw(20..90).into()),
             (Some(_), 15..30) if index + 1 == item_count && random.draw_bool(0.3) => {
@@ -114,9 +124,23 @@ fn generate_item(writer: &Writer, sector: Sector, single_unit_probability: f64) 
         Decimal::from(magnitude.round() as i64)
     };
     let unit_price = draw_price(writer, sector);
+    let name_key = if random.draw_bool(0.08) {
+        "item_like_label"
+    } else {
+        sector.phrase_key
+    };
+    let is_sentence = sector.price_range.1 > MAX_TILL_PRICE && random.draw_bool(0.12);
     let description = [
-        writer.write(sector.phrase_key),
-        writer.write_optional("item_variant", 0.35),
+        writer.write_optional("item_prefix", 0.08),
+        writer.write(name_key),
+        writer.write_optional(
+            if is_sentence {
+                "detail"
+            } else {
+                "item_variant"
+            },
+            if is_sentence { 1.0 } else { 0.35 },
+        ),
     ];
     Item {
         description: Text::join(description, " "),

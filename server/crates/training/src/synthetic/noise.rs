@@ -23,9 +23,18 @@ const CONFUSIONS: [(char, char); 14] = [
 const DIGIT_CONFUSIONS: [(char, &str); 5] =
     [('8', "6"), ('5', "6"), ('0', "8"), ('8', "3"), ('.', "")];
 
+const MAX_ROLL_WIDTH: f32 = 400.0;
+
 /// Degrades the words of one page. `severity` runs from 0 (a clean scan) to 1 (a poor photo).
 pub fn add_ocr_noise(words: Vec<PlacedWord>, severity: f64, random: &Random) -> Vec<PlacedWord> {
-    let slope = random.draw(-0.008..0.008) * severity as f32;
+    // A curled receipt shifts its amounts by up to a line against their labels.
+    let is_narrow = words.iter().all(|word| word.bounds.right < MAX_ROLL_WIDTH);
+    let max_slope = if is_narrow && random.draw_bool(0.15) {
+        0.045
+    } else {
+        0.008
+    };
+    let slope = random.draw(-max_slope..max_slope) * severity as f32;
     let height_factor = random.draw(0.9..1.2);
     let mut degraded: Vec<PlacedWord> = Vec::new();
     for mut word in words {

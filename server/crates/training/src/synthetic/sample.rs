@@ -19,6 +19,8 @@ pub enum Role {
     /// The amount of a row between subtotal and total.
     Adjustment,
     ItemDescription(usize),
+    /// A further line about an item, which its expected description omits.
+    ItemDetail(usize),
     ItemQuantity(usize),
     ItemUnitPrice(usize),
     ItemAmount(usize),

@@ -1,5 +1,6 @@
 //! Trains the two models of the line-item reader.
 
+mod obscuring;
 mod targets;
 
 use anyhow::{Result, ensure};
@@ -9,27 +10,28 @@ use rayon::prelude::*;
 use tallyfold_extraction::features::FeatureTable;
 use tallyfold_extraction::layout::Layout;
 use tallyfold_extraction::table::{
-    CellRole, Grid, TableModel, describe_amounts, describe_cells, list_cells,
+    CellRole, Grid, TableModel, describe_amounts, describe_cells, list_cells, read_table,
 };
 
 use crate::corpus::LabelledDocument;
 use crate::synthetic::generate_sample;
 
-const AMOUNT_TREE_COUNT: usize = 180;
+const AMOUNT_TREE_COUNT: usize = 280;
 /// Each round adds one tree for each role.
-const CELL_ROUND_COUNT: usize = 45;
+const CELL_ROUND_COUNT: usize = 60;
 const AMOUNT_LEARNING_RATE: f64 = 0.12;
 const CELL_LEARNING_RATE: f64 = 0.25;
 const MAX_DEPTH: usize = 6;
 /// Sampling few features per tree makes the model use redundant evidence.
 const FEATURE_SAMPLE_RATIO: f64 = 0.4;
+const ROW_SAMPLE_RATIO: f64 = 0.7;
 const L2_PENALTY: f64 = 10.0;
 const MIN_CHILD_WEIGHT: f64 = 3.0;
 const MAX_BIN_COUNT: usize = 48;
 /// A long table contributes evenly spaced rows up to this count, so that it does not dominate.
 const MAX_SAMPLE_ROW_COUNT: usize = 40;
 /// The weight of a row of a labelled document, relative to a synthetic one.
-const LABELLED_ROW_WEIGHT: f32 = 6.0;
+const LABELLED_ROW_WEIGHT: f32 = 4.0;
 
 /// Rows of features with their class and weight.
 #[derive(Clone, Default)]
@@ -81,6 +83,7 @@ impl Dataset {
             .max_depth(MAX_DEPTH)
             .eta(learning_rate)
             .colsample_bytree(FEATURE_SAMPLE_RATIO)
+            .subsample(ROW_SAMPLE_RATIO)
             .lambda(L2_PENALTY)
             .min_child_weight(MIN_CHILD_WEIGHT)
             .max_bin(MAX_BIN_COUNT)
@@ -92,7 +95,7 @@ impl Dataset {
 /// Labelled documents give no positions for descriptions, so only the amount model uses them.
 pub struct TableTrainer {
     synthetic_amounts: Dataset,
-    cell_model: BoostedModel,
+    synthetic_model: TableModel,
 }
 
 impl TableTrainer {
@@ -101,39 +104,65 @@ impl TableTrainer {
             .into_par_iter()
             .map(describe_sample)
             .unzip();
+        let synthetic_amounts = amounts
+            .into_iter()
+            .fold(Dataset::default(), Dataset::append);
         let cells = cells.into_iter().fold(Dataset::default(), Dataset::append);
         let objective = Objective::Softprob(Multiclass::new(CellRole::ALL.len())?);
+        let synthetic_model = TableModel {
+            amounts: train_amount_model(&synthetic_amounts)?,
+            cells: cells.train_model(objective, CELL_ROUND_COUNT, CELL_LEARNING_RATE)?,
+        };
         Ok(Self {
-            synthetic_amounts: amounts
-                .into_iter()
-                .fold(Dataset::default(), Dataset::append),
-            cell_model: cells.train_model(objective, CELL_ROUND_COUNT, CELL_LEARNING_RATE)?,
+            synthetic_amounts,
+            synthetic_model,
         })
     }
 
     pub fn train_model(&self, documents: &[&LabelledDocument]) -> Result<TableModel> {
-        let labelled = documents.iter().filter_map(|document| {
-            let grid = Grid::new(&document.analysis.layout);
-            let figure_indices =
-                targets::match_amounts(&grid, document.entry.expected.line_items.as_ref()?)?;
-            Some(build_amount_dataset(
-                &grid,
-                &figure_indices,
-                LABELLED_ROW_WEIGHT,
-            ))
-        });
-        let dataset = labelled.fold(self.synthetic_amounts.clone(), Dataset::append);
-        let objective = Objective::BinaryLogistic(RegLoss::default());
-        Ok(TableModel {
-            amounts: dataset.train_model(objective, AMOUNT_TREE_COUNT, AMOUNT_LEARNING_RATE)?,
-            cells: self.cell_model.clone(),
-        })
+        let mut model = self.synthetic_model.clone();
+        if !documents.is_empty() {
+            let datasets = documents
+                .iter()
+                .filter_map(|document| self.describe_document(document));
+            model.amounts = train_amount_model(
+                &datasets.fold(self.synthetic_amounts.clone(), Dataset::append),
+            )?;
+        }
+        Ok(model)
     }
+
+    /// Without labelled items, takes the synthetic model's reading that has the labelled sum.
+    fn describe_document(&self, document: &LabelledDocument) -> Option<Dataset> {
+        let (layout, expected) = (&document.analysis.layout, &document.entry.expected);
+        let grid = Grid::new(layout);
+        let figure_indices = match &expected.line_items {
+            Some(items) => targets::match_amounts(&grid, items)?,
+            None => {
+                let sum = expected
+                    .subtotal
+                    .get_value()
+                    .or(expected.total.get_value())?;
+                read_table(layout, &self.synthetic_model).find_amounts(&[*sum])?
+            }
+        };
+        Some(build_amount_dataset(
+            &grid,
+            &figure_indices,
+            LABELLED_ROW_WEIGHT,
+        ))
+    }
+}
+
+fn train_amount_model(dataset: &Dataset) -> Result<BoostedModel> {
+    let objective = Objective::BinaryLogistic(RegLoss::default());
+    dataset.train_model(objective, AMOUNT_TREE_COUNT, AMOUNT_LEARNING_RATE)
 }
 
 /// Returns the rows of one synthetic sample for the amount model and for the cell model.
 fn describe_sample(seed: u64) -> (Dataset, Dataset) {
-    let sample = generate_sample(seed);
+    let mut sample = generate_sample(seed);
+    obscuring::obscure_words(&mut sample.document, seed);
     let layout = Layout::from_document(&sample.document);
     let grid = Grid::new(&layout);
     let (figure_indices, item_indices) =

@@ -53,7 +53,8 @@ pub fn find_cell_role(
     let token = cell.get_token();
     let is_number = token.get_number().is_some();
     match find_role(grid, cell.row_index, token, annotations) {
-        Some(Role::ItemDescription(index)) if index == item_index => CellRole::Description,
+        Some(Role::ItemDescription(index)) if index == item_index => CellRole::Title,
+        Some(Role::ItemDetail(index)) if index == item_index => CellRole::Detail,
         Some(Role::ItemQuantity(index)) if index == item_index && is_number => CellRole::Quantity,
         Some(Role::ItemUnitPrice(index)) if index == item_index && is_number => CellRole::UnitPrice,
         _ => CellRole::Other,

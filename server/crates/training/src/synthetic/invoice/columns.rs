@@ -16,10 +16,14 @@ pub enum Column {
     Description,
     Classification,
     Period,
+    /// A person, a project or a category.
+    Remark,
     /// A count that is not the billed quantity.
     Ordered,
     Quantity,
     Unit,
+    /// A price before the discount or with tax, which is not the billed one.
+    ListPrice,
     UnitPrice,
     Discount,
     TaxRate,
@@ -27,6 +31,7 @@ pub enum Column {
     Amount,
     /// The amount with tax, after a net `Amount`.
     Gross,
+    Currency,
     TaxCode,
 }
 
@@ -36,7 +41,16 @@ impl Column {
     pub fn is_numeric(self) -> bool {
         !matches!(
             self,
-            Position | Sku | Date | Description | Classification | Period | Unit | TaxCode
+            Position
+                | Sku
+                | Date
+                | Description
+                | Classification
+                | Period
+                | Remark
+                | Unit
+                | Currency
+                | TaxCode
         )
     }
 
@@ -45,7 +59,7 @@ impl Column {
         !matches!(self, Description | Quantity | UnitPrice | Amount)
     }
 
-    pub fn write_header(self, writer: &Writer, columns: &[Column]) -> Text {
+    fn write_heading(self, writer: &Writer, columns: &[Column]) -> Text {
         let key = match self {
             Position => "position_header",
             Sku => "sku_header",
@@ -53,6 +67,18 @@ impl Column {
             Description => "description_header",
             Classification => "classification_header",
             Period => "period_label",
+            Remark => {
+                writer
+                    .random
+                    .choose(&["project_label", "section_name", "description_header"])
+            }
+            ListPrice => {
+                return writer.expand(
+                    writer
+                        .random
+                        .choose(&["{price_header} {gross_header}", "{breakdown_label}"]),
+                );
+            }
             Ordered => "ordered_header",
             Quantity => "quantity_header",
             Unit => return writer.write_optional("unit_header", 0.7),
@@ -61,11 +87,14 @@ impl Column {
             TaxRate => "tax_rate_header",
             TaxAmount => "tax_amount_header",
             Amount if columns.contains(&Gross) || writer.random.draw_bool(0.08) => "net_header",
+            Amount if !columns.contains(&UnitPrice) && writer.random.draw_bool(0.3) => {
+                "price_header"
+            }
             Amount => "amount_header",
             Gross => writer
                 .random
                 .choose(&["gross_header", "gross_header", "amount_header"]),
-            TaxCode => return Text::default(),
+            Currency | TaxCode => return Text::default(),
         };
         writer.write(key)
     }
@@ -83,7 +112,7 @@ pub fn choose_columns(writer: &Writer, bill: &Bill) -> Vec<Column> {
             probability
         }
     };
-    let has_gross = !bill.is_tax_included && random.draw_bool(with_tax(0.1));
+    let has_gross = !bill.is_tax_included && random.draw_bool(with_tax(0.13));
     let has_discount = bill.items.iter().any(|item| !item.discount.is_zero());
     let probabilities = [
         (Position, 0.33),
@@ -98,10 +127,12 @@ pub fn choose_columns(writer: &Writer, bill: &Bill) -> Vec<Column> {
                 0.03
             },
         ),
-        (Period, 0.06),
+        (Period, 0.1),
+        (Remark, 0.05),
         (Ordered, with_quantity(0.05)),
         (Quantity, with_quantity(1.0)),
         (Unit, with_quantity(0.25)),
+        (ListPrice, with_quantity(0.05)),
         (UnitPrice, if has_quantity { 0.9 } else { 0.15 }),
         (Discount, if has_discount { 0.9 } else { 0.03 }),
         (
@@ -111,6 +142,7 @@ pub fn choose_columns(writer: &Writer, bill: &Bill) -> Vec<Column> {
         (TaxAmount, with_tax(if has_gross { 0.75 } else { 0.06 })),
         (Amount, 1.0),
         (Gross, if has_gross { 1.0 } else { 0.0 }),
+        (Currency, 0.03),
         (TaxCode, 0.04),
     ];
     let chosen = probabilities
@@ -121,6 +153,8 @@ pub fn choose_columns(writer: &Writer, bill: &Bill) -> Vec<Column> {
         (Quantity, Description, 0.2),
         (Unit, Description, 0.1),
         (UnitPrice, Quantity, 0.17),
+        (UnitPrice, Description, 0.04),
+        (UnitPrice, ListPrice, 0.5),
         (Description, Sku, 0.15),
         (TaxRate, UnitPrice, 0.2),
         (Amount, TaxAmount, if has_gross { 0.85 } else { 0.3 }),
@@ -154,6 +188,14 @@ pub struct CellFormat {
     position_suffix: &'static str,
     has_percent_signs: bool,
     sku_template: &'static str,
+    period_template: &'static str,
+    remark_key: &'static str,
+    /// Follows the heading of each column of money.
+    heading_suffix: &'static str,
+    /// Whether a narrow cell wraps its currency onto a second line.
+    wraps_currency: bool,
+    /// Whether the price cell repeats the quantity, as in `2 x 4.00`.
+    has_product_in_price: bool,
 }
 
 impl CellFormat {
@@ -178,8 +220,36 @@ impl CellFormat {
             position_step: random.choose(&[1, 1, 1, 1, 10]),
             position_suffix: random.choose(&["", "", "", "."]),
             has_percent_signs: random.draw_bool(0.75),
-            sku_template: writer.locale.choose_phrase("sku", random),
+            sku_template: if random.draw_bool(0.12) {
+                "{sku}\n{barcode}"
+            } else {
+                writer.locale.choose_phrase("sku", random)
+            },
+            period_template: random.choose(&[
+                "{period}",
+                "{other_date} -\n{other_date}",
+                "{other_date} -\n{other_date}",
+                "{month} {year}",
+            ]),
+            remark_key: random.choose(&["person", "brand", "section_name", "plan"]),
+            heading_suffix: if random.draw_bool(0.1) {
+                random.choose(&[
+                    " ({currency_code})",
+                    " {currency_code}",
+                    "\n{currency_code}",
+                ])
+            } else {
+                ""
+            },
+            wraps_currency: !has_currency && random.draw_bool(0.04),
+            has_product_in_price: !columns.contains(&Quantity) && random.draw_bool(0.4),
         }
+    }
+
+    pub fn write_header(&self, writer: &Writer, column: Column, columns: &[Column]) -> Text {
+        let is_money = matches!(column, UnitPrice | TaxAmount | Amount | Gross);
+        let suffix = writer.expand(if is_money { self.heading_suffix } else { "" });
+        column.write_heading(writer, columns).append(suffix)
     }
 
     pub fn write_cell(&self, writer: &Writer, column: Column, index: usize, item: &Item) -> Text {
@@ -204,7 +274,22 @@ impl CellFormat {
                 .clone()
                 .with_role(Role::ItemDescription(index)),
             Classification => writer.write("d6"),
-            Period => writer.write("period"),
+            Period => writer.expand(self.period_template),
+            Remark => writer.write(self.remark_key),
+            Currency => writer.write("currency_code"),
+            ListPrice => write_money(compute_share(
+                item.unit_price,
+                Decimal::ONE_HUNDRED + item.tax_rate.max(Decimal::TEN),
+            )),
+            UnitPrice if self.has_product_in_price => {
+                Text::from(formats.format_number(item.quantity, 0))
+                    .with_role(Role::ItemQuantity(index))
+                    .append(" x ")
+                    .append(write_money(item.unit_price).with_role(Role::ItemUnitPrice(index)))
+            }
+            Amount if self.wraps_currency => write_money(item.amount)
+                .with_role(Role::ItemAmount(index))
+                .append(writer.expand("\n{currency_code}")),
             Ordered => {
                 let count =
                     random.choose(&[Decimal::ZERO, item.quantity, item.quantity + Decimal::TWO]);

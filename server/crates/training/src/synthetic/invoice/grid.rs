@@ -8,7 +8,7 @@ use crate::synthetic::text::Text;
 use crate::synthetic::writer::Writer;
 
 /// In multiples of the font size.
-const MINIMUM_DESCRIPTION_WIDTH: f32 = 11.0;
+const MINIMUM_DESCRIPTION_WIDTH: f32 = 8.0;
 
 pub struct GridColumn {
     pub kind: Column,
@@ -30,7 +30,7 @@ impl Grid {
         let mut columns: Vec<GridColumn> = (kinds.iter())
             .map(|&kind| GridColumn {
                 kind,
-                header: style.format_heading(kind.write_header(writer, &kinds)),
+                header: style.format_heading(format.write_header(writer, kind, &kinds)),
                 cells: (bill.items.iter().enumerate())
                     .map(|(index, item)| format.write_cell(writer, kind, index, item))
                     .collect(),
@@ -62,9 +62,13 @@ fn measure_column(column: &GridColumn, font: Font) -> f32 {
         return font.size * MINIMUM_DESCRIPTION_WIDTH;
     }
     let header_words = column.header.split(' ');
-    let texts = column.cells.iter().chain(&header_words);
+    let texts = column
+        .cells
+        .iter()
+        .flat_map(|cell| cell.split('\n'))
+        .chain(header_words);
     texts
-        .map(|text| font.measure_text(text))
+        .map(|text| font.measure_text(&text))
         .fold(0.0, f32::max)
 }
 
@@ -78,8 +82,14 @@ fn compute_free_width(columns: &[GridColumn], style: &Style) -> f32 {
 
 fn assign_frames(writer: &Writer, style: &Style, columns: &mut [GridColumn]) {
     let random = &writer.random;
-    let free_width = compute_free_width(columns, style).max(0.0);
-    let padding = (free_width * random.draw(0.15..0.85) / columns.len() as f32).min(60.0);
+    // Some tables are narrower than the page.
+    let free_width = compute_free_width(columns, style).max(0.0)
+        * if random.draw_bool(0.1) {
+            random.draw(0.2..0.8)
+        } else {
+            1.0
+        };
+    let padding = (free_width * random.draw(0.1..0.95) / columns.len() as f32).min(60.0);
     let number_alignment = random.choose(&[
         Alignment::Right,
         Alignment::Right,

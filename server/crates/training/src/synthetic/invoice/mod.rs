@@ -1,11 +1,14 @@
 //! Lays out a bill as a full-page invoice.
 
+mod charge_panel;
 mod closing;
 mod columns;
 pub mod fields;
 mod grid;
 mod header;
+mod item_rows;
 mod item_table;
+mod side_tables;
 pub mod style;
 mod summary;
 
@@ -14,8 +17,9 @@ use super::bill::Bill;
 use super::block::Block;
 use super::sheets::Sheets;
 use super::writer::Writer;
+use grid::Grid;
 use header::Header;
-use item_table::ItemTable;
+use item_rows::ItemRows;
 use style::Style;
 
 pub fn lay_out_invoice(writer: &Writer, bill: &Bill) -> Sheets {
@@ -38,15 +42,36 @@ pub fn lay_out_invoice(writer: &Writer, bill: &Bill) -> Sheets {
                 .with_role(Role::ItemDescription(0)),
         );
         sheets.add_block(style.lay_out_text(&writer.write("fee_sentence")));
+    } else if bill.items.len() <= charge_panel::MAX_PANEL_ITEM_COUNT && random.draw_bool(0.1) {
+        sheets.add_block(charge_panel::lay_out_charge_panel(writer, &style, bill));
     } else {
-        let table = ItemTable::choose(writer, &style, bill);
-        table.add_to(&mut sheets);
-        sheets.add_block(summary::lay_out_summary(writer, &style, bill, &table.grid));
+        add_items_and_totals(writer, &style, bill, &mut sheets);
     }
     closing::add_notes(writer, &style, bill, &mut sheets);
     closing::add_appendix(writer, &style, &mut sheets);
     closing::add_footers(writer, &style, !header.has_vendor_address(), &mut sheets);
+    side_tables::add_copy(writer, &mut sheets);
     sheets
+}
+
+fn add_items_and_totals(writer: &Writer, style: &Style, bill: &Bill, sheets: &mut Sheets) {
+    let random = &writer.random;
+    let rows = ItemRows::choose(writer, style, Grid::choose(writer, style, bill));
+    let totals = summary::lay_out_summary(writer, style, bill, &rows.grid);
+    // Cloud and telecom bills open with their totals, and some do not repeat them.
+    let has_opening_totals = random.draw_bool(0.07);
+    if has_opening_totals {
+        sheets.add_block(Block::stack([totals.clone(), style.create_gap(random)]));
+        if random.draw_bool(0.4) {
+            sheets.start_page();
+        }
+    }
+    item_table::add_item_table(&rows, &bill.items, sheets);
+    let mut blocks = vec![side_tables::lay_out_side_table(writer, style, bill)];
+    if !has_opening_totals || random.draw_bool(0.5) {
+        blocks.insert(usize::from(random.draw_bool(0.25)), totals);
+    }
+    blocks.into_iter().for_each(|block| sheets.add_block(block));
 }
 
 /// Returns the blocks between the header and the item table.

@@ -26,7 +26,7 @@ const CODE: Cell = ("{code}", 0.0, 0.42, LEFT);
 const PRODUCT: Cell = ("{quantity} {times} {price}", 0.08, 0.75, LEFT);
 
 /// The lines of an item with quantity 1, and those of any other item where they differ.
-const SHAPES: [(&[Line], Option<&[Line]>); 17] = [
+const SHAPES: [(&[Line], Option<&[Line]>); 23] = [
     (&[&[NAME, AMOUNT]], Some(&[&[NAME, AMOUNT], &[PRODUCT]])),
     (&[&[NAME, AMOUNT]], Some(&[&[PRODUCT], &[NAME, AMOUNT]])),
     (
@@ -113,9 +113,50 @@ const SHAPES: [(&[Line], Option<&[Line]>); 17] = [
         ]],
         None,
     ),
+    (
+        &[&[NAME, AMOUNT]],
+        Some(&[&[("{name} x {quantity}", 0.0, 0.76, LEFT), AMOUNT]]),
+    ),
+    (
+        &[
+            &[WIDE_NAME],
+            &[
+                ("{quantity}", 0.1, 0.25, RIGHT),
+                ("{price}", 0.3, 0.52, RIGHT),
+                ("{zero}", 0.55, 0.75, RIGHT),
+                AMOUNT,
+            ],
+        ],
+        None,
+    ),
+    (&[&[("{quantity} {name}", 0.0, 1.0, LEFT)], &[AMOUNT]], None),
+    (
+        &[&[
+            ("{name}", 0.0, 0.42, LEFT),
+            ("{price}", 0.43, 0.62, RIGHT),
+            ("{quantity}", 0.64, 0.76, RIGHT),
+            AMOUNT,
+        ]],
+        None,
+    ),
+    (
+        &[
+            &[("{quantity} {name}", 0.0, 1.0, LEFT)],
+            &[("{detail_line}", 0.05, 0.74, LEFT), AMOUNT],
+        ],
+        None,
+    ),
+    (
+        &[
+            &[("{code} {name}", 0.0, 0.76, LEFT), AMOUNT],
+            &[("{detail_line}", 0.04, 1.0, LEFT)],
+        ],
+        None,
+    ),
 ];
 
-const HEADER_KEYS: [(&str, &str); 5] = [
+const HEADER_KEYS: [(&str, &str); 6] = [
+    ("{zero}", "discount_header"),
     ("{amount}", "amount_header"),
     ("{name}", "description_header"),
     ("{quantity}", "quantity_header"),
@@ -131,12 +172,18 @@ pub fn print_items(writer: &Writer, roll: &Roll, bill: &Bill, frame: Frame) -> B
     let quantity_scale = random.choose(&[0, 0, 0, 0, 0, 0, 2, 3]);
     let code_template = writer.locale.choose_phrase("barcode", random);
     let modifier_probability = random.choose(&[0.0, 0.0, 0.3]);
+    let modifier_indent = random.draw(0.0..0.2);
     let gap = Block::create_gap(roll.font.size * random.choose(&[0.0, 0.0, 0.0, 0.5]));
     let code_frame = Frame {
         left: frame.right + random.draw(1.0..6.0),
         ..roll.frame
     };
     writer.set_variable("times", writer.write("multiplier"));
+    writer.set_variable(
+        "zero",
+        writer.formats.format_amount(Decimal::ZERO, has_currency),
+    );
+    let anchor = random.choose(&[0.0, 0.0, 0.0, 1.0]);
     let mut blocks = Vec::new();
     if random.draw_bool(0.45) {
         blocks.extend([
@@ -146,6 +193,8 @@ pub fn print_items(writer: &Writer, roll: &Roll, bill: &Bill, frame: Frame) -> B
     }
     for (index, item) in bill.items.iter().enumerate() {
         set_item_variables(writer, index, item, has_currency, quantity_scale);
+        let detail = writer.expand("{brand} {item_goods} {size}");
+        writer.set_variable("detail_line", detail.with_role(Role::ItemDetail(index)));
         writer.set_variable("code", writer.expand(code_template));
         let lines = match multiple_lines {
             _ if item.amount < Decimal::ZERO && !bill.is_credit_note => {
@@ -163,14 +212,14 @@ pub fn print_items(writer: &Writer, roll: &Roll, bill: &Bill, frame: Frame) -> B
                 Text::default()
             };
             blocks.push(Block::overlay([
-                print_line(writer, roll, line, frame),
+                print_line(writer, roll, line, frame, anchor),
                 Block::create_line(&tax_code, code_frame, roll.font),
             ]));
         }
         let modifier = writer.write_optional("modifier", modifier_probability);
         blocks.push(roll.print(
-            &modifier.with_role(Role::ItemDescription(index)),
-            frame.slice(0.14, 0.8),
+            &modifier.with_role(Role::ItemDetail(index)),
+            frame.slice(modifier_indent, 0.8),
             1.0,
         ));
         blocks.push(gap.clone());
@@ -213,18 +262,24 @@ fn set_item_variables(
     }
 }
 
-fn print_line(writer: &Writer, roll: &Roll, line: Line, frame: Frame) -> Block {
-    Block::overlay(line.iter().map(|&(template, start, end, alignment)| {
+/// `anchor` is 0 to print the amount beside the first line of a wrapped name, and 1 for the last.
+fn print_line(writer: &Writer, roll: &Roll, line: Line, frame: Frame, anchor: f32) -> Block {
+    let cells = line.iter().map(|&(template, start, end, alignment)| {
         let (text, cell_frame) = (
             writer.expand(template),
             frame.slice(start, end).align(alignment),
         );
-        if template.contains("{name}") {
+        if template.contains("{name}") || template == "{detail_line}" {
             roll.print(&text, cell_frame, 1.0)
         } else {
             Block::create_line(&text, cell_frame, roll.font)
         }
-    }))
+    });
+    let (amounts, others): (Vec<_>, Vec<_>) =
+        cells.zip(line).partition(|(_, cell)| cell.0 == AMOUNT.0);
+    let groups =
+        [amounts, others].map(|group| Block::overlay(group.into_iter().map(|(block, _)| block)));
+    Block::overlay_at(groups, anchor)
 }
 
 fn print_header(writer: &Writer, roll: &Roll, lines: &[Line], frame: Frame) -> Block {
