@@ -2,11 +2,13 @@
 
 mod client;
 mod client_address;
+mod file_part;
 mod input;
 pub mod middleware;
 
 pub use client::build_http_client;
 pub use client_address::ClientAddress;
+pub use file_part::FilePart;
 pub use input::{JsonBody, QueryParams, WorkspaceQuery};
 
 use actix_web::HttpRequest;

@@ -1,7 +1,6 @@
 //! The upload route: reads and checks the request.
 
 use actix_multipart::MultipartError;
-use actix_multipart::form::bytes::Bytes as FilePart;
 use actix_multipart::form::text::Text;
 use actix_multipart::form::{MultipartForm, MultipartFormConfig};
 use actix_web::error::PayloadError;
@@ -18,6 +17,7 @@ use super::{Invoice, MimeType};
 use crate::access::require_member;
 use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult, ErrorBody, ErrorCode};
+use crate::http::FilePart;
 use crate::state::AppState;
 use crate::validation::{parse_text, truncate_text};
 
@@ -29,10 +29,7 @@ const IDEMPOTENCY_KEY_HEADER: &str = "Idempotency-Key";
 const MAX_IDEMPOTENCY_KEY_LENGTH: usize = 255;
 
 pub fn configure(config: &mut ServiceConfig) {
-    // The file stays in memory: a temporary file would survive a crash, outside of the store.
-    let form_config = MultipartFormConfig::default()
-        .total_limit(MAX_FORM_BYTES)
-        .memory_limit(MAX_FORM_BYTES);
+    let form_config = MultipartFormConfig::default().total_limit(MAX_FORM_BYTES);
     config.app_data(form_config).service(upload_invoice);
 }
 
@@ -77,14 +74,15 @@ async fn upload_invoice(
     let UploadForm {
         workspace_id,
         allow_duplicate,
-        file,
+        mut file,
     } = form.map_err(convert_form_error)?.into_inner();
     require_member(&state.database, user.user_id, *workspace_id).await?;
     limit_upload_rate(&state, user.user_id).await?;
-    if file.data.len() > MAX_FILE_BYTES {
+    if file.size > MAX_FILE_BYTES {
         return Err(build_too_large_error());
     }
-    let mime_type = MimeType::detect(&file.data).ok_or_else(|| {
+    let content = file.read_content().await.map_err(ApiError::unavailable)?;
+    let mime_type = MimeType::detect(&content).ok_or_else(|| {
         ApiError::new(
             ErrorCode::UnsupportedType,
             ParseFailure::UnsupportedType.to_string(),
@@ -96,9 +94,9 @@ async fn upload_invoice(
         user_id: user.user_id,
         idempotency_key: read_idempotency_key(&request)?,
         allows_duplicate: allow_duplicate.is_some_and(Text::into_inner),
-        file_name: clean_file_name(&file.file_name.unwrap_or_default(), mime_type),
+        file_name: clean_file_name(&file.file_name, mime_type),
         mime_type,
-        content: file.data,
+        content,
     };
     Ok(match accept_upload(&state, upload).await? {
         UploadOutcome::Created(invoice) => HttpResponse::Created().json(invoice),
@@ -130,6 +128,9 @@ fn clean_file_name(sent_name: &str, mime_type: MimeType) -> String {
 
 /// `MultipartFormConfig::error_handler` would miss the errors about the `Content-Type` header.
 fn convert_form_error(error: actix_web::Error) -> ApiError {
+    if error.as_response_error().status_code().is_server_error() {
+        return ApiError::unavailable(anyhow::anyhow!("cannot receive the file: {error:?}"));
+    }
     match error.as_error() {
         Some(MultipartError::Payload(PayloadError::Overflow)) => build_too_large_error(),
         Some(MultipartError::Field { name, source }) => ApiError::invalid_field(name, source),

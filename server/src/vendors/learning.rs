@@ -42,7 +42,10 @@ pub async fn learn_from_review(
             .map(VendorIdentity::from_extraction)
             .unwrap_or_default();
         let corrected = VendorIdentity::from_name(reviewed.vendor_name.as_deref());
-        vendor = reassign_vendor(change, invoice_id, vendor, &printed, &corrected).await?;
+        let previous_id = vendor.as_ref().map(|vendor| vendor.id);
+        vendor = resolve_corrected_vendor(change, vendor, &printed, &corrected).await?;
+        repository::assign_vendor(&mut change.transaction, invoice_id, vendor.as_ref()).await?;
+        repository::delete_unused_vendors(&mut change.transaction, previous_id.as_slice()).await?;
     }
     if let (Some(vendor), Some(extraction)) = (&vendor, &extraction) {
         let mut profile = vendor.parse_profile();
@@ -65,13 +68,12 @@ fn build_correction(content: &InvoiceContent) -> Correction {
     }
 }
 
-/// Moves the invoice to the vendor that has the corrected name, if there is one.
+/// Returns the vendor that has the corrected name, if there is one.
 ///
-/// Otherwise its current vendor is renamed. If that vendor prints another name, the invoice was
+/// Otherwise the `current` vendor is renamed. If that vendor prints another name, the invoice was
 /// matched to it by a shared identifier in error, and gets a new vendor.
-async fn reassign_vendor(
+async fn resolve_corrected_vendor(
     change: &mut InvoiceChange,
-    invoice_id: Uuid,
     current: Option<Vendor>,
     printed: &VendorIdentity,
     corrected: &VendorIdentity,
@@ -79,7 +81,6 @@ async fn reassign_vendor(
     let Some(name_key) = &corrected.name_key else {
         return Ok(None);
     };
-    let previous_id = current.as_ref().map(|vendor| vendor.id);
     let renamable = current.filter(|vendor| vendor.printed_name_key == printed.name_key);
     let vendor = match repository::find_vendor_by_name(change, name_key)
         .await?
@@ -90,9 +91,7 @@ async fn reassign_vendor(
     };
     repository::add_identifiers(change, vendor.id, printed).await?;
     repository::add_identifiers(change, vendor.id, corrected).await?;
-    repository::assign_corrected_vendor(&mut change.transaction, invoice_id, vendor.id, name_key)
-        .await?;
-    repository::delete_unused_vendors(&mut change.transaction, previous_id.as_slice()).await?;
+    repository::rename_vendor(&mut change.transaction, vendor.id, name_key).await?;
     Ok(Some(vendor))
 }
 

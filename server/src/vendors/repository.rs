@@ -134,19 +134,30 @@ pub async fn save_profile(
     Ok(())
 }
 
-/// Renames the vendor and makes it the invoice's.
-pub async fn assign_corrected_vendor(
+pub async fn rename_vendor(
     connection: &mut PgConnection,
-    invoice_id: Uuid,
     vendor_id: Uuid,
     name_key: &str,
 ) -> ApiResult<()> {
     sqlx::query!(
-        "WITH renamed AS (UPDATE vendors SET name_key = $3, corrected_at = now() WHERE id = $2)
-         UPDATE invoices SET vendor_id = $2 WHERE id = $1",
-        invoice_id,
+        "UPDATE vendors SET name_key = $2, corrected_at = now() WHERE id = $1",
         vendor_id,
-        name_key,
+        name_key
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+pub async fn assign_vendor(
+    connection: &mut PgConnection,
+    invoice_id: Uuid,
+    vendor: Option<&Vendor>,
+) -> ApiResult<()> {
+    sqlx::query!(
+        "UPDATE invoices SET vendor_id = $2 WHERE id = $1",
+        invoice_id,
+        vendor.map(|vendor| vendor.id)
     )
     .execute(connection)
     .await?;

@@ -169,3 +169,13 @@ async fn a_correction_teaches_no_other_workspace() {
 
     assert_eq!(invoice["vendorName"], "AMZN Mktp");
 }
+
+#[tokio::test]
+async fn a_vendor_is_deleted_when_its_only_invoice_loses_the_name() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+
+    correct_name(&user, &create_vendor_invoice(&user, "Acme", &[]).await, "").await;
+
+    assert_eq!(app.count_rows("vendors").await, 0);
+}
