@@ -21,12 +21,14 @@ pub const SECRET_KEY: &str = "a-secret-key-for-tests-0123456789";
 /// Servers run here, so that they can finish shutting down after their test has ended.
 static SERVER_RUNTIME: LazyLock<Runtime> = LazyLock::new(|| Runtime::new().unwrap());
 
+type ServicesEdit = Box<dyn FnOnce(&mut Services)>;
+
 #[derive(Default)]
 pub struct TestOptions {
     /// Environment variables to set or override.
     pub variables: Vec<(&'static str, String)>,
     /// Replaces some of the default services.
-    pub edit_services: Option<Box<dyn FnOnce(&mut Services)>>,
+    pub edit_services: Option<ServicesEdit>,
     /// Leaves jobs in the queue until `TestApp::start_worker`.
     pub is_worker_stopped: bool,
 }
