@@ -70,7 +70,7 @@ test('transferring a shared workspace unblocks the account’s deletion', async 
     .getByRole('button', { name: 'Make owner' })
     .click();
   await expect(page.getByText('is now the owner')).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
 
   await expect(deleteButton).toBeEnabled();
 });
