@@ -1,6 +1,6 @@
 //! Weighs the evidence for the issuer's country, which implies a currency and a date order.
 
-use std::collections::{BTreeMap, BTreeSet, HashMap};
+use std::collections::{BTreeMap, HashMap};
 use std::sync::LazyLock;
 
 use regex::Regex;
@@ -13,6 +13,7 @@ use crate::vocabulary::split_words;
 
 /// The weight of evidence in the buyer's address, relative to evidence elsewhere.
 const BUYER_WEIGHT: f32 = 0.3;
+const WEAK_PATTERN_WEIGHT: f32 = 0.25;
 const MIN_TAX_ID_DIGIT_COUNT: usize = 8;
 
 #[derive(Debug, Deserialize)]
@@ -24,12 +25,14 @@ pub struct Country {
     calling_code: String,
     keywords: Vec<String>,
     pattern: Option<String>,
+    weak_pattern: Option<String>,
 }
 
 struct Countries {
     by_code: BTreeMap<String, Country>,
     codes_by_keyword: HashMap<String, String>,
-    patterns: Vec<(String, Regex)>,
+    /// Country code, pattern and weight.
+    patterns: Vec<(String, Regex, f32)>,
 }
 
 static COUNTRIES: LazyLock<Countries> = LazyLock::new(|| {
@@ -48,10 +51,19 @@ static COUNTRIES: LazyLock<Countries> = LazyLock::new(|| {
                 .iter()
                 .map(|keyword| (keyword.clone(), code.clone())),
         );
-        if let Some(pattern) = &country.pattern {
-            let pattern = Regex::new(&format!(r"(?-u:\b){pattern}(?-u:\b)"))
-                .expect("an embedded pattern is valid");
-            countries.patterns.push((code.clone(), pattern));
+        for (pattern, weight) in [
+            (&country.pattern, 1.0),
+            (&country.weak_pattern, WEAK_PATTERN_WEIGHT),
+        ] {
+            let compile = |pattern| {
+                Regex::new(&format!(r"(?-u:\b)(?:{pattern})(?-u:\b)"))
+                    .expect("an embedded pattern is valid")
+            };
+            countries.patterns.extend(
+                pattern
+                    .iter()
+                    .map(|pattern| (code.clone(), compile(pattern), weight)),
+            );
         }
     }
     countries
@@ -64,16 +76,25 @@ pub fn weigh_countries(layout: &Layout) -> Vec<(&'static Country, f32)> {
     for (segment_id, segment) in layout.iter_segments() {
         let own_domains = domains.iter().filter(|(id, _)| *id == segment_id);
         let mut codes = find_country_codes(segment);
-        codes.extend(own_domains.filter_map(|(_, domain)| find_domain_country(domain)));
-        for code in codes {
+        codes.extend(
+            own_domains
+                .filter_map(|(_, domain)| find_domain_country(domain))
+                .map(|code| (code, 1.0)),
+        );
+        for (code, weight) in codes {
             let is_buyer = find_party(
                 layout,
                 &Span {
                     segment_id,
                     token_range: 0..0,
                 },
-            ) == Some(Party::Buyer);
-            *weights.entry(code).or_default() += if is_buyer { BUYER_WEIGHT } else { 1.0 };
+            )
+            .is_some_and(|label| label.party == Party::Buyer);
+            *weights.entry(code).or_default() += if is_buyer {
+                BUYER_WEIGHT * weight
+            } else {
+                weight
+            };
         }
     }
     let mut countries: Vec<_> = weights
@@ -84,7 +105,8 @@ pub fn weigh_countries(layout: &Layout) -> Vec<(&'static Country, f32)> {
     countries
 }
 
-fn find_country_codes(segment: &Segment) -> BTreeSet<&'static str> {
+/// Returns the weight of the strongest evidence in `segment` for each country.
+fn find_country_codes(segment: &Segment) -> BTreeMap<&'static str, f32> {
     let words = split_words(&segment.text);
     let pairs = words.windows(2).map(|pair| pair.join(" "));
     let by_keyword = words
@@ -95,16 +117,16 @@ fn find_country_codes(segment: &Segment) -> BTreeSet<&'static str> {
     let by_pattern = COUNTRIES
         .patterns
         .iter()
-        .filter(|(_, pattern)| pattern.is_match(&segment.text))
-        .map(|(code, _)| code);
+        .rev()
+        .filter(|(_, pattern, _)| pattern.is_match(&segment.text))
+        .map(|(code, _, weight)| (code.as_str(), *weight));
     let by_prefix = segment
         .tokens
         .iter()
         .filter_map(|token| find_prefix_country(&token.text));
-    by_keyword
-        .chain(by_pattern)
-        .map(String::as_str)
-        .chain(by_prefix)
+    let certain_codes = by_keyword.map(String::as_str).chain(by_prefix);
+    by_pattern
+        .chain(certain_codes.map(|code| (code, 1.0)))
         .collect()
 }
 

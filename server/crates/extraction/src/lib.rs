@@ -20,6 +20,7 @@ mod tax_rates;
 mod testing;
 mod titles;
 pub mod values;
+mod vendor_identifiers;
 pub mod vocabulary;
 
 pub use invoice::{

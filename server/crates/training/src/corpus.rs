@@ -48,8 +48,8 @@ impl Entry {
     pub fn is_trainable(&self) -> bool {
         let is_permitted = |source: &Source| {
             TRAINABLE_REPOSITORIES
-                .split_whitespace()
-                .any(|name| name == source.repository)
+                .lines()
+                .any(|line| line.split(' ').next() == Some(&source.repository))
         };
         !self.is_holdout() && self.source.as_ref().is_none_or(is_permitted)
     }
@@ -148,5 +148,41 @@ impl WordCache {
         fs::create_dir_all(cache_path.parent().unwrap_or(&self.directory))?;
         fs::write(cache_path, serde_json::to_vec(&parsed.document)?)?;
         Ok(parsed.document)
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    fn build_entry(layout: &str, repository: Option<&str>) -> Entry {
+        Entry {
+            file: String::new(),
+            subset: String::new(),
+            layout: layout.to_owned(),
+            source: repository.map(|name| Source {
+                repository: name.to_owned(),
+            }),
+            expected: Expected::default(),
+        }
+    }
+
+    #[test]
+    fn a_third_of_the_layouts_is_held_out_from_training() {
+        let entries: Vec<Entry> = (0..900)
+            .map(|index| build_entry(&format!("layout-{index}"), None))
+            .collect();
+        assert!(
+            entries
+                .iter()
+                .all(|entry| entry.is_holdout() != entry.is_trainable())
+        );
+        assert!((270..330).contains(&entries.iter().filter(|entry| entry.is_holdout()).count()));
+    }
+
+    #[test]
+    fn only_a_listed_repository_is_trained_on() {
+        assert!(build_entry("generator", Some("ZUGFeRD/corpus")).is_trainable());
+        assert!(!build_entry("generator", Some("example/unlicensed")).is_trainable());
     }
 }

@@ -216,3 +216,80 @@ fn is_line_match(expected: &ExpectedLineItem, actual: &LineItem) -> bool {
                 MIN_DESCRIPTION_LENGTH_RATIO,
             ))
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    fn build_line(kind: LineItemKind, description: &str, amount: i64) -> LineItem {
+        LineItem {
+            kind,
+            description: description.to_owned(),
+            quantity: None,
+            unit_price: None,
+            amount: amount.into(),
+        }
+    }
+
+    fn compare(labels: &str, invoice: &ExtractedInvoice) -> Outcome {
+        let expected = serde_json::from_str(labels).unwrap();
+        Outcome::compare(
+            &Expected {
+                is_invoice: true,
+                ..expected
+            },
+            invoice,
+        )
+    }
+
+    #[test]
+    fn an_omitted_label_is_not_scored() {
+        assert!(
+            compare("{}", &ExtractedInvoice::default())
+                .fields
+                .is_empty()
+        );
+    }
+
+    #[test]
+    fn a_field_that_both_sides_lack_is_not_counted() {
+        assert!(
+            !compare(r#"{"dueDate": null}"#, &ExtractedInvoice::default()).fields[0].is_counted
+        );
+    }
+
+    #[test]
+    fn a_tax_of_zero_equals_no_tax() {
+        assert!(compare(r#"{"tax": "0.00"}"#, &ExtractedInvoice::default()).fields[0].is_correct);
+    }
+
+    #[test]
+    fn the_subtotal_after_an_adjustment_is_equivalent() {
+        let mut invoice = ExtractedInvoice::default();
+        invoice.subtotal.value = Some(100.into());
+        invoice.line_items = vec![build_line(LineItemKind::Adjustment, "Discount", -10)];
+        assert!(compare(r#"{"subtotal": "90.00"}"#, &invoice).fields[0].is_correct);
+    }
+
+    #[test]
+    fn an_unmatched_item_counts_and_an_unmatched_adjustment_does_not() {
+        let line_items = vec![
+            build_line(LineItemKind::Item, "Oak shelf, oiled", 60),
+            build_line(LineItemKind::Item, "Bracket", 40),
+            build_line(LineItemKind::Adjustment, "Shipping", 5),
+        ];
+        let invoice = ExtractedInvoice {
+            line_items,
+            ..ExtractedInvoice::default()
+        };
+        let lines = compare(
+            r#"{"lineItems": [{"description": "Oak shelf", "amount": "60.00"}]}"#,
+            &invoice,
+        )
+        .lines;
+        assert_eq!(
+            (lines.match_count, lines.expected_count, lines.actual_count),
+            (1, 1, 2)
+        );
+    }
+}

@@ -23,7 +23,7 @@ use crate::targets::match_candidates;
 /// The weight of a real layout relative to a synthetic sample. Its documents share it.
 const LAYOUT_WEIGHT: f32 = 5.0;
 /// For this many generated samples there is one variation of a written document.
-const WRITTEN_DIVISOR: u64 = 5;
+const WRITTEN_DIVISOR: u64 = 4;
 
 /// One document's features, with the right candidates of each field in `ScoredField::ALL`.
 struct Example {
@@ -192,4 +192,29 @@ pub fn save_models(models: &Models, directory: &Path) -> Result<()> {
         directory.join("calibration.toml"),
         toml::to_string(&models.calibration)?,
     )?)
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn a_short_training_reads_most_fields_of_unseen_samples() {
+        let models = Trainer::new(120, &[], Scope::HeaderFields)
+            .unwrap()
+            .train_models(|_| true)
+            .unwrap();
+        let outcomes = (1_000..1_040)
+            .map(|seed| evaluate_document(&LabelledDocument::generate(seed), &models));
+        let fields: Vec<_> = outcomes
+            .flat_map(|outcome| outcome.fields)
+            .filter(|field| field.is_counted)
+            .collect();
+        let correct_count = fields.iter().filter(|field| field.is_correct).count();
+        assert!(
+            10 * correct_count > 7 * fields.len(),
+            "{correct_count} of {}",
+            fields.len()
+        );
+    }
 }

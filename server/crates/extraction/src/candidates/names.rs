@@ -210,7 +210,11 @@ fn is_boundary(previous: &Token, next: &Token) -> bool {
 }
 
 fn continues_name(token: &Token) -> bool {
-    let is_capitalized = token.text.contains(char::is_uppercase) && !token.text.ends_with(':');
+    let is_capitalized = token.text.contains(char::is_uppercase)
+        && !token.text.ends_with(':')
+        && !(token.text.ends_with('.')
+            && token.text.len() > 3
+            && token.text.contains(char::is_lowercase));
     is_legal_form(token)
         || ["&", "and"].contains(&token.text.as_str())
         || (is_capitalized

@@ -2,14 +2,13 @@
 
 use super::adjustments::{AdjustmentRows, Explanation};
 
-use super::line_items::reconcile_lines;
-use super::ranking::{Choice, Ranking, build_field};
-use super::tax_lines::build_tax_lines;
-use crate::candidates::{Amount, AmountRole, Candidate, Cents, TOLERANCE, from_cents, to_cents};
+use super::ranking::{Choice, Ranking};
+
+use crate::candidates::{Amount, AmountRole, Candidate, Cents, TOLERANCE, to_cents};
 use crate::scoring::ScoredField;
 use crate::table::Table;
-use crate::titles::has_credit_note_title;
-use crate::{Analysis, ExtractedInvoice};
+
+use crate::Analysis;
 
 const MAX_CHOICE_COUNT: usize = 4;
 /// Keeps a value that the model rejects available to strong arithmetic evidence.
@@ -30,8 +29,8 @@ pub struct Summary {
     pub subtotal: Ranking,
     pub tax: Ranking,
     pub total: Ranking,
-    /// The model's probability that the document prints a total.
-    pub total_presence: f32,
+    /// The model's probability for its best total, before arithmetic.
+    pub total_probability: f32,
 }
 
 /// The magnitudes of one choice of subtotal, tax and total. An absent tax is 0.
@@ -90,17 +89,41 @@ pub fn decode_summary(
         }
     }
     let [subtotal, tax, total] = marginalize(amounts, &hypotheses);
-    let total_presence = totals
+    let total_probability = totals
         .iter()
-        .filter(|choice| choice.index.is_some())
-        .map(|choice| choice.probability)
-        .sum();
-    Summary {
+        .find(|choice| choice.index.is_some())
+        .map_or(0.0, |choice| choice.probability);
+    let mut summary = Summary {
         subtotal,
         tax,
         total,
-        total_presence,
+        total_probability,
+    };
+    if let Some(index) = find_printed_item_sum(amounts, table, &summary) {
+        summary.subtotal.replace_best(index);
     }
+    summary
+}
+
+/// Finds the sum of the items above a chosen subtotal that already includes adjustments.
+fn find_printed_item_sum(
+    amounts: &[Candidate<Amount>],
+    table: &Table,
+    summary: &Summary,
+) -> Option<usize> {
+    let (subtotal_index, total_index) = summary
+        .subtotal
+        .get_best()
+        .index
+        .zip(summary.total.get_best().index)?;
+    let item_sum = to_cents(table.list_sums().first()?.0).abs();
+    let index = amounts[..subtotal_index].iter().position(|amount| {
+        amount.value.cents == item_sum && amount.span.get_row_index() >= table.get_row_range().end
+    })?;
+    let difference = amounts[subtotal_index].value.cents - item_sum;
+    let explanation =
+        collect_adjustment_rows(amounts, table, Some(index), total_index).explain(difference)?;
+    (!explanation.adjustments.is_empty()).then_some(index)
 }
 
 /// Returns the most probable values of `field` and the choice that it is absent.
@@ -135,7 +158,7 @@ fn list_choices(
     choices
 }
 
-fn collect_adjustment_rows(
+pub fn collect_adjustment_rows(
     amounts: &[Candidate<Amount>],
     table: &Table,
     subtotal_index: Option<usize>,
@@ -223,66 +246,4 @@ fn marginalize(amounts: &[Candidate<Amount>], hypotheses: &[Hypothesis]) -> [Ran
         }
     }
     rankings
-}
-
-/// Whether the document is a credit note by its title or by the sign of the total at `index`.
-fn is_credit(analysis: &Analysis, table: &Table, index: Option<usize>) -> bool {
-    let total = index.map(|index| &analysis.candidates.amounts[index].value);
-    // A minus before the sum of positive lines is a leader dash, or the sign of a payment.
-    let sums_positive_lines = |total: &Amount| {
-        table.list_sums().first().is_some_and(|&(sum, _)| {
-            sum.is_sign_positive()
-                && 2 * to_cents(sum) > total.cents
-                && to_cents(sum) <= total.cents
-        })
-    };
-    let is_negative = |total: &Amount| {
-        total.is_negative() && total.role != AmountRole::Payment && !sums_positive_lines(total)
-    };
-    total.is_some_and(is_negative) || has_credit_note_title(&analysis.layout)
-}
-
-/// Writes the amounts, tax lines and line items, negated for a credit note.
-pub fn write_summary(
-    invoice: &mut ExtractedInvoice,
-    analysis: &Analysis,
-    table: &Table,
-    summary: &Summary,
-) {
-    let (layout, amounts) = (&analysis.layout, &analysis.candidates.amounts);
-    let [subtotal, tax, total] =
-        [&summary.subtotal, &summary.tax, &summary.total].map(|ranking| ranking.get_best().index);
-    let sign = if is_credit(analysis, table, total) {
-        -1
-    } else {
-        1
-    };
-    let read_value = |amount: &Amount| from_cents(sign * amount.cents);
-    invoice.subtotal = build_field(layout, amounts, &summary.subtotal, read_value);
-    invoice.tax = build_field(layout, amounts, &summary.tax, read_value);
-    invoice.total = build_field(layout, amounts, &summary.total, read_value);
-
-    let get_cents = |index: Option<usize>| index.map(|index| amounts[index].value.cents);
-    if let Some(tax) = tax {
-        invoice.tax_lines = build_tax_lines(layout, amounts, tax, get_cents(subtotal), sign);
-    }
-    let Some(total) = total else {
-        invoice.line_items = table.select_items(invoice.subtotal.value.as_slice());
-        return;
-    };
-    let sums = Sums {
-        subtotal: get_cents(subtotal),
-        tax: get_cents(tax).unwrap_or_default(),
-        total: amounts[total].value.cents,
-    };
-    let summary_rows = collect_adjustment_rows(amounts, table, subtotal, total);
-    let rows_after_items = collect_adjustment_rows(amounts, table, None, total);
-    let lines = reconcile_lines(table, sums, &summary_rows, &rows_after_items);
-    if !lines.has_subtotal {
-        invoice.subtotal = crate::Field {
-            confidence: invoice.subtotal.confidence,
-            ..Default::default()
-        };
-    }
-    invoice.line_items = lines.build_line_items(amounts, sign);
 }

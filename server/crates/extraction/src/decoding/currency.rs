@@ -4,24 +4,28 @@ use std::collections::BTreeMap;
 
 use super::doubts::DOUBTFUL_CONFIDENCE;
 use crate::layout::{Token, TokenKind};
-use crate::values::{CurrencyMark, is_ambiguous_code};
-use crate::vocabulary::Language;
+use crate::values::{CurrencyMark, DateOrder, is_ambiguous_code};
+use crate::vocabulary::{Concept, Language};
 use crate::{Analysis, ExtractedInvoice, ExtractionOptions, Field};
 
 /// Each weight is the support that one piece of evidence gives to a currency.
 const TOTAL_MARK_WEIGHT: f32 = 30.0;
-const AMOUNT_MARK_WEIGHT: f32 = 3.0;
+const DECLARED_MARK_WEIGHT: f32 = 20.0;
+const AMOUNT_MARK_WEIGHT: f32 = 2.0;
 const OTHER_MARK_WEIGHT: f32 = 2.0;
 const MAX_MARK_WEIGHT: f32 = 12.0;
 const COUNTRY_WEIGHT: f32 = 1.5;
-const MAX_COUNTRY_WEIGHT: f32 = 6.0;
-const LANGUAGE_WEIGHT: f32 = 1.0;
+const MAX_COUNTRY_WEIGHT: f32 = 9.0;
+const LANGUAGE_WEIGHT: f32 = 1.2;
+/// A printed currency reduces the weight of the country by this factor.
+const OVERRULED_LOCALE_FACTOR: f32 = 0.05;
 /// Without other evidence, a shared symbol means the default currency if it can, and else its
 /// most common currency.
 const DEFAULT_CURRENCY_WEIGHT: f32 = 0.9;
 const COMMON_CURRENCY_WEIGHT: f32 = 0.1;
+const SUPPORT_FACTOR: f32 = 2.0;
 const UNSEEN_CURRENCY_WEIGHT: f32 = 0.3;
-const UNSEEN_SYMBOL_CURRENCY_WEIGHT: f32 = 0.03;
+const UNSEEN_SYMBOL_CURRENCY_WEIGHT: f32 = 0.02;
 const MAX_ALTERNATIVE_COUNT: usize = 3;
 
 type Weights<'a> = BTreeMap<&'a str, f32>;
@@ -35,17 +39,35 @@ pub fn decode_currency(
     let default_currency = options.default_currency.as_deref();
     let marks = weigh_marks(analysis, total_index);
     let mut support = weigh_locale(analysis);
+    let is_decisive = |(mark, weight): (&CurrencyMark, &f32)| {
+        *weight
+            >= if mark.len() == 1 {
+                OTHER_MARK_WEIGHT
+            } else {
+                TOTAL_MARK_WEIGHT
+            }
+    };
+    let locale_factor = if marks.iter().any(is_decisive) {
+        OVERRULED_LOCALE_FACTOR
+    } else {
+        1.0
+    };
+    let mut weights: Weights = support
+        .iter()
+        .map(|(&code, weight)| (code, locale_factor * weight))
+        .collect();
+    let locale_weight: f32 = weights.values().sum();
     for (mark, weight) in marks.iter().filter(|(mark, _)| mark.len() == 1) {
         *support.entry(&mark[0]).or_default() += weight;
+        *weights.entry(&mark[0]).or_default() += weight;
     }
-    let mut weights = support.clone();
     for (mark, weight) in marks.iter().filter(|(mark, _)| mark.len() > 1) {
         for (code, share) in divide_shared_symbol(mark, &support, default_currency) {
             *weights.entry(code).or_default() += weight * share;
         }
     }
 
-    let total_weight = weights.values().sum::<f32>() + UNSEEN_CURRENCY_WEIGHT;
+    let total_weight = locale_weight + marks.values().sum::<f32>() + UNSEEN_CURRENCY_WEIGHT;
     let mut ranked: Vec<(&str, f32)> = weights
         .into_iter()
         .filter(|(_, weight)| *weight > 0.0)
@@ -117,6 +139,18 @@ fn weigh_marks(analysis: &Analysis, total_index: Option<usize>) -> BTreeMap<Curr
         let sum = weights.entry(mark).or_default();
         *sum = (*sum + weight).min(MAX_MARK_WEIGHT);
     }
+    let mut declarations = analysis
+        .layout
+        .rows
+        .iter()
+        .filter(|row| row.concepts.contains(Concept::Currency));
+    if let Some(mark) = declarations.find_map(|row| {
+        row.iter_tokens()
+            .filter(|token| token.get_number().is_none())
+            .find_map(get_mark)
+    }) {
+        *weights.entry(mark).or_default() += DECLARED_MARK_WEIGHT;
+    }
     let amounts = &analysis.candidates.amounts;
     let total = total_index.map(|index| &amounts[index].value);
     let same_values = amounts
@@ -147,14 +181,23 @@ fn weigh_locale(analysis: &Analysis) -> Weights<'static> {
     let mut weights = Weights::new();
     for (country, weight) in &analysis.countries {
         let sum = weights.entry(&country.currency).or_default();
-        *sum = (*sum + COUNTRY_WEIGHT * weight).min(MAX_COUNTRY_WEIGHT);
+        *sum = (*sum + COUNTRY_WEIGHT * weight * weight.max(1.0)).min(MAX_COUNTRY_WEIGHT);
     }
     let is_euro_language = matches!(
         analysis.layout.language,
         Language::German | Language::French | Language::Italian | Language::Dutch
     );
-    if weights.is_empty() && is_euro_language {
-        weights.insert("EUR", LANGUAGE_WEIGHT);
+    let has_us_dates = analysis
+        .candidates
+        .dates
+        .iter()
+        .any(|date| date.value.proven_order == Some(DateOrder::MonthFirst));
+    if weights.values().all(|&weight| weight < LANGUAGE_WEIGHT)
+        && (is_euro_language || has_us_dates)
+    {
+        *weights
+            .entry(if is_euro_language { "EUR" } else { "USD" })
+            .or_default() += LANGUAGE_WEIGHT;
     }
     weights
 }
@@ -177,7 +220,7 @@ fn divide_shared_symbol(
         prior
             + support
                 .get(code.as_str())
-                .map_or(0.0, |weight| weight * weight)
+                .map_or(0.0, |weight| SUPPORT_FACTOR * weight * weight)
     };
     let total_weight = mark.iter().map(weigh).sum::<f32>() + UNSEEN_SYMBOL_CURRENCY_WEIGHT;
     mark.iter()

@@ -3,15 +3,19 @@
 use chrono::NaiveDate;
 
 use super::amounts::Summary;
-use crate::candidates::{Candidate, to_cents};
+use crate::candidates::{Amount, AmountRole, Candidate, TOLERANCE, to_cents};
 use crate::layout::Layout;
-use crate::values::{DateOrder, find_dates};
+use crate::values::{DateOrder, PrintedDate};
+use crate::vocabulary::Concept;
 use crate::{Analysis, ExtractedInvoice, Field};
 
 /// The confidence of a value that always needs review.
 pub const DOUBTFUL_CONFIDENCE: f32 = 0.5;
 /// The other reading of an ambiguous date is offered unless the order is this certain.
 const CERTAIN_ORDER_PROBABILITY: f32 = 0.995;
+
+/// In amounts after the total.
+const MAX_RIVAL_DISTANCE: usize = 5;
 
 pub fn apply_doubts(invoice: &mut ExtractedInvoice, analysis: &Analysis, summary: &Summary) {
     cap_if_absent(&mut invoice.vendor_name);
@@ -20,15 +24,78 @@ pub fn apply_doubts(invoice: &mut ExtractedInvoice, analysis: &Analysis, summary
     apply_order_doubt(&mut invoice.invoice_date, analysis);
     apply_order_doubt(&mut invoice.due_date, analysis);
     apply_reading_doubts(invoice, analysis);
-    let total = summary
+    let amounts = &analysis.candidates.amounts;
+    if summary
         .total
         .get_best()
         .index
-        .map(|index| &analysis.candidates.amounts[index].value);
-    let is_rounded = total.is_some_and(|total| total.number.value.normalize().scale() > 2);
-    if is_rounded {
+        .is_some_and(|index| is_total_doubtful(amounts, index))
+    {
         invoice.total.confidence = invoice.total.confidence.min(DOUBTFUL_CONFIDENCE);
     }
+}
+
+fn is_total_doubtful(amounts: &[Candidate<Amount>], index: usize) -> bool {
+    let total = &amounts[index].value;
+    let is_rounded = total.number.value.normalize().scale() > 2;
+    let has_positive_copy = amounts
+        .iter()
+        .any(|other| other.value.cents == total.cents && !other.value.is_negative());
+    let is_only_negative = amounts.len() > 1
+        && amounts
+            .iter()
+            .filter(|other| other.value.is_negative())
+            .count()
+            == 1;
+    let has_doubtful_sign = total.is_negative()
+        && total.role != AmountRole::Payment
+        && (has_positive_copy || is_only_negative);
+    is_rounded
+        || has_doubtful_sign
+        || has_larger_amount_due(amounts, index)
+        || contradicts_change(amounts, total)
+}
+
+/// Whether more is payable than the total at `index`, without an earlier balance to explain it.
+fn has_larger_amount_due(amounts: &[Candidate<Amount>], index: usize) -> bool {
+    let total = &amounts[index].value;
+    let is_rival = |other: &Candidate<Amount>| {
+        let excess = other.value.cents - total.cents;
+        let is_explained = amounts
+            .iter()
+            .any(|row| row.value.role == AmountRole::Unrelated && row.value.cents == excess);
+        let is_conditional = other
+            .labels
+            .get_primary()
+            .concepts
+            .contains(Concept::Including);
+        other.value.role == AmountRole::AmountDue
+            && excess > 0
+            && other.value.number.currency == total.number.currency
+            && !is_explained
+            && !is_conditional
+    };
+    amounts[index..]
+        .iter()
+        .take(MAX_RIVAL_DISTANCE)
+        .any(is_rival)
+}
+
+/// Whether the cash less the change is another amount that is near `total` or is labelled a total.
+fn contradicts_change(amounts: &[Candidate<Amount>], total: &Amount) -> bool {
+    let pairs = amounts.windows(2).filter(|pair| {
+        pair[0].value.role == AmountRole::Payment && pair[1].value.role == AmountRole::Change
+    });
+    pairs
+        .map(|pair| pair[0].value.cents - pair[1].value.cents)
+        .any(|paid| {
+            let is_other_total = amounts
+                .iter()
+                .any(|other| other.value.role.is_total() && other.value.cents == paid);
+            paid > 0
+                && paid != total.cents
+                && (is_other_total || (paid - total.cents).abs() <= TOLERANCE)
+        })
 }
 
 fn cap_if_absent<T>(field: &mut Field<T>) {
@@ -39,16 +106,22 @@ fn cap_if_absent<T>(field: &mut Field<T>) {
 
 /// Lowers the confidence of an ambiguous date and offers its other reading.
 fn apply_order_doubt(field: &mut Field<NaiveDate>, analysis: &Analysis) {
-    let printed_dates = find_dates(field.printed_text.as_deref().unwrap_or_default());
-    let Some((_, date)) = printed_dates
-        .first()
-        .filter(|(_, date)| date.is_ambiguous())
-    else {
+    let order = analysis.date_order.order;
+    let dates = analysis
+        .candidates
+        .dates
+        .iter()
+        .map(|candidate| candidate.value);
+    // One unambiguous occurrence confirms the value.
+    let occurrence = dates
+        .filter(|date| Some(date.resolve(order)) == field.value)
+        .min_by_key(PrintedDate::is_ambiguous);
+    let Some(date) = occurrence.filter(PrintedDate::is_ambiguous) else {
         return;
     };
     field.confidence *= analysis.date_order.probability;
     if analysis.date_order.probability < CERTAIN_ORDER_PROBABILITY {
-        let other_reading = date.resolve(match analysis.date_order.order {
+        let other_reading = date.resolve(match order {
             DateOrder::DayFirst => DateOrder::MonthFirst,
             DateOrder::MonthFirst => DateOrder::DayFirst,
         });

@@ -8,25 +8,27 @@ mod doubts;
 
 mod line_items;
 mod ranking;
+mod summary_fields;
 mod tax_lines;
 #[cfg(test)]
 mod tests;
 
-use crate::candidates::Name;
+use crate::candidates::{Candidate, Name};
 use crate::layout::Layout;
-use crate::parties::collect_vendor_identifiers;
+use crate::parties::{Party, find_party};
 use crate::scoring::{Models, ScoredField};
 use crate::table::Table;
 use crate::titles::{has_invoice_title, has_other_title};
+use crate::vendor_identifiers::collect_vendor_identifiers;
 use crate::{Analysis, ExtractedInvoice, ExtractionOptions};
 
 use ranking::{Ranking, build_field};
 
 /// Below this probability the best name is more likely the buyer's or no name at all.
-const MIN_VENDOR_PROBABILITY: f32 = 0.1;
+const MIN_VENDOR_PROBABILITY: f32 = 0.25;
 /// An invoice has a probable total, or else an invoice title and a probable number.
-const MIN_TITLED_TOTAL_PRESENCE: f32 = 0.1;
-const MIN_UNTITLED_TOTAL_PRESENCE: f32 = 0.25;
+const MIN_TITLED_TOTAL_PROBABILITY: f32 = 0.05;
+const MIN_UNTITLED_TOTAL_PROBABILITY: f32 = 0.3;
 const MIN_NUMBER_PROBABILITY: f32 = 0.9;
 
 pub fn decode_invoice(
@@ -46,7 +48,7 @@ pub fn decode_invoice(
     let numbers = Ranking::from_probabilities(&score(ScoredField::InvoiceNumber), |index| {
         candidates.identifiers[index].value.as_str()
     });
-    if !is_invoice(layout, summary.total_presence, &numbers) {
+    if !is_invoice(layout, summary.total_probability, &numbers) {
         return ExtractedInvoice::default();
     }
 
@@ -54,7 +56,7 @@ pub fn decode_invoice(
     decode_vendor(&mut invoice, analysis, &score(ScoredField::VendorName));
     invoice.invoice_number = build_field(layout, &candidates.identifiers, &numbers, String::clone);
     dates::decode_dates(&mut invoice, analysis, score);
-    amounts::write_summary(&mut invoice, analysis, table, &summary);
+    summary_fields::write_summary(&mut invoice, analysis, table, &summary);
     currency::decode_currency(
         &mut invoice,
         analysis,
@@ -66,21 +68,29 @@ pub fn decode_invoice(
     invoice
 }
 
-/// `total_presence` is the probability that the document prints a total.
-fn is_invoice(layout: &Layout, total_presence: f32, numbers: &Ranking) -> bool {
-    if has_invoice_title(layout) {
-        let number = numbers.get_best();
-        total_presence >= MIN_TITLED_TOTAL_PRESENCE
-            || (number.index.is_some() && number.probability >= MIN_NUMBER_PROBABILITY)
-    } else {
-        !has_other_title(layout) && total_presence >= MIN_UNTITLED_TOTAL_PRESENCE
+fn is_invoice(layout: &Layout, total_probability: f32, numbers: &Ranking) -> bool {
+    let number = numbers.get_best();
+    let has_number = number.index.is_some() && number.probability >= MIN_NUMBER_PROBABILITY;
+    match (has_invoice_title(layout), has_other_title(layout)) {
+        (true, false) => has_number || total_probability >= MIN_TITLED_TOTAL_PROBABILITY,
+        (true, true) | (false, false) => total_probability >= MIN_UNTITLED_TOTAL_PROBABILITY,
+        (false, true) => false,
     }
 }
 
 fn decode_vendor(invoice: &mut ExtractedInvoice, analysis: &Analysis, probabilities: &[f32]) {
     let names = &analysis.candidates.names;
+    let is_buyer = |name: &Candidate<Name>| {
+        find_party(&analysis.layout, &name.span)
+            .is_some_and(|label| label.is_direct && label.party == Party::Buyer)
+    };
+    let probabilities: Vec<f32> = names
+        .iter()
+        .zip(probabilities)
+        .map(|(name, &probability)| if is_buyer(name) { 0.0 } else { probability })
+        .collect();
     let mut ranking =
-        Ranking::from_probabilities(probabilities, |index| names[index].value.key.as_str());
+        Ranking::from_probabilities(&probabilities, |index| names[index].value.key.as_str());
     ranking.merge_equivalents(|first, second| names[first].value.matches(&names[second].value));
     ranking.prefer_candidate_above(MIN_VENDOR_PROBABILITY);
     invoice.vendor_name = build_field(&analysis.layout, names, &ranking, |name: &Name| {

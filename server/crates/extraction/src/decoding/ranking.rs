@@ -85,6 +85,18 @@ impl Ranking {
         self.0 = merged;
     }
 
+    /// Makes the candidate at `index` the best choice, with the probability of the current one.
+    pub fn replace_best(&mut self, index: usize) {
+        self.0.retain(|choice| choice.index != Some(index));
+        self.0.insert(
+            0,
+            Choice {
+                index: Some(index),
+                ..self.0[0]
+            },
+        );
+    }
+
     /// Prefers the best candidate to "absent" if it has at least `min_probability`.
     pub fn prefer_candidate_above(&mut self, min_probability: f32) {
         self.promote(|choice| choice.index.is_some() && choice.probability >= min_probability);

@@ -1,11 +1,13 @@
 //! Describes each candidate with named numbers, which the models score.
 
+mod addresses;
 mod amounts;
 mod arithmetic;
 mod context;
 mod dates;
 mod identifiers;
 mod names;
+mod occurrences;
 mod table;
 
 use crate::candidates::Candidates;

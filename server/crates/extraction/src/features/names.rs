@@ -3,10 +3,12 @@
 use std::collections::HashMap;
 
 use super::FeatureTable;
+use super::addresses::{collect_details, is_address_line, iter_lines_below};
 use super::context::{add_context, compute_share, count_amounts};
+use super::occurrences::{Occurrence, add_occurrences};
 use crate::candidates::{Candidate, Name, NameOrigin};
-use crate::layout::{Layout, Segment, collect_concepts};
-use crate::parties::{Party, find_party, list_domains};
+use crate::layout::{Layout, collect_concepts};
+use crate::parties::list_domains;
 use crate::vocabulary::Concept::{self, *};
 use crate::vocabulary::{ConceptSet, Language, split_words};
 
@@ -38,54 +40,7 @@ const LABEL_CONCEPTS: [Concept; 9] = [
     Description,
 ];
 const DETAIL_CONCEPTS: [Concept; 7] = [Street, Phone, Web, TaxId, Registration, Bank, LegalForm];
-const DETAIL_LINE_COUNT: usize = 6;
 const MIN_MATCH_LENGTH: usize = 4;
-/// Positions are fractions of the height of the page's text.
-const FOOTER_TOP: f32 = 0.85;
-const HEADER_BOTTOM: f32 = 0.08;
-
-/// What one occurrence of a name tells about all of its occurrences.
-struct Occurrence {
-    party: Option<Party>,
-    top: f32,
-    height: f32,
-    has_legal_form: bool,
-    /// Whether an address follows on the same line, as in the sender line of a window envelope.
-    starts_address_line: bool,
-    has_address_below: bool,
-    has_contact_details: bool,
-}
-
-impl Occurrence {
-    fn describe(layout: &Layout, candidate: &Candidate<Name>) -> Self {
-        let span = &candidate.span;
-        let (bounds, area) = (
-            span.get_bounds(layout),
-            layout.get_page(span.get_row_index()).text_bounds,
-        );
-        let segment = layout.get_segment(span.segment_id);
-        let following = &segment.tokens[span.token_range.end..];
-        Self {
-            party: find_party(layout, span),
-            top: (bounds.top - area.top) / area.height(),
-            height: bounds.height(),
-            has_legal_form: collect_concepts(span.get_tokens(layout)).contains(LegalForm),
-            starts_address_line: span.token_range.start == 0
-                && following.len() > 3
-                && following.iter().any(|token| is_postal_code(&token.text)),
-            has_address_below: iter_lines_below(layout, segment)
-                .take(4)
-                .any(is_address_line),
-            has_contact_details: collect_details(layout, segment).contains_any(&[
-                Phone,
-                Web,
-                Registration,
-                Bank,
-            ]),
-        }
-    }
-}
-
 pub fn describe_names(layout: &Layout, candidates: &[Candidate<Name>]) -> FeatureTable {
     let occurrences: Vec<Occurrence> = candidates
         .iter()
@@ -225,132 +180,6 @@ fn add_surroundings(table: &mut FeatureTable, layout: &Layout, candidate: &Candi
             .position(is_address_line)
             .map(|count| count as f32),
     );
-}
-
-fn add_occurrences(
-    table: &mut FeatureTable,
-    candidates: &[Candidate<Name>],
-    occurrences: &[Occurrence],
-    index: usize,
-) {
-    let (candidate, own) = (&candidates[index], &occurrences[index]);
-    let (mut same, mut others) = (Vec::new(), Vec::new());
-    for (other, occurrence) in candidates.iter().zip(occurrences) {
-        if other.span.segment_id == candidate.span.segment_id {
-            continue;
-        }
-        if candidate.value.matches(&other.value) {
-            &mut same
-        } else {
-            &mut others
-        }
-        .push(occurrence);
-    }
-    table.add_count("other_occurrence_count", same.len());
-    table.add_count(
-        "taller_name_count",
-        others
-            .iter()
-            .filter(|other| other.height > 1.1 * own.height)
-            .count(),
-    );
-    let earlier = || others.iter().filter(|other| other.top < own.top);
-    table.add_count("earlier_name_count", earlier().count());
-    table.add_count(
-        "earlier_legal_name_count",
-        earlier().filter(|other| other.has_legal_form).count(),
-    );
-    table.add_count(
-        "earlier_address_count",
-        earlier().filter(|other| other.has_address_below).count(),
-    );
-    same.push(own);
-    for (prefix, group) in [
-        ("this", [own].as_slice()),
-        ("same_name", &same),
-        ("other_name", &others),
-    ] {
-        table.add_flags(prefix, &TRAITS, |name_trait| {
-            group
-                .iter()
-                .any(|occurrence| occurrence.has_trait(name_trait))
-        });
-    }
-}
-
-#[derive(Debug, Clone, Copy)]
-enum Trait {
-    LabelledSeller,
-    LabelledBuyer,
-    InHeader,
-    InFooter,
-    HasLegalForm,
-    StartsAddressLine,
-    HasAddressBelow,
-    HasContactDetails,
-}
-
-const TRAITS: [Trait; 8] = [
-    Trait::LabelledSeller,
-    Trait::LabelledBuyer,
-    Trait::InHeader,
-    Trait::InFooter,
-    Trait::HasLegalForm,
-    Trait::StartsAddressLine,
-    Trait::HasAddressBelow,
-    Trait::HasContactDetails,
-];
-
-impl Occurrence {
-    fn has_trait(&self, name_trait: Trait) -> bool {
-        match name_trait {
-            Trait::LabelledSeller => self.party == Some(Party::Seller),
-            Trait::LabelledBuyer => self.party == Some(Party::Buyer),
-            Trait::InHeader => self.top < HEADER_BOTTOM,
-            Trait::InFooter => self.top > FOOTER_TOP,
-            Trait::HasLegalForm => self.has_legal_form,
-            Trait::StartsAddressLine => self.starts_address_line,
-            Trait::HasAddressBelow => self.has_address_below,
-            Trait::HasContactDetails => self.has_contact_details,
-        }
-    }
-}
-
-fn iter_lines_below<'a>(
-    layout: &'a Layout,
-    segment: &'a Segment,
-) -> impl Iterator<Item = &'a Segment> {
-    let get_next = |upper: &&'a Segment| {
-        let lower = layout.get_segment(upper.below?);
-        (lower.bounds.top - upper.bounds.bottom < 2.0 * upper.bounds.height()).then_some(lower)
-    };
-    std::iter::successors(get_next(&segment), get_next).take(DETAIL_LINE_COUNT)
-}
-
-fn collect_details(layout: &Layout, segment: &Segment) -> ConceptSet {
-    iter_lines_below(layout, segment)
-        .chain([segment])
-        .map(|line| line.concepts)
-        .collect()
-}
-
-fn is_postal_code(text: &str) -> bool {
-    (4..=6).contains(&text.bytes().filter(u8::is_ascii_digit).count())
-        && text.len() <= 8
-        && !text.contains(['.', '/'])
-}
-
-fn is_address_line(segment: &Segment) -> bool {
-    let has_word = segment
-        .tokens
-        .iter()
-        .any(|token| token.is_word() && token.concepts.is_empty());
-    segment.concepts.contains(Street)
-        || (has_word
-            && segment
-                .tokens
-                .iter()
-                .any(|token| is_postal_code(&token.text)))
 }
 
 /// Returns 1 when `domain` spells the name, 0.5 when it has the name's first word, and else 0.

@@ -237,6 +237,11 @@ fn read_suffix(text: &str) -> Affix {
         affix.has_minus = true;
         rest = "";
     }
+    // A till prints a refund as `4.99-A`, with the tax code after the sign.
+    if let [b'-', b'A'..=b'Z'] | [b'-', b'A'..=b'Z', b'A'..=b'Z' | b'0'..=b'9'] = rest.as_bytes() {
+        affix.has_minus = true;
+        rest = &rest[1..];
+    }
     if let Some(after) = rest.strip_prefix(')') {
         affix.has_parenthesis = true;
         rest = after;

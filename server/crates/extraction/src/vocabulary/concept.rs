@@ -80,6 +80,7 @@ pub enum Concept {
     Bank,
     /// A common word of invoices that labels no field, such as "Notes".
     Heading,
+    Currency,
     FunctionWord,
 }
 

@@ -40,10 +40,10 @@ pub fn correct_word(word: &str) -> Option<&'static str> {
         let find_shortened = |key: &str| find(&format!("-{key}"));
         let find_long =
             |key: &str| find(key).filter(|known| known.len() >= MIN_EDIT_CORRECTION_LENGTH);
-        find_shortened(&skeleton).or_else(|| {
-            list_deletions(&skeleton)
-                .find_map(|key| find_shortened(&key).or_else(|| find_long(&key)))
-        })
+        // The misreading lacks a letter, has an extra one, or has a wrong one.
+        find_shortened(&skeleton)
+            .or_else(|| list_deletions(&skeleton).find_map(|key| find_long(&key)))
+            .or_else(|| list_deletions(&skeleton).find_map(|key| find_shortened(&key)))
     })
 }
 

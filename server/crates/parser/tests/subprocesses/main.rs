@@ -4,5 +4,6 @@ mod command;
 mod faults;
 mod hostile_files;
 mod pipeline;
+mod samples;
 #[path = "../support/mod.rs"]
 mod support;

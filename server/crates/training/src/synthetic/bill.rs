@@ -255,7 +255,7 @@ pub fn set_domain(writer: &Writer, owner_name: &str) {
 fn choose_vendor_name(writer: &Writer, medium: Medium) -> String {
     let key = match (medium, writer.random.draw(0..100)) {
         (Medium::TillRoll, 0..60) | (Medium::Page, 0..5) => "shop",
-        (Medium::Page, 5..17) => "person",
+        (Medium::Page, 5..20) => "person",
         _ => "company",
     };
     writer.write(key).to_string()

@@ -21,6 +21,7 @@ use crate::expected::{Expected, Label};
 const FILES: &[&str] = &[
     include_str!("../../documents/french_and_dutch.txt"),
     include_str!("../../documents/german.txt"),
+    include_str!("../../documents/letterheads.txt"),
     include_str!("../../documents/non_invoices.txt"),
     include_str!("../../documents/receipts.txt"),
     include_str!("../../documents/software.txt"),

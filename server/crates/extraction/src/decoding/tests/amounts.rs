@@ -147,3 +147,25 @@ fn a_total_marked_as_credit_is_negative() {
         format!("{HEADER}\nReturned hinge        $42.10 CR\nTotal                 $42.10 CR");
     assert_eq!(format_value(&extract_pages(&[&page], None).total), "-42.10");
 }
+
+#[test]
+fn the_subtotal_is_the_sum_before_a_discount() {
+    let invoice = extract_totals(&[
+        ("Items", "100.00"),
+        ("Discount", "-10.00"),
+        ("Net amount", "90.00"),
+        ("VAT 20%", "18.00"),
+        ("Total", "£108.00"),
+    ]);
+    assert_eq!(format_sums(&invoice), ["100.00", "18.00", "108.00"]);
+}
+
+#[test]
+fn a_total_that_contradicts_the_change_needs_review() {
+    let invoice = extract_totals(&[
+        ("Total", "£100.00"),
+        ("Cash", "£120.00"),
+        ("Change", "£20.01"),
+    ]);
+    assert!(list_reasons(&invoice).contains(&ReviewReason::LowConfidence));
+}

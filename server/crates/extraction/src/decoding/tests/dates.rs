@@ -74,3 +74,11 @@ fn an_illegible_date_needs_review() {
     let invoice = extract_invoice(&document, &ExtractionOptions::default());
     assert!(invoice.invoice_date.confidence < CONFIDENCE_THRESHOLD);
 }
+
+#[test]
+fn digits_after_a_date_label_need_no_separators() {
+    for text in ["20260317", "17032026", "17 03 2026", "17  / 03  / 26"] {
+        let invoice = extract_dates("", &format!("Invoice date:     {text}"));
+        assert_eq!(format_value(&invoice.invoice_date), "2026-03-17", "{text}");
+    }
+}

@@ -104,3 +104,10 @@ fn without_evidence_the_default_currency_is_assumed() {
     assert_eq!(format_value(&invoice.currency), "SEK");
     assert!(invoice.is_currency_assumed && invoice.currency.confidence < CONFIDENCE_THRESHOLD);
 }
+
+#[test]
+fn a_declared_currency_outweighs_the_address() {
+    let invoice = extract_currency("Toronto, ON M5V 2T6\nCurrency: EUR", "100.00", None);
+    assert_eq!(format_value(&invoice.currency), "EUR");
+    assert!(invoice.currency.confidence >= CONFIDENCE_THRESHOLD);
+}

@@ -77,7 +77,7 @@ pub fn add_footers(writer: &Writer, style: &Style, needs_vendor: bool, sheets: &
             "{vendor}\n{address}",
             "{vendor}\n{address}",
             "{vendor}\n{address}",
-            "{vendor}\n{address}",
+            "{address}",
             "© {year} {vendor}\n{address}",
             "{address}",
         ])));

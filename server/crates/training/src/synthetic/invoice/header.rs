@@ -29,7 +29,9 @@ enum Part {
 use Part::*;
 
 /// Rows of parts. An arrangement without a vendor part names the vendor only in the footer.
-const ARRANGEMENTS: [&[&[Part]]; 24] = [
+const ARRANGEMENTS: [&[&[Part]]; 26] = [
+    &[&[Window, Empty], &[Title], &[Fields, Empty]],
+    &[&[Title], &[Customer], &[LabelledVendor], &[Fields, Empty]],
     &[&[Title, Logo], &[Vendor, Fields], &[Customer, Empty]],
     &[&[Logo, Fields], &[Customer, Empty], &[Title]],
     &[&[Title], &[Fields, Empty], &[Customer, Vendor]],
@@ -244,6 +246,7 @@ impl<'a> Header<'a> {
         ];
         lines.extend(writer.write_distinct("contact", 0, 3));
         lines.push(writer.write_optional("tax_id_line", 0.45));
+        lines.push(writer.write_optional(random.choose(&["registration", "bank_lines"]), 0.15));
         let name = writer.write("vendor");
         let name = if random.draw_bool(0.12) {
             name.to_uppercase()
