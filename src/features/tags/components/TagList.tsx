@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Tag } from '../../../services/api';
 import {
   useCurrentWorkspace,
-  useInvoiceTotals,
+  useInvoiceCount,
   useSync,
   useTags,
 } from '../../../services/data';
@@ -71,12 +71,14 @@ function TagRow({
   onPress: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { data: totals } = useInvoiceTotals({ tagIds: [tag.id] });
+  const { data: count } = useInvoiceCount({ tagIds: [tag.id] });
   return (
     <Row
       leading={<ColorDot color={tag.color} size={DOT_SIZE} />}
       title={tag.name}
-      value={totals && t('common.invoiceCount', { count: totals.invoiceCount })}
+      value={
+        count === undefined ? undefined : t('common.invoiceCount', { count })
+      }
       onPress={onPress}
     />
   );
