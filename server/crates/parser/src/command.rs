@@ -81,7 +81,6 @@ pub async fn run_parse_command(arguments: ParseArguments) -> io::Result<()> {
     let parser = SubprocessParser::new(&settings).map_err(io::Error::other)?;
     let options = ExtractionOptions {
         default_currency: arguments.default_currency,
-        ..ExtractionOptions::default()
     };
     for path in &arguments.files {
         let start = Instant::now();
