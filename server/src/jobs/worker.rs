@@ -29,6 +29,7 @@ pub async fn run_queues(state: Arc<AppState>, shutdown: CancellationToken) {
     let queues = [
         (Queue::Text, TEXT_CONCURRENCY),
         (Queue::Scan, SCAN_CONCURRENCY),
+        // The extra job loads its file while the others use the OCR processes.
         (Queue::Image, state.config.ocr_process_count.get() + 1),
         (Queue::Background, BACKGROUND_CONCURRENCY),
     ];
