@@ -12,6 +12,7 @@ use tracing_subscriber::EnvFilter;
 
 use crate::config::{Config, Variables};
 use crate::openapi;
+use crate::operator_commands::OperatorCommand;
 use crate::server::ServerRole;
 
 const DEFAULT_LOG_FILTER: &str = "warn,tallyfold=info";
@@ -35,6 +36,8 @@ enum Command {
     Openapi,
     /// Parse files and print one JSON line for each
     Parse(ParseArguments),
+    #[command(flatten)]
+    Operator(OperatorCommand),
     #[command(name = SUBPROCESS_COMMAND, hide = true)]
     Subprocess(SubprocessArguments),
 }
@@ -53,6 +56,7 @@ pub fn run(serve: impl AsyncFnOnce(ServerRole) -> anyhow::Result<()>) -> anyhow:
         Some(Command::Parse(arguments)) => {
             block_on(async { Ok(run_parse_command(arguments).await?) })
         }
+        Some(Command::Operator(command)) => block_on(command.run()),
         Some(Command::Subprocess(arguments)) => Ok(run_subprocess(arguments)?),
         Some(Command::Openapi) => {
             println!("{}", openapi::build_document().to_pretty_json()?);

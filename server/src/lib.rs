@@ -21,6 +21,7 @@ pub mod mail;
 pub mod maintenance;
 pub mod members;
 pub mod openapi;
+pub mod operator_commands;
 pub mod pages;
 pub mod processing;
 pub mod quota;

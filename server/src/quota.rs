@@ -127,6 +127,6 @@ pub async fn refund_parse(transaction: &mut PgConnection, invoice_id: Uuid) -> A
     Ok(())
 }
 
-fn get_current_month() -> String {
+pub fn get_current_month() -> String {
     Utc::now().format("%Y-%m").to_string()
 }

@@ -1,13 +1,19 @@
 //! Removes a user and everything that only they could reach.
 
-use sqlx::PgConnection;
+use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
 use crate::changes::{begin_change, notify_account_changed};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::{identity, workspaces};
 
-pub async fn delete_account(transaction: &mut PgConnection, user_id: Uuid) -> ApiResult<()> {
+pub async fn delete_account(database: &PgPool, user_id: Uuid) -> ApiResult<()> {
+    let mut transaction = database.begin().await?;
+    delete_account_rows(&mut transaction, user_id).await?;
+    Ok(transaction.commit().await?)
+}
+
+async fn delete_account_rows(transaction: &mut PgConnection, user_id: Uuid) -> ApiResult<()> {
     let related_ids = list_related_workspace_ids(transaction, user_id).await?;
     let related_ids = workspaces::lock_workspaces(transaction, &related_ids).await?;
     workspaces::lock_user(transaction, user_id).await?;

@@ -3,4 +3,5 @@
 mod deletion;
 mod routes;
 
+pub use deletion::delete_account;
 pub use routes::configure;

@@ -73,8 +73,6 @@ async fn update_account(
 )]
 #[delete("/account")]
 async fn delete_account(state: Data<AppState>, user: CurrentUser) -> ApiResult<HttpResponse> {
-    let mut transaction = state.database.begin().await?;
-    deletion::delete_account(&mut transaction, user.user_id).await?;
-    transaction.commit().await?;
+    deletion::delete_account(&state.database, user.user_id).await?;
     Ok(HttpResponse::NoContent().finish())
 }

@@ -11,17 +11,19 @@ use crate::jobs::{self, Job};
 use crate::state::AppState;
 
 const CHECK_INTERVAL: TimeDelta = TimeDelta::days(1);
-/// Play refunds a purchase that is not acknowledged within three days.
-const ACKNOWLEDGEMENT_CHECK_INTERVAL: TimeDelta = TimeDelta::minutes(10);
+/// For a purchase that is not acknowledged, which Play refunds after three days, or whose renewal
+/// is due and not yet reported.
+const SHORT_CHECK_INTERVAL: TimeDelta = TimeDelta::minutes(10);
 /// Play answers for a token until this long after its expiry.
 const TOKEN_RETENTION: TimeDelta = TimeDelta::days(60);
 
 pub fn compute_next_check(store: StoreName, purchase: &Purchase) -> Option<DateTime<Utc>> {
     let now = purchase.reported_at;
+    let is_renewal_due = purchase.grants_access && purchase.expires_at <= now;
     if store != StoreName::GooglePlay || purchase.expires_at + TOKEN_RETENTION < now {
         None
-    } else if purchase.needs_acknowledgement {
-        Some(now + ACKNOWLEDGEMENT_CHECK_INTERVAL)
+    } else if purchase.needs_acknowledgement || is_renewal_due {
+        Some(now + SHORT_CHECK_INTERVAL)
     } else if purchase.expires_at > now {
         Some(purchase.expires_at.min(now + CHECK_INTERVAL))
     } else {

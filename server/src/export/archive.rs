@@ -49,9 +49,12 @@ pub fn stream_archive(
 fn rename_files(invoices: &mut [InvoiceRow]) {
     let mut names = EntryNames::default();
     for invoice in invoices {
-        let uploaded_stem = invoice.file_name.rsplit_once('.').map(|(stem, _)| stem);
+        let uploaded_stem = invoice
+            .file_name
+            .rsplit_once('.')
+            .map_or(invoice.file_name.as_str(), |(stem, _)| stem);
         let parts = [
-            invoice.vendor_name.as_deref().or(uploaded_stem),
+            invoice.vendor_name.as_deref().or(Some(uploaded_stem)),
             invoice.invoice_number.as_deref(),
         ];
         invoice.file_name = names.create_name(

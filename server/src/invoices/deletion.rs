@@ -155,7 +155,7 @@ async fn lock_selection(
     Ok(change)
 }
 
-async fn mark_deleted(change: &mut InvoiceChange, invoice_ids: &[Uuid]) -> ApiResult<()> {
+pub async fn mark_deleted(change: &mut InvoiceChange, invoice_ids: &[Uuid]) -> ApiResult<()> {
     sqlx::query!(
         "UPDATE invoices SET deleted_at = now(), change_version = $2, updated_at = now()
          WHERE id = ANY($1) AND deleted_at IS NULL",

@@ -16,6 +16,7 @@ mod sync;
 mod sync_cursor;
 mod tagging;
 mod upload;
+mod upload_cancellation;
 pub mod uploading;
 
 use utoipa_actix_web::service_config::ServiceConfig;
@@ -28,6 +29,7 @@ pub fn configure(config: &mut ServiceConfig) {
     // `/invoices/deleted` must be matched before `/invoices/{id}`.
     config
         .configure(deletion::configure)
+        .configure(upload_cancellation::configure)
         .configure(files::configure)
         .configure(routes::configure)
         .configure(sync::configure)

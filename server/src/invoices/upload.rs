@@ -26,7 +26,7 @@ const MAX_FILE_BYTES: usize = 15 * 1024 * 1024;
 const MAX_FORM_BYTES: usize = MAX_FILE_BYTES + 1024;
 const MAX_FILE_NAME_LENGTH: usize = 255;
 const IDEMPOTENCY_KEY_HEADER: &str = "Idempotency-Key";
-const MAX_IDEMPOTENCY_KEY_LENGTH: usize = 255;
+pub const MAX_IDEMPOTENCY_KEY_LENGTH: usize = 255;
 
 pub fn configure(config: &mut ServiceConfig) {
     let form_config = MultipartFormConfig::default().total_limit(MAX_FORM_BYTES);

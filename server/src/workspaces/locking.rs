@@ -15,7 +15,7 @@ pub async fn begin_as_owner(
     user_id: Uuid,
     workspace_id: Uuid,
 ) -> ApiResult<PgTransaction<'static>> {
-    // The first check keeps strangers from taking the lock.
+    // The first check keeps other users from taking the lock.
     access::require_owner(database, user_id, workspace_id).await?;
     let mut transaction = database.begin().await?;
     changes::begin_change(&mut transaction, workspace_id).await?;

@@ -3,7 +3,9 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::{Plan, create_personal_workspace, list_workspaces, load_workspace, lock_user};
+use super::{
+    Plan, create_personal_workspace, list_workspaces, load_workspace, lock_user, set_owner,
+};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 
 /// Bounds the free parses that one account can have.
@@ -38,7 +40,7 @@ pub async fn ensure_workspace(transaction: &mut PgConnection, user_id: Uuid) -> 
     Ok(())
 }
 
-/// The previous owner stays as a member. The caller holds the workspace's lock.
+/// The caller holds the workspace's lock.
 pub async fn transfer_workspace(
     transaction: &mut PgConnection,
     workspace_id: Uuid,
@@ -56,14 +58,5 @@ pub async fn transfer_workspace(
     if workspace.plan == Plan::Free && workspace.owner_id != new_owner_id {
         require_free_capacity(transaction, new_owner_id).await?;
     }
-    sqlx::query!(
-        "WITH workspace AS (UPDATE workspaces SET owner_id = $2 WHERE id = $1)
-         UPDATE memberships SET role = CASE WHEN user_id = $2 THEN 'owner' ELSE 'member' END
-         WHERE workspace_id = $1",
-        workspace_id,
-        new_owner_id,
-    )
-    .execute(transaction)
-    .await?;
-    Ok(())
+    set_owner(transaction, workspace_id, new_owner_id).await
 }

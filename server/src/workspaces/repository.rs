@@ -1,7 +1,7 @@
 use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
-use super::{Workspace, notify_members};
+use super::{Workspace, carried_usage, notify_members};
 use crate::error::{ApiError, ApiResult};
 
 const PERSONAL_WORKSPACE_NAME: &str = "Personal";
@@ -21,8 +21,9 @@ pub async fn create_workspace(
         name,
         owner_id,
     )
-    .execute(transaction)
+    .execute(&mut *transaction)
     .await?;
+    carried_usage::apply_saved_usage(transaction, owner_id, workspace_id).await?;
     Ok(workspace_id)
 }
 
@@ -76,6 +77,24 @@ pub async fn rename_workspace(
         "UPDATE workspaces SET name = $2 WHERE id = $1",
         workspace_id,
         name
+    )
+    .execute(transaction)
+    .await?;
+    Ok(())
+}
+
+/// The previous owner stays as a member.
+pub async fn set_owner(
+    transaction: &mut PgConnection,
+    workspace_id: Uuid,
+    new_owner_id: Uuid,
+) -> ApiResult<()> {
+    sqlx::query!(
+        "WITH workspace AS (UPDATE workspaces SET owner_id = $2 WHERE id = $1)
+         UPDATE memberships SET role = CASE WHEN user_id = $2 THEN 'owner' ELSE 'member' END
+         WHERE workspace_id = $1",
+        workspace_id,
+        new_owner_id,
     )
     .execute(transaction)
     .await?;

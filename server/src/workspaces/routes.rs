@@ -5,7 +5,7 @@ use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::{Workspace, begin_as_owner, commit_change, ownership, repository};
+use super::{Workspace, begin_as_owner, carried_usage, commit_change, ownership, repository};
 use crate::auth::CurrentUser;
 use crate::error::{ApiResult, ErrorBody};
 use crate::http::JsonBody;
@@ -139,6 +139,7 @@ async fn delete_workspace(
 ) -> ApiResult<HttpResponse> {
     let workspace_id = path.into_inner();
     let mut transaction = begin_as_owner(&state.database, user.user_id, workspace_id).await?;
+    carried_usage::save_usage(&mut transaction, user.user_id, workspace_id).await?;
     for member_id in repository::delete_workspace(&mut transaction, workspace_id).await? {
         ownership::ensure_workspace(&mut transaction, member_id).await?;
     }

@@ -85,6 +85,7 @@ impl Resources {
             "workspaceId": owner.workspace_id, "invoiceIds": [invoice_id], "userId": owner.id,
             "addTagIds": [], "removeTagIds": [], "name": "Name", "color": "#112233",
             "email": "other@example.com", "store": "app_store", "receipt": "receipt",
+            "idempotencyKey": "key",
         });
         Self {
             owner,

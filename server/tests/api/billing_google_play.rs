@@ -147,6 +147,18 @@ async fn an_unacknowledged_purchase_is_checked_again_within_ten_minutes() {
 }
 
 #[tokio::test]
+async fn an_active_purchase_past_its_expiry_is_checked_again_within_ten_minutes() {
+    let fixture = Fixture::start().await;
+
+    fixture
+        .submit_subscription(TOKEN, build_expiry(Utc::now()))
+        .await
+        .expect_status(200);
+
+    assert!(fixture.get_time_until_next_check().await <= TimeDelta::minutes(10));
+}
+
+#[tokio::test]
 async fn a_purchase_is_checked_at_its_expiry_or_in_a_day_whichever_is_first() {
     let fixture = Fixture::start().await;
 

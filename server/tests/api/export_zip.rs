@@ -146,6 +146,18 @@ async fn a_queued_invoice_is_included_under_its_file_name_and_not_summed() {
 }
 
 #[tokio::test]
+async fn a_file_name_without_an_extension_names_the_original() {
+    let app = TestApp::start_without_worker().await;
+    let user = app.create_user().await;
+    let form = user.build_upload_form("Scan 12", FakeFile::new().to_bytes());
+    let invoice = user.upload_form(form).await.expect_status(201);
+
+    let entries = read_archive(user.export_zip(&[&invoice]).await).await;
+
+    assert!(entries.contains_key("originals/undated_Scan-12.pdf"));
+}
+
+#[tokio::test]
 async fn a_deleted_or_foreign_invoice_is_not_found() {
     let app = TestApp::start().await;
     let user = app.create_user().await;

@@ -237,3 +237,32 @@ async fn deleting_all_workspaces_in_parallel_leaves_exactly_one() {
 
     assert_eq!(user.list_workspaces().await.len(), 1);
 }
+
+#[tokio::test]
+async fn the_replacement_of_the_last_workspace_keeps_the_months_parses() {
+    let app = TestApp::start().await;
+    let mut user = app.create_user().await;
+    user.create_invoice(&FakeFile::new()).await;
+
+    user.delete_workspace().await;
+
+    user.workspace_id = get_id(&user.list_workspaces().await[0]);
+    assert_eq!(user.get_usage().await["parsesUsed"], 1);
+}
+
+#[tokio::test]
+async fn a_deleted_workspaces_parses_go_to_one_new_workspace() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    let deleted = user.create_workspace("Deleted").await;
+    deleted.create_invoice(&FakeFile::new()).await;
+    deleted.delete_workspace().await;
+
+    let first_usage = user.create_workspace("First").await.get_usage().await;
+    let second_usage = user.create_workspace("Second").await.get_usage().await;
+
+    assert_eq!(
+        [&first_usage["parsesUsed"], &second_usage["parsesUsed"]],
+        [1, 0]
+    );
+}
