@@ -2,5 +2,5 @@ export { useBackButton } from './useBackButton';
 export { useDebouncedValue } from './useDebouncedValue';
 export { useDiscardGuard } from './useDiscardGuard';
 export { useErrorToast } from './useErrorToast';
-export { useIsCramped } from './useIsCramped';
+export { useIsCompactLayout } from './useIsCompactLayout';
 export { useLastPresentValue } from './useLastPresentValue';

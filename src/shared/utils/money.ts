@@ -115,10 +115,6 @@ export function sumAmounts(amounts: readonly string[]): string {
     .toFixed(AMOUNT_PLACES);
 }
 
-export function toHundredths(amount: string): number {
-  return new Big(amount).times(100).round().toNumber();
-}
-
 export function fromHundredths(hundredths: number | string): string {
   return new Big(hundredths).div(100).toFixed(AMOUNT_PLACES);
 }

@@ -66,7 +66,7 @@ export function useInvoiceDetails(
     update.mutateAsync({ invoiceId, patch }).then(() => {
       showToast({ message: t('invoices.details.confirmed') });
       if (isInReviewQueue) {
-        review.moveOn();
+        review.advanceQueue();
       }
     }, showError);
   }
@@ -94,7 +94,7 @@ export function useInvoiceDetails(
       }),
     deleteInvoice: async () => {
       if (await deleteWithUndo([invoiceId])) {
-        review.moveOn();
+        review.advanceQueue();
       }
     },
     openEditor: focusedField =>

@@ -14,7 +14,7 @@ interface ReviewNavigation {
   queueLength: number;
   hasNextInvoice: boolean;
   /** Replaces the screen with the queue's next invoice, or goes back if there is none. */
-  moveOn: (deletedInvoiceId?: string) => void;
+  advanceQueue: (deletedInvoiceId?: string) => void;
 }
 
 export function useReviewNavigation(
@@ -31,7 +31,7 @@ export function useReviewNavigation(
   return {
     queueLength: queue.length,
     hasNextInvoice: upcomingInvoices.length > 0,
-    moveOn: deletedInvoiceId => {
+    advanceQueue: deletedInvoiceId => {
       // The user may have left the screen while the request was running.
       if (!navigation.isFocused()) {
         return;

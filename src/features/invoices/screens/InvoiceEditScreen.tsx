@@ -17,7 +17,7 @@ import { ConflictNotice } from '../components/form/ConflictNotice';
 import { NumberField } from '../components/form/FormField';
 import { HeaderFields } from '../components/form/HeaderFields';
 import { LineItemFields } from '../components/form/LineItemFields';
-import { SumAdvice, SumStatus } from '../components/form/LiveSums';
+import { SumSuggestions, SumStatus } from '../components/form/LiveSums';
 import { TaxFields } from '../components/form/TaxFields';
 import { InvoiceLoader } from '../components/InvoiceLoader';
 import { OriginalButton } from '../components/original/OriginalButton';
@@ -101,7 +101,9 @@ function InvoiceForm({
             {isOnline && errorMessage !== undefined && (
               <Notice tone="error" message={errorMessage} />
             )}
-            <SumStatus onShowAdvice={() => scrollRef.current?.scrollToEnd()} />
+            <SumStatus
+              onShowSuggestions={() => scrollRef.current?.scrollToEnd()}
+            />
             <Button
               label={t('common.save')}
               isLoading={form.formState.isSubmitting}
@@ -128,7 +130,7 @@ function InvoiceForm({
         <SectionTitle title={t('common.fields.lineItems')} />
         <LineItemFields />
         {/* Last, so that it never moves the field that is being typed in. */}
-        <SumAdvice />
+        <SumSuggestions />
       </Screen>
     </FormProvider>
   );

@@ -36,8 +36,8 @@ export function useDuplicateReview(
   const showToast = useToast();
   const showError = useErrorToast();
   const deleteWithUndo = useDeleteWithUndo();
-  const keeping = useKeepDuplicate();
-  const { moveOn } = useReviewNavigation(invoiceId, isInReviewQueue);
+  const keepMutation = useKeepDuplicate();
+  const { advanceQueue } = useReviewNavigation(invoiceId, isInReviewQueue);
   const newer = useInvoice(invoiceId);
   const earlier = useInvoice(newer.data?.duplicateOfId ?? null);
 
@@ -60,7 +60,7 @@ export function useDuplicateReview(
     if (isInReviewQueue && hasOtherReasons) {
       navigation.replace('InvoiceDetails', { invoiceId, isInReviewQueue });
     } else {
-      moveOn(deletedInvoiceId);
+      advanceQueue(deletedInvoiceId);
     }
   }
 
@@ -74,7 +74,7 @@ export function useDuplicateReview(
       );
       leaveComparison(hasOtherReasons ?? false, id);
     } else if (isInReviewQueue) {
-      moveOn();
+      advanceQueue();
     } else {
       // The screen below shows the invoice that was just deleted.
       navigation.popToTop();
@@ -86,9 +86,9 @@ export function useDuplicateReview(
     isLoading: newer.isLoading || earlier.isLoading,
     isError: newer.isError || earlier.isError,
     reload: () => (newer.isError ? newer.refetch() : earlier.refetch()),
-    isKeeping: keeping.isPending,
+    isKeeping: keepMutation.isPending,
     keepBoth: () =>
-      keeping.mutate(invoiceId, {
+      keepMutation.mutate(invoiceId, {
         onSuccess: invoice => {
           showToast({ message: t('review.duplicate.kept') });
           leaveComparison(invoice.status === 'needs_review');

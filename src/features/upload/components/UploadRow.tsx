@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useUploadProgress } from '../../../services/data';
 import { AmountRow, Avatar } from '../../../shared/components/ui';
-import { useIsCramped } from '../../../shared/hooks';
+import { useIsCompactLayout } from '../../../shared/hooks';
 import type { RootNavigation } from '../../../shared/navigation';
 import { formatMoney } from '../../../shared/utils';
 import { getStagePresentation } from '../utils/stagePresentation';
@@ -14,7 +14,7 @@ import { isSuccessStage, type TrackedUpload } from '../utils/uploadStage';
 export function UploadRow(trackedUpload: TrackedUpload): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
-  const isCramped = useIsCramped();
+  const isCompactLayout = useIsCompactLayout();
   const { upload, stage } = trackedUpload;
   const { icon, tone, chipLabel, title, message } =
     getStagePresentation(trackedUpload);
@@ -43,7 +43,7 @@ export function UploadRow(trackedUpload: TrackedUpload): ReactElement {
 
   return (
     <AmountRow
-      leading={!isCramped && <Avatar icon={icon} tone={tone} />}
+      leading={!isCompactLayout && <Avatar icon={icon} tone={tone} />}
       title={invoice?.vendorName ?? upload.fileName}
       subtitle={getSubtitle()}
       subtitleLineCount={invoice ? 1 : 2}

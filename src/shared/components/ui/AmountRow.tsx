@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
 import type { Tone } from '../../../theme';
-import { useIsCramped } from '../../hooks/useIsCramped';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { StatusChip } from './StatusChip';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -30,7 +30,7 @@ export function AmountRow({
   style,
   ...props
 }: AmountRowProps): ReactElement {
-  const isCramped = useIsCramped();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <Touchable
       aria-label={[title, subtitle, amount, chipLabel]
@@ -44,7 +44,7 @@ export function AmountRow({
         <View style={[styles.line, styles.wrapping]}>
           <Text
             variant="bodyStrong"
-            numberOfLines={isCramped ? 2 : 1}
+            numberOfLines={isCompactLayout ? 2 : 1}
             style={styles.title}
           >
             {title}

@@ -35,7 +35,7 @@ export function DetailsActions({
         label={t(
           review.hasNextInvoice ? 'invoices.details.next' : 'common.done',
         )}
-        onPress={() => review.moveOn()}
+        onPress={() => review.advanceQueue()}
       />
     );
   }
@@ -46,7 +46,7 @@ export function DetailsActions({
         <Button
           variant="secondary"
           label={t('invoices.details.skip')}
-          onPress={() => review.moveOn()}
+          onPress={() => review.advanceQueue()}
         />
       )}
       <Button

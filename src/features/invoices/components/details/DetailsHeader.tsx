@@ -11,6 +11,7 @@ import { ConnectionNotice } from '../ConnectionNotice';
 import { PagePreview } from '../original/PagePreview';
 import { ShareOptions } from './ShareOptions';
 
+/** At the default text size. Larger text shrinks the preview, to leave room for the fields. */
 const PREVIEW_HEIGHT_FRACTION = 0.22;
 
 interface DetailsHeaderProps {
@@ -24,7 +25,7 @@ export function DetailsHeader({
   details,
 }: DetailsHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const [isSharing, setIsSharing] = useState(false);
   const { draft } = details;
   return (
@@ -52,7 +53,9 @@ export function DetailsHeader({
       <View style={styles.preview}>
         <PagePreview
           invoice={draft}
-          height={Math.round(height * PREVIEW_HEIGHT_FRACTION)}
+          height={Math.round(
+            (height * PREVIEW_HEIGHT_FRACTION) / Math.max(fontScale, 1),
+          )}
           highlightedField={details.highlightedField}
         />
       </View>

@@ -27,7 +27,7 @@ function useTypedAmounts(): InvoiceAmounts & { currency: string } {
 }
 
 /** Explains each mismatch as the user types, and offers the computed value for one tap. */
-export function SumAdvice(): ReactElement {
+export function SumSuggestions(): ReactElement {
   const { t } = useTranslation();
   const { setValue } = useFormContext<FormValues>();
   const amounts = useTypedAmounts();
@@ -36,7 +36,7 @@ export function SumAdvice(): ReactElement {
     check => check.stated === null,
   );
 
-  function renderOffer({ field, computed }: SumCheck): ReactElement {
+  function renderSuggestion({ field, computed }: SumCheck): ReactElement {
     return (
       <ChipGroup>
         <Chip
@@ -57,14 +57,14 @@ export function SumAdvice(): ReactElement {
 
   return (
     <>
-      {missingTotal && renderOffer(missingTotal)}
+      {missingTotal && renderSuggestion(missingTotal)}
       {findSumMismatches(amounts).map(mismatch => (
         <MismatchNotice
           key={mismatch.rule}
           mismatch={mismatch}
           currency={currency}
         >
-          {renderOffer(mismatch)}
+          {renderSuggestion(mismatch)}
         </MismatchNotice>
       ))}
     </>
@@ -73,9 +73,9 @@ export function SumAdvice(): ReactElement {
 
 /** One line above the Save button, in view whichever amount is being edited. */
 export function SumStatus({
-  onShowAdvice,
+  onShowSuggestions,
 }: {
-  onShowAdvice: () => void;
+  onShowSuggestions: () => void;
 }): ReactElement {
   const { t } = useTranslation();
   const amounts = useTypedAmounts();
@@ -85,7 +85,7 @@ export function SumStatus({
       {mismatch && (
         <Touchable
           hitSlop={spacing.md}
-          onPress={onShowAdvice}
+          onPress={onShowSuggestions}
           style={styles.link}
         >
           <StatusChip

@@ -11,7 +11,7 @@ import {
   Divider,
   Icon,
 } from '../../../../shared/components/ui';
-import { useIsCramped } from '../../../../shared/hooks';
+import { useIsCompactLayout } from '../../../../shared/hooks';
 import {
   formatDate,
   formatShortDate,
@@ -85,10 +85,10 @@ function UnmemoizedInvoiceRow({
 }: InvoiceRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isCramped = useIsCramped();
+  const isCompactLayout = useIsCompactLayout();
   const isSelecting = isSelected !== undefined;
   const checkbox = (
-    <View style={!isCramped && styles.checkbox}>
+    <View style={!isCompactLayout && styles.checkbox}>
       <Icon
         name={isSelected ? 'check-circle' : 'checkbox-blank-circle-outline'}
         size={26}
@@ -105,7 +105,7 @@ function UnmemoizedInvoiceRow({
         leading={
           isSelecting
             ? checkbox
-            : !isCramped && <InvoiceAvatar invoice={invoice} />
+            : !isCompactLayout && <InvoiceAvatar invoice={invoice} />
         }
         title={getInvoiceTitle(invoice)}
         subtitle={getSubtitle(invoice, omitsYear, tagNames)}

@@ -104,7 +104,7 @@ function ZoomablePage({
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={[styles.stage, frame]}>
+        <View collapsable={false} style={[styles.gestureArea, frame]}>
           <Animated.View style={[pageSize, pageStyle]}>
             <PageImage uri={page.uri} highlight={highlight} />
           </Animated.View>
@@ -135,7 +135,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.border,
     overflow: 'hidden',
   },
-  stage: { alignItems: 'center', justifyContent: 'center' },
+  gestureArea: { alignItems: 'center', justifyContent: 'center' },
   pager: {
     flexDirection: 'row',
     alignItems: 'center',
