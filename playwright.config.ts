@@ -53,7 +53,7 @@ export default defineConfig({
     },
     {
       command: 'npm run preview -- --no-hot --no-live-reload',
-      env: { API_PORT: String(apiPort), PREVIEW_PORT: String(previewPort) },
+      env: { E2E_API_URL: apiUrl, E2E_PREVIEW_PORT: String(previewPort) },
       url: `${previewUrl}/main.js`,
       timeout: SERVER_START_TIMEOUT_MS,
       reuseExistingServer: !process.env.CI,

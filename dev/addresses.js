@@ -1,7 +1,7 @@
-// The addresses of the development servers, which the environment can override.
+// The addresses of the development servers.
 
-const apiPort = Number(process.env.API_PORT ?? 8080);
-const previewPort = Number(process.env.PREVIEW_PORT ?? 8082);
+// A file, not environment variables, because the phone's debug bundle reads it too.
+const { api: apiPort, preview: previewPort } = require('./ports.json');
 
 /** This computer's LAN address. Setting it opens the server to a phone. */
 const lanHost = process.env.LAN_HOST;

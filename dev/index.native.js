@@ -9,14 +9,13 @@ import { name as appName } from '../app.json';
 import { createNativeServices } from '../src/services/device/native';
 import { createFakeBilling } from './fakeBilling';
 import { fakeIdentityProvider } from './fakeIdentityProvider';
-
-const API_PORT = 8080;
+import ports from './ports.json';
 
 // The development server runs on the computer from which Metro served this bundle.
 const { scriptURL } = NativeModules.SourceCode.getConstants();
-const apiUrl = `http://${
-  new URL(scriptURL).hostname || 'localhost'
-}:${API_PORT}`;
+// The host name is empty when the app runs the bundle that Xcode embedded.
+const hostname = new URL(scriptURL).hostname || 'localhost';
+const apiUrl = `http://${hostname}:${ports.api}`;
 
 const config = { ...releaseConfig, apiUrl, privacyUrl: `${apiUrl}/privacy` };
 const services = {

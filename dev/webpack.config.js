@@ -1,6 +1,10 @@
 const path = require('path');
 const { DefinePlugin } = require('webpack');
-const { apiUrl, previewPort } = require('./addresses');
+const addresses = require('./addresses');
+
+// Playwright sets these to run its own preview against its own server.
+const apiUrl = process.env.E2E_API_URL ?? addresses.apiUrl;
+const previewPort = process.env.E2E_PREVIEW_PORT ?? addresses.previewPort;
 
 /** Packages that publish untranspiled source or need the worklets plugin. */
 const UNTRANSPILED_PACKAGES =

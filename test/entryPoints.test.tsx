@@ -1,6 +1,7 @@
 import './nativeLibraries';
 import { render, screen } from '@testing-library/react-native';
 import { AppRegistry, NativeModules, Platform } from 'react-native';
+import ports from '../dev/ports.json';
 
 async function launchApp(entryPath) {
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
@@ -32,5 +33,5 @@ test('the debug entry point uses the server on the computer that runs Metro', as
 
   const { config } = await launchApp('../dev/index.native');
 
-  expect(config.apiUrl).toBe('http://computer.test:8080');
+  expect(config.apiUrl).toBe(`http://computer.test:${ports.api}`);
 });
