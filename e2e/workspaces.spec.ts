@@ -30,6 +30,23 @@ test('an invitation sent from the app reaches the invitee', async ({
   ]);
 });
 
+test('a tap outside the invitation sheet asks before discarding the address', async ({
+  page,
+  account,
+}) => {
+  await signInToSettings(page, account.email);
+  await page.getByRole('button', { name: 'Workspace and members' }).click();
+  await page.getByRole('button', { name: 'Invite someone' }).click();
+  await expect(page.getByLabel('Email')).toBeFocused();
+  await page.getByLabel('Email').fill('cy@example.com');
+
+  await page.mouse.click(200, 100);
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+
+  await expect(page.getByLabel('Email')).toBeInViewport();
+  await expect(page.getByLabel('Email')).toHaveValue('cy@example.com');
+});
+
 test('accepting an invitation opens the team’s invoices', async ({
   page,
   account,

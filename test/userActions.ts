@@ -12,8 +12,11 @@ export async function enterText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-/** Presses the button `name` of the confirmation dialog titled `title`. */
+/** Presses the button `name` of the confirmation dialog titled `title` and flushes the resulting updates. */
 export async function answerDialog(title: string, name: string) {
   const dialog = await screen.findByLabelText(title);
-  fireEvent.press(within(dialog).getByRole('button', { name }));
+  const button = within(dialog).getByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }

@@ -10,7 +10,10 @@ import {
   useCurrentWorkspace,
   useTags,
 } from '../../../services/data';
-import { useConfirm } from '../../../shared/components/ui';
+import {
+  useConfirm,
+  useSheetDiscardGuard,
+} from '../../../shared/components/ui';
 import { suggestTagColor } from '../tagColors';
 
 const MAX_NAME_LENGTH = 30;
@@ -52,13 +55,14 @@ export function useTagForm({
       ),
     color: z.string(),
   });
-  const { control, handleSubmit, setError } = useForm<TagValues>({
+  const { control, handleSubmit, setError, formState } = useForm<TagValues>({
     resolver: zodResolver(schema),
     defaultValues: {
       name: tag?.name ?? '',
       color: tag?.color ?? suggestTagColor(tags),
     },
   });
+  useSheetDiscardGuard(formState.isDirty);
   const saving = useApiMutation((api, values: TagValues) =>
     tag
       ? api.tags.updateTag(tag.id, values)

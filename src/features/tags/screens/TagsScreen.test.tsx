@@ -138,3 +138,11 @@ test('a confirmed deletion removes the tag', async () => {
 
   expect(await screen.findByText('No tags yet')).toBeOnTheScreen();
 });
+
+test('closing the editor with a changed name asks first', async () => {
+  await renderTags();
+  await pressButton(/Travel/);
+  await enterText('Name', 'Trips');
+  await pressButton('Close');
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});

@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { translateError } from '../../../i18n';
-import { Button, TextField } from '../../../shared/components/ui';
+import {
+  Button,
+  TextField,
+  useSheetDiscardGuard,
+} from '../../../shared/components/ui';
 import type { TextFieldProps } from '../../../shared/components/ui';
 
 interface SingleFieldFormProps {
@@ -27,6 +31,7 @@ export function SingleFieldForm({
     defaultValues: { value: initialValue },
   });
   const { field, fieldState } = useController({ control, name: 'value' });
+  useSheetDiscardGuard(formState.isDirty);
   const submitForm = handleSubmit(({ value }) =>
     onSubmit(value).catch(error =>
       setError('value', { message: translateError(error) }),

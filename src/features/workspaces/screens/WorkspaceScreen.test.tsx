@@ -66,6 +66,32 @@ test('renaming shows the new name', async () => {
   expect(await screen.findByText('Marlow & Co')).toBeOnTheScreen();
 });
 
+describe('closing the invitation sheet', () => {
+  async function closeSheetWithAddress(address) {
+    await renderWorkspace();
+    await pressButton('Invite someone');
+    await enterText('Email', address);
+    await pressButton('Close');
+  }
+
+  test('asks nothing while the field is empty', async () => {
+    await closeSheetWithAddress('');
+    expect(screen.queryByLabelText('Email')).toBeNull();
+  });
+
+  test('keeps the address after Keep editing', async () => {
+    await closeSheetWithAddress('cy@example.com');
+    await answerDialog('Discard your changes?', 'Keep editing');
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('cy@example.com');
+  });
+
+  test('closes after Discard', async () => {
+    await closeSheetWithAddress('cy@example.com');
+    await answerDialog('Discard your changes?', 'Discard');
+    expect(screen.queryByLabelText('Email')).toBeNull();
+  });
+});
+
 test('an invited address joins the list', async () => {
   const { server } = await renderWorkspace({}, [owner]);
   server.on('POST /workspaces/:id/invitations', ({ body }) => {

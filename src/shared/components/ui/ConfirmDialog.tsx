@@ -31,6 +31,20 @@ export function useConfirm(): Confirm {
   return confirm;
 }
 
+/** Returns a function that asks whether to discard unsaved changes. */
+export function useConfirmDiscard(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  return () =>
+    confirm({
+      title: t('common.discardTitle'),
+      message: t('common.discardMessage'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+      isDestructive: true,
+    });
+}
+
 export function ConfirmProvider({
   children,
 }: {

@@ -4,10 +4,10 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, useState } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   ANIMATION_DURATION_MS,
@@ -17,13 +17,28 @@ import {
 } from '../../../theme';
 import { useBackButton } from '../../hooks/useBackButton';
 import { RowGroup } from './Card';
+import { useConfirmDiscard } from './ConfirmDialog';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 /** The state of the enclosing sheet; null outside one. */
 export const SheetStateContext = createContext<'opening' | 'open' | null>(null);
 
+const SetUnsavedChangesContext = createContext<
+  (hasUnsavedChanges: boolean) => void
+>(() => undefined);
+
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
+const OPEN_SNAP_INDEX = 0;
+
+/** Makes the enclosing sheet ask before the user closes it, while `hasUnsavedChanges`. */
+export function useSheetDiscardGuard(hasUnsavedChanges: boolean): void {
+  const setHasUnsavedChanges = useContext(SetUnsavedChangesContext);
+  useEffect(
+    () => setHasUnsavedChanges(hasUnsavedChanges),
+    [hasUnsavedChanges, setHasUnsavedChanges],
+  );
+}
 
 interface SheetProps {
   isOpen: boolean;
@@ -51,6 +66,8 @@ function OpenSheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   const [hasOpened, setHasOpened] = useState(false);
+  const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
+  const confirmDiscard = useConfirmDiscard();
 
   useEffect(() => {
     isMountedRef.current = true;
@@ -59,7 +76,27 @@ function OpenSheet({
       isMountedRef.current = false;
     };
   }, []);
-  useBackButton(true, onClose);
+  useBackButton(true, requestClose);
+
+  async function requestClose(): Promise<void> {
+    Keyboard.dismiss();
+    if (!hasUnsavedChanges || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+
+  function renderGuardedBackdrop(
+    props: BottomSheetBackdropProps,
+  ): ReactElement {
+    // With `pressBehavior="none"` the library would not call `onPress`.
+    return (
+      <Backdrop
+        {...props}
+        pressBehavior={OPEN_SNAP_INDEX}
+        onPress={requestClose}
+      />
+    );
+  }
 
   // The modal also reports the end of the exit animation that follows an unmount.
   function handleDismiss(): void {
@@ -78,7 +115,8 @@ function OpenSheet({
       topInset={insets.top + spacing.lg}
       animationConfigs={ANIMATION_CONFIG}
       keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
+      enablePanDownToClose={!hasUnsavedChanges}
+      backdropComponent={hasUnsavedChanges ? renderGuardedBackdrop : Backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
     >
@@ -105,11 +143,13 @@ function OpenSheet({
               icon="close"
               color="textSecondary"
               accessibilityLabel={t('common.close')}
-              onPress={onClose}
+              onPress={requestClose}
             />
           </View>
           <SheetStateContext.Provider value={hasOpened ? 'open' : 'opening'}>
-            {children}
+            <SetUnsavedChangesContext.Provider value={setHasUnsavedChanges}>
+              {children}
+            </SetUnsavedChangesContext.Provider>
           </SheetStateContext.Provider>
         </View>
       </BottomSheetScrollView>
@@ -123,12 +163,14 @@ export function SheetRows({ children }: { children: ReactNode }): ReactElement {
   return <RowGroup style={styles.rows}>{children}</RowGroup>;
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+function Backdrop(
+  props: ComponentProps<typeof BottomSheetBackdrop>,
+): ReactElement {
   return (
     <BottomSheetBackdrop
       {...props}
       accessible={false}
-      appearsOnIndex={0}
+      appearsOnIndex={OPEN_SNAP_INDEX}
       disappearsOnIndex={-1}
     />
   );
