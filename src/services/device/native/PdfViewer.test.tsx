@@ -1,5 +1,6 @@
 import '../../../../test/nativeLibraries';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { PdfViewer } from './PdfViewer';
 
 function renderViewer(props = {}) {
@@ -20,6 +21,16 @@ test.each([
   const onError = jest.fn();
   fireEvent(renderViewer({ onError }), 'error', new Error(message));
   expect(onError).toHaveBeenCalledWith(expected);
+});
+
+test('a percent sign in the name survives the decoding that the library does', () => {
+  const { source } = renderViewer({ uri: 'file:///50%25%20paid.pdf' }).props;
+
+  const decodedOnce = decodeURIComponent(source.uri);
+  const openedUri =
+    Platform.OS === 'ios' ? decodeURIComponent(decodedOnce) : decodedOnce;
+
+  expect(openedUri).toBe('file:///50% paid.pdf');
 });
 
 test('certificate checks stay on', () => {

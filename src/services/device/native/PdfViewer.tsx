@@ -1,4 +1,5 @@
 import React from 'react';
+import { Platform } from 'react-native';
 import Pdf from 'react-native-pdf';
 import type { PdfFailure, PdfViewerProps } from '../pdfViewer';
 
@@ -12,6 +13,11 @@ function classifyFailure(error: object): PdfFailure {
     : 'damaged';
 }
 
+/** On iOS the library decodes the URI twice, and crashes on a name such as `50% deposit.pdf`. */
+function escapePercentSigns(uri: string): string {
+  return Platform.OS === 'ios' ? uri.replace(/%25/g, '%2525') : uri;
+}
+
 export function PdfViewer({
   uri,
   onLoad,
@@ -20,7 +26,7 @@ export function PdfViewer({
 }: PdfViewerProps): React.JSX.Element {
   return (
     <Pdf
-      source={{ uri }}
+      source={{ uri: escapePercentSigns(uri) }}
       trustAllCerts={false}
       fitPolicy={FIT_WIDTH_POLICY}
       maxScale={MAX_ZOOM_SCALE}
