@@ -46,10 +46,9 @@ const INTERVAL_KEY_LENGTHS = {
   day: 'yyyy-MM-dd'.length,
 };
 
-/** Reads the sum as text, since it may exceed JavaScript's safe integers. */
-function buildSum(column: string): string {
-  return `CAST(COALESCE(SUM(${column}), 0) AS TEXT)`;
-}
+// The sums are read as text, since they may exceed JavaScript's safe integers.
+const TOTAL_SUM = 'CAST(COALESCE(SUM(total_hundredths), 0) AS TEXT)';
+const TAX_SUM = 'CAST(COALESCE(SUM(tax_hundredths), 0) AS TEXT)';
 
 function sumByCurrency(totals: CurrencyTotal[]): CurrencyTotal[] {
   const sums = new Map<string, CurrencyTotal>();
@@ -76,14 +75,11 @@ export async function sumInvoicesByInterval(
   interval: SumInterval,
 ): Promise<IntervalTotals> {
   const condition = buildFilterCondition(workspaceId, filter);
+  const keyLength = INTERVAL_KEY_LENGTHS[interval];
   const rows = await executor.execute<IntervalRow>(
-    `SELECT substr(effective_date, 1, ${
-      INTERVAL_KEY_LENGTHS[interval]
-    }) AS intervalKey,
+    `SELECT substr(effective_date, 1, ${keyLength}) AS intervalKey,
        currency, ${IS_SUMMED} AS isSummed, SUM(invoice_count) AS invoiceCount,
-       ${buildSum('total_hundredths')} AS total, ${buildSum(
-      'tax_hundredths',
-    )} AS tax
+       ${TOTAL_SUM} AS total, ${TAX_SUM} AS tax
      FROM (
        SELECT effective_date, currency, status, COUNT(*) AS invoice_count,
          SUM(total_hundredths) AS total_hundredths, SUM(tax_hundredths) AS tax_hundredths
@@ -139,11 +135,10 @@ export async function listTopVendors(
   const rows = await executor.execute<VendorTotal>(
     `SELECT vendorKey, vendorName, currency, total FROM (
        SELECT vendor_key AS vendorKey, vendor_name AS vendorName, MAX(effective_date), currency,
-         ${buildSum('total_hundredths')} AS total,
+         ${TOTAL_SUM} AS total,
          ROW_NUMBER() OVER (PARTITION BY currency ORDER BY SUM(total_hundredths) DESC) AS rank
-       FROM invoices WHERE ${
-         condition.sql
-       } AND ${IS_SUMMED} AND vendor_name IS NOT NULL
+       FROM invoices INDEXED BY invoice_amounts_by_vendor
+       WHERE ${condition.sql} AND ${IS_SUMMED} AND vendor_name IS NOT NULL
        GROUP BY currency, vendor_key
      ) WHERE rank <= ? ORDER BY rank`,
     [...condition.parameters, limit],
