@@ -22,6 +22,10 @@ export function createMemoryFileSystem() {
     files.set(uri, bytes);
   }
 
+  async function deletePath(uri: string) {
+    listFileUris(uri).forEach(fileUri => files.delete(fileUri));
+  }
+
   const fileSystem = {
     getUri: (directory, relativePath) => `file:///${directory}/${relativePath}`,
     exists: async uri => listFileUris(uri).length > 0,
@@ -32,8 +36,8 @@ export function createMemoryFileSystem() {
     writeText: (uri, text) => writeBytes(uri, new TextEncoder().encode(text)),
     copyFile: async (sourceUri, destinationUri) =>
       writeBytes(destinationUri, readFile(sourceUri)),
-    deletePath: async uri =>
-      listFileUris(uri).forEach(fileUri => files.delete(fileUri)),
+    deletePath,
+    deleteTemporaryFiles: () => deletePath('file:///cache'),
     downloadFile: jest.fn(async ({ destinationUri }) => {
       await writeBytes(destinationUri, new Uint8Array());
       return { status: 200, errorBody: null };

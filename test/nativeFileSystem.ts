@@ -8,10 +8,12 @@ const rootPath = `${tmpdir()}/tallyfold-test-${randomUUID()}`;
 
 export const CachesDirectoryPath = `${rootPath}/Caches`;
 export const DocumentDirectoryPath = `${rootPath}/Documents`;
+export const TemporaryDirectoryPath = `${rootPath}/tmp`;
 
 export function createDirectories() {
   fs.mkdirSync(CachesDirectoryPath, { recursive: true });
   fs.mkdirSync(DocumentDirectoryPath);
+  fs.mkdirSync(TemporaryDirectoryPath);
 }
 
 export function deleteDirectories() {

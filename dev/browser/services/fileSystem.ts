@@ -15,6 +15,7 @@ export const fileSystem: FileSystem = {
   writeBytes: (uri, bytes) => writeBlob(uri, new Blob([bytes.slice()])),
   writeText: (uri, text) => writeBlob(uri, new Blob([text])),
   deletePath,
+  deleteTemporaryFiles: () => deletePath(getFileUri('cache')),
 
   async readBytes(uri, maxByteCount) {
     const blob = await readBlob(uri);

@@ -39,6 +39,8 @@ export interface FileSystem {
   copyFile(sourceUri: string, destinationUri: string): Promise<void>;
   /** Deletes a file, or a directory with its contents. A missing one is not an error. */
   deletePath(uri: string): Promise<void>;
+  /** Empties `cache`, and deletes the copies that the pickers, camera and resizer made. */
+  deleteTemporaryFiles(): Promise<void>;
   /** Streams a response to a file. Rejects only on a network or storage failure. */
   downloadFile(request: DownloadRequest): Promise<DownloadResult>;
   /** Appends `file` to `form` as the multipart part `fieldName`. */

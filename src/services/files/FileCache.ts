@@ -86,8 +86,9 @@ export class FileCache {
     return this.fileSystem.deletePath(this.getUri(workspaceId));
   }
 
+  /** Also deletes the temporary copies of picked, photographed and compressed files. */
   deleteAllFiles(): Promise<void> {
-    return this.fileSystem.deletePath(this.getUri());
+    return this.fileSystem.deleteTemporaryFiles();
   }
 
   private getUri(...segments: string[]): string {

@@ -116,6 +116,17 @@ describe('session', () => {
     ).toBe(`Bearer ${token}`);
   });
 
+  test.each(['signOut', 'deleteAccount'] as const)(
+    '%s deletes the temporary copies of picked files',
+    async action => {
+      const { services, runtime } = await startWithFakeTimers();
+      const uri = services.fileSystem.getUri('cache', 'picked/document');
+      await services.fileSystem.writeText(uri, '%PDF-');
+      await runtime[action]();
+      expect(await services.fileSystem.exists(uri)).toBe(false);
+    },
+  );
+
   test('signing out works without a connection', async () => {
     const { server, runtime } = await startWithFakeTimers();
     server.failWith('POST /auth/sign-out', new ConnectionError());

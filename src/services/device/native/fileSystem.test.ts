@@ -4,6 +4,7 @@ import ReactNativeBlobUtil from 'react-native-blob-util';
 import {
   CachesDirectoryPath,
   DocumentDirectoryPath,
+  TemporaryDirectoryPath,
   createDirectories,
   deleteDirectories,
   readFile,
@@ -60,6 +61,20 @@ test('a copy replaces its destination', async () => {
 
 test('deleting a missing file succeeds', async () => {
   await expect(fileSystem.deletePath(uri)).resolves.toBeUndefined();
+});
+
+test('deleting temporary files empties the cache and the temporary directory', async () => {
+  await fileSystem.writeText(fileSystem.getUri('cache', 'scans/a.pdf'), '');
+  writeFileSync(`${TemporaryDirectoryPath}/photo.jpg`, '');
+  await fileSystem.deleteTemporaryFiles();
+  expect(readdirSync(CachesDirectoryPath)).toEqual([]);
+  expect(readdirSync(TemporaryDirectoryPath)).toEqual([]);
+});
+
+test('deleting temporary files keeps the documents', async () => {
+  await fileSystem.writeText(uri, '');
+  await fileSystem.deleteTemporaryFiles();
+  expect(await fileSystem.exists(uri)).toBe(true);
 });
 
 test('a POST response is saved to the destination', async () => {

@@ -1,11 +1,13 @@
 import {
   CachesDirectoryPath,
   DocumentDirectoryPath,
+  TemporaryDirectoryPath,
   copyFile,
   exists,
   mkdir,
   moveFile,
   read,
+  readDir,
   readFile,
   stat,
   unlink,
@@ -77,6 +79,15 @@ async function downloadFile(request: DownloadRequest): Promise<DownloadResult> {
   }
 }
 
+/** On Android the two paths name the same directory. */
+async function deleteTemporaryFiles(): Promise<void> {
+  for (const path of [CachesDirectoryPath, TemporaryDirectoryPath]) {
+    const entries = (await exists(path)) ? await readDir(path) : [];
+    // iOS keeps entries of its own here, some of which an app may not delete.
+    await Promise.allSettled(entries.map(entry => unlink(entry.path)));
+  }
+}
+
 export const fileSystem: FileSystem = {
   getUri: (directory, relativePath) =>
     convertPathToUri(`${DIRECTORY_PATHS[directory]}/${relativePath}`),
@@ -93,6 +104,7 @@ export const fileSystem: FileSystem = {
       await prepareDestination(destinationUri),
     ),
   deletePath: uri => deleteIfExists(convertUriToPath(uri)),
+  deleteTemporaryFiles,
   downloadFile,
   async appendToForm(form, fieldName, { uri, name, mimeType }) {
     form.append(fieldName, { uri, name, type: mimeType });
