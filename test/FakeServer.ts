@@ -153,6 +153,10 @@ export class FakeServer extends FakeHttp {
       this.listChanges(query.workspaceId, Number(query.since ?? 0)),
     );
     this.on('POST /invoices', request => this.acceptUpload(request));
+    this.on('POST /invoices/cancel-upload', ({ body }) => {
+      const id = this.invoiceIdsByKey.get(body.idempotencyKey);
+      changeInvoices(id ? [id] : [], { deletedAt: new Date().toISOString() });
+    });
     this.on('GET /invoices/:id', ({ path }) => this.getInvoice(path.id));
     this.on('GET /invoices/:id/file', createSignedUrl);
     this.on('GET /invoices/:id/pages/:pageIndex', createSignedUrl);

@@ -8,6 +8,14 @@ export function useUploadQueue(): UploadQueue {
   return useAccount().uploadQueue;
 }
 
+export function useCancelUpload(): (uploadId: string) => Promise<void> {
+  const { sync, uploadQueue } = useAccount();
+  return async uploadId => {
+    await uploadQueue.cancelUpload(uploadId);
+    await sync.syncAll();
+  };
+}
+
 /** Returns the user's uploads that satisfy `isIncluded`, oldest first. */
 export function useUploads(
   isIncluded: (upload: QueuedUpload) => boolean,

@@ -54,6 +54,11 @@ const MIGRATIONS: string[][] = [
       user_id TEXT NOT NULL,
       payload TEXT NOT NULL
     )`,
+    `CREATE TABLE upload_cancellations (
+      id TEXT PRIMARY KEY,
+      user_id TEXT NOT NULL,
+      workspace_id TEXT NOT NULL
+    )`,
   ],
 ];
 

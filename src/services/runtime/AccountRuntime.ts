@@ -5,7 +5,12 @@ import {
   type Workspace,
 } from '../api';
 import { AccountCache, SyncEngine, SyncScheduler } from '../sync';
-import { UploadQueue, UploadSender, UploadStore } from '../uploads';
+import {
+  UploadCancellations,
+  UploadQueue,
+  UploadSender,
+  UploadStore,
+} from '../uploads';
 import type { RuntimeServices } from './runtimeServices';
 
 const RENEWAL_RETRY_DELAY_MS = 5_000;
@@ -37,9 +42,15 @@ export class AccountRuntime {
     workspaces: Workspace[],
   ) {
     const cache = new AccountCache(services, workspaces);
+    const cancellations = new UploadCancellations(
+      services.database,
+      services.api,
+      user.id,
+    );
     const sync = new SyncEngine({
       ...services,
       cache,
+      sendCancellations: () => cancellations.sendCancellations(),
       onUsageSynced: usage => this.handleUsage(usage),
     });
     const uploadStore = new UploadStore(
@@ -57,6 +68,7 @@ export class AccountRuntime {
         uploadStore,
         onUploaded: invoice => sync.syncWorkspace(invoice.workspaceId),
       }),
+      cancellations,
     );
     this.scheduler = new SyncScheduler({
       apiUrl: services.config.apiUrl,

@@ -84,7 +84,7 @@ export class AppRuntime {
     const { account } = this.store.getState();
     await this.services.api.account.deleteAccount();
     await this.endSession({ hasSessionExpired: false });
-    await account?.uploadQueue.uploadStore.removeUploads(() => true);
+    await account?.uploadQueue.eraseQueue();
   }
 
   private async startAccount(

@@ -35,6 +35,7 @@ export class EventSocket {
     clearTimeout(this.reconnectTimer);
     this.isReady = false;
     if (this.socket) {
+      this.socket.onopen = null;
       this.socket.onmessage = null;
       this.socket.onclose = null;
       this.socket.close();

@@ -17,6 +17,7 @@ interface SyncEngineDependencies {
   database: Database;
   cache: AccountCache;
   preferences: PreferenceStore;
+  sendCancellations(): Promise<void>;
   onUsageSynced(usage: Usage): Promise<void>;
 }
 
@@ -50,9 +51,10 @@ export class SyncEngine {
   }
 
   private async pullAccount(): Promise<void> {
-    const { api, cache, preferences } = this.dependencies;
+    const { api, cache, preferences, sendCancellations } = this.dependencies;
     const workspaces = await api.workspaces.listWorkspaces();
     await cache.saveWorkspaces(workspaces);
+    await sendCancellations();
     await Promise.all([
       preferences.syncPreferences(api),
       api.invitations

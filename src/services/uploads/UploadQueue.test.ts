@@ -2,49 +2,18 @@ import {
   createUsage,
   createUser,
   createWorkspace,
+  USER_ID,
   WORKSPACE_ID,
 } from '../../../test/factories';
 import { ConnectionError, HttpError } from '../../../test/fakeHttp';
 import {
-  advanceTime,
-  signIn,
-  startRuntime,
-  startWithFakeTimers,
-} from '../../../test/testRuntime';
+  LONGER_THAN_ALL_BACKOFFS_MS,
+  neverRespond,
+  startQueue,
+} from '../../../test/testQueue';
+import { advanceTime, signIn, startRuntime } from '../../../test/testRuntime';
 import { findInvoice } from '../database';
 import { STALL_TIMEOUT_MS } from './UploadSender';
-
-const LONGER_THAN_ALL_BACKOFFS_MS = 60_000;
-const neverRespond = () => new Promise(() => undefined);
-
-async function startQueue(data?) {
-  const context = await startWithFakeTimers(data);
-  const { uploadQueue } = context.account;
-  const { fileSystem } = context.services;
-
-  async function enqueue(fileNames = ['a.pdf'], workspaceId = WORKSPACE_ID) {
-    const sources = fileNames.map(fileName => ({
-      uri: `file:///picked/${fileName}`,
-      fileName,
-      mimeType: 'application/pdf' as const,
-    }));
-    sources.forEach(({ uri }) => fileSystem.files.set(uri, new Uint8Array(1)));
-    const ids = await uploadQueue.enqueueFiles(workspaceId, sources);
-    // The system may delete a picked file at any time.
-    await fileSystem.deletePath('file:///picked');
-    await advanceTime();
-    return ids;
-  }
-
-  return {
-    ...context,
-    uploadQueue,
-    enqueue,
-    getUploads: () => uploadQueue.uploadStore.getUploads(),
-    getArrivedNames: () =>
-      context.server.getInvoices().map(invoice => invoice.fileName),
-  };
-}
 
 test('files are sent in order, with their ids as idempotency keys', async () => {
   const { server, enqueue } = await startQueue();
@@ -302,20 +271,22 @@ describe('accounts', () => {
   });
 });
 
-test('cancelling a running upload deletes its file and starts the next one', async () => {
-  const { server, services, uploadQueue, enqueue } = await startQueue();
-  server.on('POST /invoices', neverRespond);
-  const [firstId, secondId] = await enqueue(['a.pdf', 'b.pdf']);
-  await uploadQueue.removeUpload(firstId);
-  await advanceTime();
-  expect(uploadQueue.sender.progressStore.getState().uploadId).toBe(secondId);
-  expect(services.fileSystem.files.size).toBe(1);
-});
-
 test('the next launch deletes the copies of uploaded files', async () => {
   const { environment, services, runtime, enqueue } = await startQueue();
   await enqueue();
   runtime.stop();
   await startRuntime(environment);
   expect(services.fileSystem.files.size).toBe(0);
+});
+
+test('the next launch deletes a copy whose row was never written', async () => {
+  const { environment, services, runtime } = await startQueue();
+  const uri = services.fileSystem.getUri(
+    'documents',
+    `uploads/${USER_ID}/interrupted.pdf`,
+  );
+  await services.fileSystem.writeText(uri, '%PDF-');
+  runtime.stop();
+  await startRuntime(environment);
+  expect(await services.fileSystem.exists(uri)).toBe(false);
 });

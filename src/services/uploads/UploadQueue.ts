@@ -1,4 +1,5 @@
 import type { QueuedUpload, UploadSource } from './queuedUpload';
+import type { UploadCancellations } from './UploadCancellations';
 import { getBackoffMs } from './uploadFailure';
 import type { UploadSender } from './UploadSender';
 import type { UploadStore } from './UploadStore';
@@ -15,6 +16,7 @@ export class UploadQueue {
   constructor(
     readonly uploadStore: UploadStore,
     readonly sender: UploadSender,
+    private readonly cancellations: UploadCancellations,
   ) {}
 
   resume(): void {
@@ -53,12 +55,26 @@ export class UploadQueue {
     return this.requeueUpload(id, { workspaceId, mayHaveArrived: false });
   }
 
-  /** Also cancels the upload if it is being sent. */
-  async removeUpload(id: string): Promise<void> {
+  /** Ends the upload. If its file has already arrived, the next full sync deletes the invoice. */
+  async cancelUpload(id: string): Promise<void> {
+    const upload = this.uploadStore.findUpload(id);
     if (this.sender.progressStore.getState().uploadId === id) {
       this.sender.interruptAttempt();
     }
-    await this.uploadStore.removeUploads(upload => upload.id === id);
+    await Promise.all([
+      upload?.mayHaveArrived && this.cancellations.addCancellation(upload),
+      this.removeUpload(id),
+    ]);
+  }
+
+  /** Deletes the queued copy of a stopped upload, and never an invoice. */
+  removeUpload(id: string): Promise<void> {
+    return this.uploadStore.removeUploads(upload => upload.id === id);
+  }
+
+  async eraseQueue(): Promise<void> {
+    await this.uploadStore.removeAllUploads();
+    await this.cancellations.removeAllCancellations();
   }
 
   /** A completed upload stays until this call, since the processing screen shows its file. */
@@ -143,9 +159,7 @@ export class UploadQueue {
     id,
     attemptCount: previousAttemptCount,
   }: QueuedUpload): void {
-    const upload = this.uploadStore
-      .getUploads()
-      .find(candidate => candidate.id === id);
+    const upload = this.uploadStore.findUpload(id);
     if (
       this.isPaused ||
       upload?.state !== 'waiting' ||

@@ -40,10 +40,14 @@ export class UploadStore {
     return this.store.getState().uploads;
   }
 
+  findUpload(id: string): QueuedUpload | undefined {
+    return this.getUploads().find(upload => upload.id === id);
+  }
+
   getFileUri({ id, mimeType }: QueuedUpload): string {
     return this.fileSystem.getUri(
       'documents',
-      `uploads/${id}.${FILE_EXTENSIONS[mimeType]}`,
+      `${this.getDirectoryPath()}/${id}.${FILE_EXTENSIONS[mimeType]}`,
     );
   }
 
@@ -53,6 +57,10 @@ export class UploadStore {
       [this.userId],
     );
     this.store.setState({ uploads: rows.map(row => JSON.parse(row.payload)) });
+    if (rows.length === 0) {
+      // A kill during `addUploads` leaves files that have no row.
+      await this.deleteDirectory();
+    }
   }
 
   /** Adds all of `sources` or, after a storage failure, none. */
@@ -90,7 +98,7 @@ export class UploadStore {
       upload.id === id ? { ...upload, ...changes } : upload,
     );
     this.store.setState({ uploads });
-    const changedUpload = uploads.find(upload => upload.id === id);
+    const changedUpload = this.findUpload(id);
     if (changedUpload) {
       await this.database.execute(
         'UPDATE upload_queue SET payload = ? WHERE id = ?',
@@ -113,6 +121,21 @@ export class UploadStore {
         upload.id,
       ]);
     }
+  }
+
+  async removeAllUploads(): Promise<void> {
+    await this.removeUploads(() => true);
+    await this.deleteDirectory();
+  }
+
+  private getDirectoryPath(): string {
+    return `uploads/${this.userId}`;
+  }
+
+  private deleteDirectory(): Promise<void> {
+    return this.fileSystem.deletePath(
+      this.fileSystem.getUri('documents', this.getDirectoryPath()),
+    );
   }
 
   private insertRows(uploads: QueuedUpload[]): Promise<void> {

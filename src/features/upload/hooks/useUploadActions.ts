@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '../../../services/api';
 import {
+  useCancelUpload,
   useCurrentWorkspace,
   useDeleteInvoices,
   useRetryInvoice,
@@ -90,6 +91,7 @@ export function useUploadActions(trackedUpload: TrackedUpload): UploadAction[] {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const uploadQueue = useUploadQueue();
+  const cancelUpload = useCancelUpload();
   const workspace = useCurrentWorkspace();
   const { openUpgradeSheet } = useUpgradeSheet();
   const { id, fileName, invoiceId } = trackedUpload.upload;
@@ -127,7 +129,7 @@ export function useUploadActions(trackedUpload: TrackedUpload): UploadAction[] {
             {
               label: t('upload.actions.cancelUpload'),
               variant: 'secondary',
-              onPress: removeUpload,
+              onPress: () => cancelUpload(id),
             },
             leave,
           ];

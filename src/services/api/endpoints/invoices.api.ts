@@ -28,6 +28,13 @@ export class InvoicesApi {
     });
   }
 
+  /** Deletes the invoice that the upload created, if there is one. */
+  cancelUpload(
+    body: RequestBody<'post', '/invoices/cancel-upload'>,
+  ): Promise<void> {
+    return this.client.sendRequest('post', '/invoices/cancel-upload', { body });
+  }
+
   retryInvoice(id: string): Promise<Invoice> {
     return this.client.sendRequest('post', '/invoices/{id}/retry', {
       path: { id },
