@@ -36,7 +36,6 @@ test('the month view keeps euros and dollars in separate totals', async ({
   await account.uploadInvoice(await createMarchInvoice('USD', '64.00'));
   await signIn(page, account.email);
   await page.getByRole('radio', { name: 'Month' }).click();
-  await getButton(page, 'Show latest spending').click();
 
   await expect(page.getByText('Spent in March 2024')).toBeVisible();
   await expect(
@@ -53,7 +52,6 @@ test("a bar opens the list with only its month's invoices", async ({
     await createInvoicePdf({ invoiceDate: '2024-04-15' }),
   );
   await signIn(page, account.email);
-  await getButton(page, 'Show latest spending').click();
   await getButton(page, /^March 2024,/).click();
 
   await expect(getButton(page, /^Harbor Print Ltd/)).toHaveText([/Mar 14/]);

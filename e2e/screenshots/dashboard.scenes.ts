@@ -31,6 +31,7 @@ test('dashboard of a new account', async ({ page, account }) => {
   const { id, version } = await account.uploadInvoice(
     await createInvoicePdf({ invoiceDate: '2024-03-14' }),
   );
+  await getButton(page, 'Next year').click();
   await expect(getButton(page, 'Show latest spending')).toBeVisible();
   await captureScreen(page, 'dashboard-empty-period');
 

@@ -7,5 +7,5 @@ export {
   NETWORK_ERROR_CODE,
 } from './errors';
 export type * from './types';
-export { getRemainingParseCount } from './usage';
+export { getRemainingParseCount, getUsedParseCount } from './usage';
 export { FIELD_NAMES, isFieldDoubtful } from './invoiceFields';

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
-import { getRemainingParseCount } from '../../../services/api';
+import {
+  getRemainingParseCount,
+  getUsedParseCount,
+} from '../../../services/api';
 import type { Usage } from '../../../services/api';
 import { useCurrentWorkspace, useUsage } from '../../../services/data';
 import { useDeviceServices } from '../../../services/device';
@@ -64,7 +67,7 @@ export function PlanCard(): ReactElement {
 
 function UsageMeter({ usage }: { usage: Usage }): ReactElement {
   const { t } = useTranslation();
-  const usedCount = usage.parsesUsed + usage.parsesQueued;
+  const usedCount = getUsedParseCount(usage);
   const label = t('billing.usage', { usedCount, limit: usage.parseLimit });
   return (
     <>

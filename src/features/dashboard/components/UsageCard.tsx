@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getRemainingParseCount } from '../../../services/api';
+import {
+  getRemainingParseCount,
+  getUsedParseCount,
+} from '../../../services/api';
 import { useUsage } from '../../../services/data';
 import { Button, ProgressBar, Text } from '../../../shared/components/ui';
 import { createStyles, radii, sizes, spacing } from '../../../theme';
@@ -16,8 +19,9 @@ export function UsageCard(): ReactElement | null {
   if (!usage) {
     return null;
   }
+  const usedCount = getUsedParseCount(usage);
   const label = t('dashboard.parsesUsed', {
-    used: usage.parsesUsed,
+    used: usedCount,
     limit: usage.parseLimit,
   });
   return (
@@ -26,7 +30,7 @@ export function UsageCard(): ReactElement | null {
         {label}
       </Text>
       <ProgressBar
-        fraction={usage.parsesUsed / usage.parseLimit}
+        fraction={usedCount / usage.parseLimit}
         tone={getRemainingParseCount(usage) === 0 ? 'warning' : 'accent'}
         accessibilityLabel={label}
         style={styles.bar}

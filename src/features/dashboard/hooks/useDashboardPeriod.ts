@@ -1,5 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { addYears } from 'date-fns/addYears';
+import { min } from 'date-fns/min';
 import { useState } from 'react';
 
 import {
@@ -23,14 +24,22 @@ export interface DashboardPeriod {
   showDate(date: string): void;
 }
 
+/** The latest invoice's date, so that the dashboard does not open empty, but no later than today. */
+function getDefaultDate(invoiceDates: DateRange | null): Date {
+  const today = new Date();
+  return invoiceDates
+    ? min([today, parseCalendarDate(invoiceDates.to)])
+    : today;
+}
+
 /** The user can page through the periods that `invoiceDates` and today span. */
 export function useDashboardPeriod(
   invoiceDates: DateRange | null,
 ): DashboardPeriod {
   const [unit, setUnit] = useState<DashboardUnit>('year');
-  // Null follows today, also when the app stays open into a new month.
+  // Null follows the default date, also when new invoices arrive.
   const [selectedDate, setSelectedDate] = useState<Date | null>(null);
-  const date = selectedDate ?? new Date();
+  const date = selectedDate ?? getDefaultDate(invoiceDates);
   const range = getPeriodRange(unit, date);
   const boundaryDates = [
     toCalendarDate(new Date()),

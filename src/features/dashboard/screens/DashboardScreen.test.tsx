@@ -108,19 +108,40 @@ test('the month view has a bar for every day', async () => {
   await renderDashboard({
     invoices: [createInvoice({ invoiceDate: '2024-02-10' })],
   });
-  await pressButton('Show latest spending');
-  fireEvent.press(screen.getByRole('radio', { name: 'Month' }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Month' }));
   await screen.findByRole('button', { name: 'February 10, 2024, €120.00' });
   expect(
     screen.getAllByRole('button', { name: /^February \d+, 2024/ }),
   ).toHaveLength(29);
 });
 
+test('without an invoice this year, the latest year with one opens', async () => {
+  await renderDashboard({
+    invoices: [createInvoice({ invoiceDate: '2024-02-10' })],
+  });
+  expect(await screen.findByText('Spent in 2024')).toBeOnTheScreen();
+});
+
+test('an empty period leads back to the latest spending', async () => {
+  await renderDashboard({
+    invoices: [createInvoice({ invoiceDate: '2024-02-10' })],
+  });
+  await pressButton('Next year');
+  await pressButton('Show latest spending');
+  expect(await screen.findByText('Spent in 2024')).toBeOnTheScreen();
+});
+
+test('a queued parse counts as used', async () => {
+  await renderDashboard({
+    usage: createUsage({ parsesUsed: 7, parsesQueued: 2 }),
+  });
+  expect(await screen.findByText('9 of 10 parses used')).toBeOnTheScreen();
+});
+
 test('paging stops at the earliest invoice', async () => {
   await renderDashboard({
     invoices: [createInvoice({ invoiceDate: `${YEAR - 1}-06-01` })],
   });
-  await pressButton('Previous year');
   await screen.findByText(`Spent in ${YEAR - 1}`);
   expect(screen.getByRole('button', { name: 'Previous year' })).toBeDisabled();
 });
