@@ -132,13 +132,7 @@ test('a quarter goes from a pile of files to the accountant', async ({
   account,
 }) => {
   test.slow();
-  await account.sendRequest('POST', '/billing/receipt', {
-    data: {
-      workspaceId: account.workspaceId,
-      store: 'app_store',
-      receipt: `dev-receipt:${account.workspaceId}`,
-    },
-  });
+  await account.buyPaidPlan();
   await signIn(page, account.email);
 
   await test.step('upload 12 mixed files', async () => {

@@ -73,6 +73,23 @@ test('after a kill between the arrival of a file and its response, each file arr
   await expectEachArrivedOnce(await killAndRelaunch(page), account, files);
 });
 
+test('cancelling after a lost response leaves no invoice on the server', async ({
+  page,
+  context,
+  account,
+}) => {
+  await withholdUploadResponses(page);
+  await uploadFiles(page, [await createInvoicePdf()]);
+  await expect.poll(account.listInvoices).toHaveLength(1);
+
+  await context.setOffline(true);
+  await page.getByText('Waiting for a connection').waitFor();
+  await getButton(page, 'Cancel upload').click();
+  await context.setOffline(false);
+
+  await expect.poll(account.listInvoices).toHaveLength(0);
+});
+
 test('on a flapping network, each file arrives once', async ({
   page,
   context,
@@ -102,13 +119,7 @@ test('after the session ends with a full queue, each file arrives once', async (
   account,
 }) => {
   test.slow();
-  await account.sendRequest('POST', '/billing/receipt', {
-    data: {
-      workspaceId: account.workspaceId,
-      store: 'app_store',
-      receipt: `dev-receipt-${account.workspaceId}`,
-    },
-  });
+  await account.buyPaidPlan();
   const files = await createInvoicePdfs(30);
   await context.setOffline(true);
   await uploadFiles(page, files);

@@ -76,6 +76,15 @@ export async function createAccount(
   const getUsage = () =>
     sendRequest('GET', '/usage', { params: { workspaceId } });
 
+  const buyPaidPlan = () =>
+    sendRequest('POST', '/billing/receipt', {
+      data: {
+        workspaceId,
+        store: 'app_store',
+        receipt: `dev-receipt:${workspaceId}`,
+      },
+    });
+
   return {
     email,
     workspaceId,
@@ -83,5 +92,6 @@ export async function createAccount(
     uploadInvoice,
     listInvoices,
     getUsage,
+    buyPaidPlan,
   };
 }
