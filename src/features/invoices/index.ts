@@ -2,6 +2,7 @@ export { ConnectionNotice } from './components/ConnectionNotice';
 export { InvoiceRow } from './components/list/InvoiceRow';
 export { PagePreview } from './components/original/PagePreview';
 export { useDeleteWithUndo } from './hooks/useInvoiceDeletion';
+export { useInvoiceWorkspace } from './hooks/useInvoiceWorkspace';
 export {
   getReviewRouteName,
   useReviewNavigation,

@@ -52,22 +52,6 @@ export function usePageImage(
   );
 }
 
-export function useLoadOriginalFile(): (
-  invoice: InvoiceFileSource,
-) => Promise<string> {
-  const { fileCache } = useRuntimeServices();
-  return invoice => fileCache.loadOriginal(invoice);
-}
-
-export function useExportFiles(): Pick<
-  FileCache,
-  'downloadCsv' | 'downloadZip'
-> {
-  const { fileCache } = useRuntimeServices();
-  return {
-    downloadCsv: (request, fileName) =>
-      fileCache.downloadCsv(request, fileName),
-    downloadZip: (request, fileName) =>
-      fileCache.downloadZip(request, fileName),
-  };
+export function useFileCache(): FileCache {
+  return useRuntimeServices().fileCache;
 }

@@ -47,15 +47,25 @@ export class FileCache {
     );
   }
 
+  /** The file lies in the invoice's directory, so that it is deleted with the invoice. */
+  async writeInvoiceCsv(
+    { id, workspaceId, fileName }: InvoiceFileSource,
+    text: string,
+  ): Promise<string> {
+    const uri = this.getUri(
+      workspaceId,
+      id,
+      createSafeFileName(fileName, 'csv'),
+    );
+    await this.fileSystem.writeText(uri, text);
+    return uri;
+  }
+
   async downloadCsv(
     request: CsvExportRequest,
     fileName: string,
   ): Promise<string> {
-    const uri = this.getUri(
-      request.workspaceId,
-      'exports',
-      createSafeFileName(fileName, 'csv'),
-    );
+    const uri = this.getExportUri(request.workspaceId, fileName, 'csv');
     await this.api.files.downloadCsvExport(request, uri);
     return uri;
   }
@@ -64,11 +74,7 @@ export class FileCache {
     request: ZipExportRequest,
     fileName: string,
   ): Promise<string> {
-    const uri = this.getUri(
-      request.workspaceId,
-      'exports',
-      createSafeFileName(fileName, 'zip'),
-    );
+    const uri = this.getExportUri(request.workspaceId, fileName, 'zip');
     await this.api.files.downloadZipExport(request, uri);
     return uri;
   }
@@ -89,6 +95,18 @@ export class FileCache {
   /** Also deletes the temporary copies of picked, photographed and compressed files. */
   deleteAllFiles(): Promise<void> {
     return this.fileSystem.deleteTemporaryFiles();
+  }
+
+  private getExportUri(
+    workspaceId: string,
+    fileName: string,
+    extension: string,
+  ): string {
+    return this.getUri(
+      workspaceId,
+      'exports',
+      createSafeFileName(fileName, extension),
+    );
   }
 
   private getUri(...segments: string[]): string {

@@ -205,6 +205,16 @@ describe('file cache', () => {
     );
   });
 
+  test('a shared CSV is deleted with its invoice', async () => {
+    const invoice = createInvoice();
+    const { services, runtime, account } = await startWithFakeTimers({
+      invoices: [invoice],
+    });
+    await runtime.services.fileCache.writeInvoiceCsv(invoice, 'Vendor');
+    await account.cache.removeInvoices(WORKSPACE_ID, [invoice.id]);
+    expect(services.fileSystem.files.size).toBe(0);
+  });
+
   test("a refused export rejects with the server's code", async () => {
     const { services, runtime } = await startWithFakeTimers();
     services.fileSystem.downloadFile.mockResolvedValue({

@@ -13,6 +13,7 @@ import {
 } from '../../../shared/components/ui';
 import { useLastPresentValue } from '../../../shared/hooks';
 import { radii } from '../../../theme';
+import { useInvoiceWorkspace } from '../hooks/useInvoiceWorkspace';
 
 interface InvoiceLoaderProps {
   invoiceId: string;
@@ -34,6 +35,7 @@ export function InvoiceLoader({
   // A deletion from this screen leaves it when it ends, and must not show "gone" first.
   const isMutating = useIsMutating() > 0;
   const invoice = keepsDeletedInvoice || isMutating ? lastInvoice : data;
+  useInvoiceWorkspace(invoice);
   if (invoice) {
     return children(invoice);
   }

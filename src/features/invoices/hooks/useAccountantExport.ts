@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import {
   useCurrentWorkspace,
-  useExportFiles,
+  useFileCache,
   useInvoiceSelection,
 } from '../../../services/data';
 import type { InvoiceFilter } from '../../../services/data';
@@ -28,7 +28,7 @@ export function useAccountantExport(
   const { t } = useTranslation();
   const workspace = useCurrentWorkspace();
   const { share } = useDeviceServices();
-  const { downloadZip } = useExportFiles();
+  const fileCache = useFileCache();
   const uploadCount = useWorkspaceUploads().length;
   const selection = useInvoiceSelection(filter);
   const {
@@ -47,7 +47,7 @@ export function useAccountantExport(
         filter.period?.to,
         workspace.name,
       ];
-      const uri = await downloadZip(
+      const uri = await fileCache.downloadZip(
         {
           workspaceId: workspace.id,
           invoiceIds,

@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { UseMutationResult } from '@tanstack/react-query';
 import type { Invoice } from '../../../services/api';
-import { useLoadOriginalFile } from '../../../services/data';
+import { useFileCache } from '../../../services/data';
 import { useDeviceServices } from '../../../services/device';
-import { createSafeFileName } from '../../../services/files';
 import { getDecimalSeparator } from '../../../shared/utils';
 import { buildInvoiceCsv } from '../utils/invoiceCsv';
 import { buildInvoiceText } from '../utils/invoiceText';
@@ -14,26 +13,17 @@ export function useInvoiceSharing(
   invoice: Invoice,
   onShared: () => void,
 ): UseMutationResult<void, Error, ShareFormat> {
-  const { fileSystem, share } = useDeviceServices();
-  const loadOriginalFile = useLoadOriginalFile();
+  const { share } = useDeviceServices();
+  const fileCache = useFileCache();
 
   const shareByFormat: Record<ShareFormat, () => Promise<void>> = {
     original: async () => {
-      const uri = await loadOriginalFile(invoice);
+      const uri = await fileCache.loadOriginal(invoice);
       await share.shareFile({ uri, mimeType: invoice.mimeType });
     },
     csv: async () => {
-      const uri = fileSystem.getUri(
-        'cache',
-        `workspaces/${invoice.workspaceId}/exports/${createSafeFileName(
-          invoice.fileName,
-          'csv',
-        )}`,
-      );
-      await fileSystem.writeText(
-        uri,
-        buildInvoiceCsv(invoice, getDecimalSeparator()),
-      );
+      const csv = buildInvoiceCsv(invoice, getDecimalSeparator());
+      const uri = await fileCache.writeInvoiceCsv(invoice, csv);
       await share.shareFile({ uri, mimeType: 'text/csv' });
     },
     text: () => share.shareText(buildInvoiceText(invoice)),

@@ -7,7 +7,11 @@ import { useInvoice, useKeepDuplicate } from '../../../services/data';
 import { useToast } from '../../../shared/components/ui';
 import { useErrorToast, useLastPresentValue } from '../../../shared/hooks';
 import type { RootNavigation } from '../../../shared/navigation';
-import { useDeleteWithUndo, useReviewNavigation } from '../../invoices';
+import {
+  useDeleteWithUndo,
+  useInvoiceWorkspace,
+  useReviewNavigation,
+} from '../../invoices';
 
 export interface InvoicePair {
   earlier: Invoice;
@@ -41,6 +45,7 @@ export function useDuplicateReview(
   const newer = useInvoice(invoiceId);
   const earlier = useInvoice(newer.data?.duplicateOfId ?? null);
 
+  useInvoiceWorkspace(newer.data);
   const pair = useMemo(
     () =>
       newer.data && earlier.data

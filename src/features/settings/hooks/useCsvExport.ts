@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useCurrentWorkspace, useExportFiles } from '../../../services/data';
+import { useCurrentWorkspace, useFileCache } from '../../../services/data';
 import { useDeviceServices } from '../../../services/device';
 import { getDecimalSeparator, toCalendarDate } from '../../../shared/utils';
 
@@ -13,7 +13,7 @@ export type CsvRowKind = (typeof CSV_ROW_KINDS)[number];
 export function useCsvExport(): UseMutationResult<void, Error, CsvRowKind> {
   const { t } = useTranslation();
   const { share } = useDeviceServices();
-  const { downloadCsv } = useExportFiles();
+  const fileCache = useFileCache();
   const workspace = useCurrentWorkspace();
   return useMutation({
     async mutationFn(rows) {
@@ -21,7 +21,7 @@ export function useCsvExport(): UseMutationResult<void, Error, CsvRowKind> {
         workspaceName: workspace.name,
         date: toCalendarDate(new Date()),
       });
-      const uri = await downloadCsv(
+      const uri = await fileCache.downloadCsv(
         {
           workspaceId: workspace.id,
           rows,

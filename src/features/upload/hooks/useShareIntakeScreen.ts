@@ -21,18 +21,20 @@ export function useShareIntakeScreen(): ShareIntakeModel {
   const receivedFiles = useRef<LocalFile[]>([]);
 
   const { addFiles } = draft;
+  const { isSubmitting } = submission;
   useSharedFiles(
     useCallback(
       files => {
         const newFiles = files.filter(
           file => !receivedFiles.current.some(({ uri }) => uri === file.uri),
         );
-        if (newFiles.length > 0) {
+        // A file that arrives during the submission is not part of it, and stays in the inbox.
+        if (newFiles.length > 0 && !isSubmitting) {
           receivedFiles.current.push(...newFiles);
           addFiles(newFiles);
         }
       },
-      [addFiles],
+      [addFiles, isSubmitting],
     ),
   );
 
