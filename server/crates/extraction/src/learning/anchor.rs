@@ -7,6 +7,7 @@ use crate::Location;
 
 /// In fractions of the page.
 const MAX_POSITION_OFFSET: f32 = 0.02;
+const MIN_MISREAD_LABEL_LENGTH: usize = 8;
 
 #[derive(Debug, Clone, PartialEq, Serialize, Deserialize)]
 #[serde(rename_all = "snake_case")]
@@ -66,12 +67,23 @@ impl Anchor {
 
 fn list_distinct_values<'a>(values: &[&'a PrintedValue], label: &str) -> Vec<&'a PrintedValue> {
     let mut distinct: Vec<&PrintedValue> = Vec::new();
-    for printed in values.iter().filter(|printed| printed.label == label) {
+    for printed in values
+        .iter()
+        .filter(|printed| is_same_label(&printed.label, label))
+    {
         if distinct.iter().all(|other| other.value != printed.value) {
             distinct.push(printed);
         }
     }
     distinct
+}
+
+/// Allows for one misread letter in a long label.
+fn is_same_label(first: &str, second: &str) -> bool {
+    first == second
+        || (first.len() >= MIN_MISREAD_LABEL_LENGTH
+            && first.len().abs_diff(second.len()) <= 1
+            && strsim::levenshtein(first, second) == 1)
 }
 
 /// Values of different widths share their left or their right edge.

@@ -6,17 +6,25 @@ use super::{LEARNED_CONFIDENCE, replace_value};
 use crate::candidates::build_name_key;
 use crate::{CONFIDENCE_THRESHOLD, ExtractedInvoice};
 
-const MAX_EXTRACTED_KEY_COUNT: usize = 12;
+const MAX_READING_COUNT: usize = 12;
 /// Normalized Levenshtein similarity, which allows for misread letters.
 const MIN_KEY_SIMILARITY: f64 = 0.8;
 const MIN_CONTAINED_KEY_LENGTH: usize = 4;
 
+/// Two vendors can share an identifier, such as a marketplace's tax id, so each name that the
+/// parser reads has its own correction.
 #[derive(Debug, Clone, Default, PartialEq, Serialize, Deserialize)]
 #[serde(default, rename_all = "camelCase")]
 pub struct NameRule {
-    name: Option<String>,
-    /// The keys of the names that the parser read on this vendor's invoices, the latest first.
-    extracted_keys: Vec<String>,
+    /// The latest first.
+    readings: Vec<Reading>,
+}
+
+#[derive(Debug, Clone, Default, PartialEq, Serialize, Deserialize)]
+#[serde(default, rename_all = "camelCase")]
+struct Reading {
+    extracted_key: String,
+    name: String,
     /// Whether the parser chose another name although the page prints `name`. That other name can
     /// be the buyer's, which every vendor prints.
     was_overlooked: bool,
@@ -27,34 +35,55 @@ impl NameRule {
         let Some(name) = corrected.filter(|name| !name.trim().is_empty()) else {
             return;
         };
+        // A new name replaces the former one for every reading of it.
+        if let Some(former_name) = self.find_name(extracted).map(str::to_owned) {
+            let renamed = self
+                .readings
+                .iter_mut()
+                .filter(|reading| reading.name == former_name);
+            renamed.for_each(|reading| reading.name = name.to_owned());
+        }
         let extracted_key = build_extracted_key(extracted);
-        self.name = Some(name.to_owned());
-        self.was_overlooked =
+        let was_overlooked =
             is_printed(extracted, name) && !is_same_key(&extracted_key, &build_name_key(name));
-        self.extracted_keys.retain(|key| *key != extracted_key);
-        self.extracted_keys.insert(0, extracted_key);
-        self.extracted_keys.truncate(MAX_EXTRACTED_KEY_COUNT);
+        self.readings
+            .retain(|reading| reading.extracted_key != extracted_key);
+        self.readings.insert(
+            0,
+            Reading {
+                extracted_key,
+                name: name.to_owned(),
+                was_overlooked,
+            },
+        );
+        self.readings.truncate(MAX_READING_COUNT);
     }
 
-    /// Two vendors can share an identifier, such as a marketplace's tax id, so the page must also
-    /// support the name.
     pub fn apply(&self, invoice: &mut ExtractedInvoice) {
-        let Some(name) = &self.name else { return };
-        let extracted_key = build_extracted_key(invoice);
-        let is_printed = is_printed(invoice, name);
-        let is_known_reading = self
-            .extracted_keys
-            .iter()
-            .any(|key| is_same_key(key, &extracted_key));
-        let is_in_doubt = invoice.vendor_name.confidence < CONFIDENCE_THRESHOLD;
-        if is_same_key(&extracted_key, &build_name_key(name))
-            || (is_known_reading && (is_printed || !self.was_overlooked))
-            || (is_in_doubt && is_printed)
-        {
+        if let Some(name) = self.find_name(invoice) {
             let field = &mut invoice.vendor_name;
-            replace_value(field, Some(name.clone()));
+            replace_value(field, Some(name.to_owned()));
             field.confidence = field.confidence.max(LEARNED_CONFIDENCE);
         }
+    }
+
+    /// Returns the learned name that the page supports.
+    fn find_name(&self, invoice: &ExtractedInvoice) -> Option<&str> {
+        let key = build_extracted_key(invoice);
+        let is_same_reading = |reading: &&Reading| {
+            is_same_key(&key, &build_name_key(&reading.name))
+                || (is_same_key(&key, &reading.extracted_key)
+                    && (!reading.was_overlooked || is_printed(invoice, &reading.name)))
+        };
+        let is_in_doubt = invoice.vendor_name.confidence < CONFIDENCE_THRESHOLD;
+        let is_overlooked = |reading: &&Reading| {
+            (is_in_doubt || reading.was_overlooked) && is_printed(invoice, &reading.name)
+        };
+        let readings = || self.readings.iter();
+        let reading = readings()
+            .find(is_same_reading)
+            .or_else(|| readings().find(is_overlooked))?;
+        Some(&reading.name)
     }
 }
 

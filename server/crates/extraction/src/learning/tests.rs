@@ -122,6 +122,21 @@ fn another_vendor_keeps_its_name() {
 }
 
 #[test]
+fn two_vendors_with_one_profile_keep_their_own_names() {
+    let mut profile =
+        learn_profile(|correction| correction.vendor_name = Some("My gardener".into()));
+    let other = extract(&FIRST.replace("Fern Studio", "Quartz Metals"));
+    profile.learn(&other, &Correction::from(&other));
+    assert_eq!(
+        apply_profile(&profile, &write_next_invoice())
+            .vendor_name
+            .value
+            .unwrap(),
+        "My gardener"
+    );
+}
+
+#[test]
 fn a_corrected_date_order_is_reused() {
     let invoice = apply_profile(&learn_day_first_order(), &write_next_invoice());
     assert_eq!(invoice.invoice_date.value, "2026-07-06".parse().ok());

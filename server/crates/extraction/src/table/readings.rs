@@ -14,10 +14,10 @@ const MAX_COST: f32 = 9.0;
 /// The cost of reading a discount that is printed without a sign as negative.
 const NEGATION_COST: f32 = 1.0;
 /// No sum can refute an item of zero, so it needs more evidence.
-const ZERO_COST: f32 = 1.5;
+const ZERO_COST: f32 = 1.0;
 /// Every copy of the total sums to the total, so arithmetic cannot promote a less probable figure
 /// to the only item.
-const MIN_ONLY_ITEM_PROBABILITY: f32 = 0.1;
+const MIN_ONLY_ITEM_PROBABILITY: f32 = 0.03;
 const MIN_SUM_ROW_PROBABILITY: f32 = 0.5;
 const MAX_PROBABILITY: f32 = 0.99999;
 

@@ -26,7 +26,7 @@ const CODE: Cell = ("{code}", 0.0, 0.42, LEFT);
 const PRODUCT: Cell = ("{quantity} {times} {price}", 0.08, 0.75, LEFT);
 
 /// The lines of an item with quantity 1, and those of any other item where they differ.
-const SHAPES: [(&[Line], Option<&[Line]>); 23] = [
+const SHAPES: [(&[Line], Option<&[Line]>); 24] = [
     (&[&[NAME, AMOUNT]], Some(&[&[NAME, AMOUNT], &[PRODUCT]])),
     (&[&[NAME, AMOUNT]], Some(&[&[PRODUCT], &[NAME, AMOUNT]])),
     (
@@ -150,6 +150,14 @@ const SHAPES: [(&[Line], Option<&[Line]>); 23] = [
         &[
             &[("{code} {name}", 0.0, 0.76, LEFT), AMOUNT],
             &[("{detail_line}", 0.04, 1.0, LEFT)],
+        ],
+        None,
+    ),
+    (
+        &[
+            &[("{quantity} {name}", 0.0, 1.0, LEFT)],
+            &[("{detail_line}", 0.05, 0.74, LEFT)],
+            &[("{detail_line}", 0.05, 0.74, LEFT), AMOUNT],
         ],
         None,
     ),
