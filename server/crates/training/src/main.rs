@@ -136,6 +136,10 @@ fn run_train_command(arguments: &TrainArguments) -> Result<()> {
             arguments.corpus.prints_errors,
         );
     }
+    if arguments.scope == Scope::LineItems {
+        // The committed scorers have seen every fold, so the folds cannot calibrate them.
+        models.calibration = Models::get_embedded().calibration.clone();
+    }
     if !documents.is_empty() {
         print_report(
             "Holdout",

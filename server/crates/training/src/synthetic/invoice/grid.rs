@@ -1,6 +1,7 @@
 //! The cells of an item table, fitted to the page width.
 
-use super::columns::{CellFormat, Column, choose_columns};
+use super::cell_format::CellFormat;
+use super::columns::{Column, choose_columns};
 use super::style::Style;
 use crate::synthetic::bill::Bill;
 use crate::synthetic::block::{Alignment, Font, Frame};

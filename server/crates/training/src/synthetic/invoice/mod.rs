@@ -1,5 +1,6 @@
 //! Lays out a bill as a full-page invoice.
 
+mod cell_format;
 mod charge_panel;
 mod closing;
 mod columns;

@@ -1,6 +1,7 @@
 //! Lays out a bill as a till receipt.
 
 mod item_lines;
+mod item_shapes;
 mod roll;
 mod totals;
 
