@@ -46,6 +46,7 @@ fn format_identifier(identifier: &VendorIdentifier) -> String {
         VendorIdentifier::TaxId(value) => ("tax_id", value),
         VendorIdentifier::Iban(value) => ("iban", value),
         VendorIdentifier::Domain(value) => ("domain", value),
+        VendorIdentifier::Phone(value) => ("phone", value),
         VendorIdentifier::Name(value) => ("name", value),
     };
     format!("{kind}:{}", truncate_text(value, MAX_VENDOR_NAME_LENGTH))

@@ -85,6 +85,7 @@ pub enum VendorIdentifier {
     TaxId(String),
     Iban(String),
     Domain(String),
+    Phone(String),
     Name(String),
 }
 

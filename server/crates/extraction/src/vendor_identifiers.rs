@@ -1,8 +1,12 @@
 //! Collects the values that identify the vendor across its invoices.
 
+use std::ops::RangeInclusive;
+
+use tallyfold_document::TextSource;
+
 use crate::VendorIdentifier;
 use crate::candidates::{Candidate, Name, build_name_key};
-use crate::layout::Layout;
+use crate::layout::{Layout, compute_horizontal_overlap, join_tokens};
 use crate::parties::{Party, find_party, list_domains};
 use crate::vocabulary::Concept;
 
@@ -11,6 +15,9 @@ const MIN_TAX_ID_DIGIT_COUNT: usize = 7;
 const FOOTER_TOP: f32 = 0.85;
 /// A direct debit notice prints the buyer's account within this many rows.
 const DEBIT_NOTICE_ROW_COUNT: usize = 2;
+/// A till prints its telephone number within this many rows below its name.
+const RECEIPT_HEADER_ROW_COUNT: usize = 8;
+const PHONE_DIGIT_COUNTS: RangeInclusive<usize> = 8..=13;
 
 /// Returns the identifiers that belong to the vendor, the most specific first. A buyer's identifier
 /// would merge all of a workspace's vendors, so a doubtful one is left out.
@@ -23,6 +30,7 @@ pub fn collect_vendor_identifiers(
         find_tax_id(layout, identifiers, vendor).map(VendorIdentifier::TaxId),
         find_payee_iban(layout).map(VendorIdentifier::Iban),
         find_domain(layout, &vendor.value).map(VendorIdentifier::Domain),
+        find_phone_number(layout, vendor).map(VendorIdentifier::Phone),
         Some(VendorIdentifier::Name(vendor.value.key.clone())),
     ];
     found.into_iter().flatten().collect()
@@ -124,4 +132,36 @@ fn has_iban_checksum(iban: &str) -> bool {
     digits.fold(0, |remainder, digit| {
         (remainder * if digit < 10 { 10 } else { 100 } + digit) % 97
     }) == 1
+}
+
+/// Returns the digits of the telephone number in a receipt's header, which OCR reads more reliably
+/// than the name above it. A second column or a later block can be the buyer's, and ends the search.
+fn find_phone_number(layout: &Layout, vendor: &Candidate<Name>) -> Option<String> {
+    use Concept::*;
+    if layout.get_page(vendor.span.get_row_index()).source != TextSource::Ocr {
+        return None;
+    }
+    let rows = layout.rows[vendor.span.get_row_index()..]
+        .iter()
+        .take(RECEIPT_HEADER_ROW_COUNT);
+    let name = layout.get_segment(vendor.span.segment_id);
+    let (mut previous_bottom, text_height) = (name.bounds.bottom, name.bounds.height());
+    let row = rows
+        .take_while(|row| {
+            !row.concepts
+                .contains_any(&[BillTo, ShipTo, Addressee, Customer, Invoice, Date])
+        })
+        .take_while(|row| {
+            let gap = row.bounds.top - std::mem::replace(&mut previous_bottom, row.bounds.bottom);
+            gap < text_height
+                && compute_horizontal_overlap(&row.bounds, &name.bounds) > 0.0
+                && (row.segments.len() == 1 || row.segments[0].concepts.contains(Phone))
+        })
+        .find(|row| row.segments[0].concepts.contains(Phone))?;
+    let text = join_tokens(row.iter_tokens());
+    let mut runs = text.split(|character: char| character.is_alphabetic() || character == '/');
+    let digits = runs
+        .find(|run| run.contains(|character: char| character.is_ascii_digit()))?
+        .replace(|character: char| !character.is_ascii_digit(), "");
+    PHONE_DIGIT_COUNTS.contains(&digits.len()).then_some(digits)
 }

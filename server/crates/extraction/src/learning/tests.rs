@@ -1,6 +1,8 @@
+use tallyfold_document::TextSource;
+
 use super::*;
 use crate::testing::build_document;
-use crate::{CONFIDENCE_THRESHOLD, ExtractionOptions, extract_invoice};
+use crate::{CONFIDENCE_THRESHOLD, ExtractionOptions, VendorIdentifier, extract_invoice};
 
 const FIRST: &str = "\
 Fern Studio LLC
@@ -265,4 +267,31 @@ fn a_stored_profile_may_lack_keys_and_have_unknown_ones() {
         toml::from_str("unknown = 1\n[total]"),
         Ok(VendorProfile::default())
     );
+}
+
+fn list_phone_numbers(text: &str) -> Vec<VendorIdentifier> {
+    let mut document = build_document(&[text]);
+    document.pages[0].source = TextSource::Ocr;
+    let mut identifiers =
+        extract_invoice(&document, &ExtractionOptions::default()).vendor_identifiers;
+    identifiers.retain(|identifier| matches!(identifier, VendorIdentifier::Phone(_)));
+    identifiers
+}
+
+#[test]
+fn a_scanned_vendor_is_recognized_by_its_telephone_number() {
+    let text = FIRST.replace(
+        "73301\n",
+        "73301\nTel: (512) 555-0134 Fax: (512) 555-0135\n",
+    );
+    assert_eq!(
+        list_phone_numbers(&text),
+        [VendorIdentifier::Phone("5125550134".into())]
+    );
+}
+
+#[test]
+fn the_telephone_number_in_a_later_block_identifies_no_vendor() {
+    let text = FIRST.replace("73301\n", "73301\n\nRobin Hale\nTel: (512) 555-0199\n");
+    assert_eq!(list_phone_numbers(&text), []);
 }
