@@ -4,11 +4,13 @@ use tallyfold_document::Rect;
 
 use super::cells::CellRole;
 use super::items::ScoredCell;
-use crate::layout::{compute_horizontal_overlap, join_tokens};
+use super::rows::is_long_word;
+use crate::layout::{Token, compute_horizontal_overlap, join_tokens};
 
 /// Both are relative to the item's most probable word, so that a doubtful item has a description.
 const MIN_TEXT_PROBABILITY: f32 = 0.4;
 const MIN_TITLE_PROBABILITY: f32 = 0.3;
+const MIN_NAME_PROBABILITY: f32 = 0.05;
 /// A model number or a price at either end of such a line needs less, being printed as a part of it.
 const MIN_EDGE_PROBABILITY: f32 = 0.06;
 /// No line is added that would make the description longer than this, in characters.
@@ -21,15 +23,16 @@ struct Line {
     text: String,
     bounds: Rect,
     row_index: usize,
+    has_long_word: bool,
     title_probability: f32,
 }
 
 pub fn build_description(cells: &[ScoredCell]) -> String {
     let mut lines = list_lines(cells);
-    let best_line = lines
-        .iter()
-        .filter(|line| line.text.contains(char::is_alphabetic))
-        .max_by(|first, second| first.title_probability.total_cmp(&second.title_probability));
+    let best_line = lines.iter().max_by(|first, second| {
+        (first.has_long_word.cmp(&second.has_long_word))
+            .then(first.title_probability.total_cmp(&second.title_probability))
+    });
     let Some(&Line {
         bounds,
         row_index,
@@ -71,12 +74,18 @@ fn list_lines(cells: &[ScoredCell]) -> Vec<Line> {
         |(_, probabilities): &ScoredCell| probabilities[CellRole::Title as usize];
     let get_text_probability =
         |cell: &ScoredCell| get_title_probability(cell) + cell.1[CellRole::Detail as usize];
-    let is_word = |(cell, _): &&ScoredCell| cell.get_token().is_word();
-    let best_probability = cells
-        .iter()
-        .filter(is_word)
-        .map(get_text_probability)
-        .reduce(f32::max);
+    let find_best_probability = |is_counted: fn(&Token) -> bool| {
+        let words = cells
+            .iter()
+            .filter(|(cell, _)| is_counted(cell.get_token()));
+        words.map(get_text_probability).reduce(f32::max)
+    };
+    // A tax code or a label such as "Quantity:" is no description while a plausible name is near.
+    let best_probability =
+        find_best_probability(|token| is_long_word(token) && token.concepts.is_empty())
+            .filter(|&probability| probability >= MIN_NAME_PROBABILITY)
+            .or_else(|| find_best_probability(is_long_word))
+            .or_else(|| find_best_probability(Token::is_word));
     let is_text = |cell: &ScoredCell| {
         get_text_probability(cell) >= MIN_TEXT_PROBABILITY * best_probability.unwrap_or(1.0)
     };
@@ -95,6 +104,7 @@ fn list_lines(cells: &[ScoredCell]) -> Vec<Line> {
                 text: join_tokens(cells.iter().map(|(cell, _)| cell.get_token())),
                 bounds: cells[0].0.segment.bounds,
                 row_index: cells[0].0.row_index,
+                has_long_word: cells.iter().any(|(cell, _)| is_long_word(cell.get_token())),
                 title_probability: cells.iter().map(get_title_probability).fold(0.0, f32::max),
             })
         });

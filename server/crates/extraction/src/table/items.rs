@@ -1,7 +1,5 @@
 //! Builds line items from their amounts and the scored tokens around them.
 
-use std::collections::HashMap;
-
 use rust_decimal::Decimal;
 
 use super::cell_features::describe_cells;
@@ -9,10 +7,10 @@ use super::cells::{Cell, CellRole, list_cells};
 use super::description::build_description;
 use super::grid::{Grid, compute_magnitude};
 use super::model::{RoleProbabilities, TableModel};
+use super::ownership::assign_shared_segments;
 use super::products::is_product;
 use super::readings::ItemAmount;
 use crate::candidates::from_cents;
-use crate::layout::Token;
 use crate::{LineItem, LineItemKind};
 
 const MIN_CONFIRMED_PROBABILITY: f32 = 0.55;
@@ -25,7 +23,13 @@ pub fn build_items(grid: &Grid, model: &TableModel, amounts: &[ItemAmount]) -> V
     let cells = list_cells(grid, &figure_indices);
     let probabilities = model.score_cells(&describe_cells(grid, &figure_indices, &cells));
     let mut cells_by_item: Vec<Vec<ScoredCell>> = amounts.iter().map(|_| Vec::new()).collect();
-    for scored in assign_shared_tokens(cells.into_iter().zip(probabilities)) {
+    let amount_rows: Vec<usize> = figure_indices
+        .iter()
+        .map(|&index| grid.figures[index].row_index)
+        .collect();
+    for scored in
+        assign_shared_segments(cells.into_iter().zip(probabilities).collect(), &amount_rows)
+    {
         cells_by_item[scored.0.item_index].push(scored);
     }
     amounts
@@ -44,31 +48,6 @@ fn build_item(amount: Decimal, cells: &[ScoredCell]) -> LineItem {
         unit_price,
         amount,
     }
-}
-
-/// Gives a token between two amounts, with the probabilities of both pairings, to the item that it
-/// more probably belongs to.
-fn assign_shared_tokens<'a>(cells: impl Iterator<Item = ScoredCell<'a>>) -> Vec<ScoredCell<'a>> {
-    let mut assigned: Vec<ScoredCell> = Vec::new();
-    let mut indices: HashMap<*const Token, usize> = HashMap::new();
-    for (cell, probabilities) in cells {
-        let index = *indices.entry(cell.get_token()).or_insert(assigned.len());
-        let Some((rival, rival_probabilities)) = assigned.get(index) else {
-            assigned.push((cell, probabilities));
-            continue;
-        };
-        let other = CellRole::Other as usize;
-        let owner = if probabilities[other] < rival_probabilities[other] {
-            cell
-        } else {
-            *rival
-        };
-        assigned[index] = (
-            owner,
-            std::array::from_fn(|role| (probabilities[role] + rival_probabilities[role]).min(1.0)),
-        );
-    }
-    assigned
 }
 
 /// Returns the quantity and the unit price. One that their product does not confirm must be more
@@ -99,6 +78,13 @@ fn select_factors(amount: Decimal, cells: &[ScoredCell]) -> (Option<Decimal>, Op
         return factors;
     }
     let (quantity, price) = select_both(MIN_UNCONFIRMED_PROBABILITY);
+    // In a text layer another product is a discount or a proration. In OCR it is a misread digit.
+    let is_ocr = cells
+        .iter()
+        .any(|(cell, _)| cell.get_token().confidence < 1.0);
+    if is_ocr && quantity.is_some() && price.is_some() {
+        return (None, None);
+    }
     (
         quantity,
         price.filter(|&price| is_plausible_price(price, quantity, amount)),

@@ -11,6 +11,7 @@ mod grid;
 mod headers;
 mod items;
 mod model;
+mod ownership;
 mod products;
 mod readings;
 mod rows;
@@ -31,6 +32,9 @@ pub use cell_features::describe_cells;
 pub use cells::{Cell, CellRole, list_cells};
 pub use grid::{Figure, Grid};
 pub use model::TableModel;
+
+/// A less probable reading can have a printed sum by coincidence.
+const MAX_CONFIRMED_RANK: usize = 3;
 
 /// The plausible readings of a document's line items.
 pub struct Table<'a> {
@@ -75,19 +79,40 @@ impl Table<'_> {
     /// Returns the items of the most probable reading whose sum has the magnitude of one of
     /// `targets`. If no plausible reading has such a sum, returns the most probable items.
     pub fn select_items(&self, targets: &[Decimal]) -> Vec<LineItem> {
-        let reading = self.find_reading(targets).unwrap_or(&self.readings[0]);
+        let matches_target =
+            |reading: &&Reading| targets.iter().any(|&target| reading.has_sum(target));
+        let reading = self
+            .readings
+            .iter()
+            .find(matches_target)
+            .unwrap_or(&self.readings[0]);
         items::build_items(&self.grid, self.model, &reading.amounts)
     }
 
-    /// Returns the indices in `Grid::figures` of the amounts whose sum is one of `targets`.
-    pub fn find_amounts(&self, targets: &[Decimal]) -> Option<Vec<usize>> {
-        let amounts = &self.find_reading(targets)?.amounts;
-        Some(amounts.iter().map(|amount| amount.figure_index).collect())
-    }
-
-    fn find_reading(&self, targets: &[Decimal]) -> Option<&Reading> {
-        self.readings
+    /// Returns the indices in `Grid::figures` of the amounts that add up to the first subtotal or
+    /// total below them. Training takes these for the items of a document that labels none.
+    pub fn find_confirmed_amounts(&self) -> Option<Vec<usize>> {
+        let figures = &self.grid.figures;
+        let is_confirmed = |reading: &&Reading| {
+            let (Some(first), Some(last)) = (reading.amounts.first(), reading.amounts.last())
+            else {
+                return false;
+            };
+            let mut following = figures[first.figure_index..].iter();
+            let sum = following.find(|figure| {
+                figure.number.is_monetary() && self.grid.profiles[figure.row_index].is_sum()
+            });
+            sum.is_some_and(|sum| {
+                sum.row_index > figures[last.figure_index].row_index
+                    && reading.has_sum(sum.number.value)
+            })
+        };
+        let amounts = &self
+            .readings
             .iter()
-            .find(|reading| targets.iter().any(|&target| reading.has_sum(target)))
+            .take(MAX_CONFIRMED_RANK)
+            .find(is_confirmed)?
+            .amounts;
+        Some(amounts.iter().map(|amount| amount.figure_index).collect())
     }
 }

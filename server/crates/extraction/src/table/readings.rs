@@ -87,14 +87,15 @@ pub fn list_readings(grid: &Grid, probabilities: &[f32]) -> Vec<Reading> {
 }
 
 fn list_choices(grid: &Grid, probabilities: &[f32], row_index: usize) -> Vec<Choice> {
+    let profile = &grid.profiles[row_index];
     let mut choices = vec![Choice {
         amount: None,
         cost: 0.0,
     }];
     for figure_index in grid.find_row_figures(row_index) {
         let probability = probabilities[figure_index].min(MAX_PROBABILITY);
-        // A subtotal always equals the sum, so choosing it by arithmetic would hide a mismatch.
-        if grid.profiles[row_index].is_sum() && probability < MIN_SUM_ROW_PROBABILITY {
+        // A subtotal or a payment equals the sum, so choosing it by arithmetic would hide a mismatch.
+        if (profile.is_sum() || profile.is_settlement()) && probability < MIN_SUM_ROW_PROBABILITY {
             continue;
         }
         let cents = to_cents(grid.figures[figure_index].number.value);
@@ -107,7 +108,7 @@ fn list_choices(grid: &Grid, probabilities: &[f32], row_index: usize) -> Vec<Cho
             }),
             cost,
         });
-        if cents > 0 && grid.profiles[row_index].role == AmountRole::Discount {
+        if cents > 0 && profile.role == AmountRole::Discount {
             let amount = Some(ItemAmount {
                 figure_index,
                 cents: -cents,

@@ -62,6 +62,12 @@ impl<'a> RowProfile<'a> {
         }
     }
 
+    /// Whether the row is labelled as a payment or as the change, and as nothing else.
+    pub fn is_settlement(&self) -> bool {
+        matches!(self.role, AmountRole::Payment | AmountRole::Change)
+            && self.unknown_label_word_count == 0
+    }
+
     /// Whether the row is labelled as a subtotal or a total, and has a number.
     pub fn is_sum(&self) -> bool {
         (self.role.is_total() || matches!(self.role, AmountRole::Subtotal | AmountRole::Net))

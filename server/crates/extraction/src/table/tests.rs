@@ -278,6 +278,43 @@ CHANGE                    0.85";
 }
 
 #[test]
+fn titles_above_their_numbers_stay_with_their_own_items() {
+    let receipt = "
+       CORNER HARDWARE
+      14/03/2026 10:41
+
+WOOD GLUE
+40211      1     3.20     3.20 SR
+MASKING TAPE
+40377      2     1.90     3.80 SR
+BRASS HINGE
+40912      1     2.15     2.15 SR
+TOTAL                     9.15";
+    assert_eq!(
+        read_pages(&[receipt], &[]),
+        [
+            "WOOD GLUE|1|3.20|3.20",
+            "MASKING TAPE|2|1.90|3.80",
+            "BRASS HINGE|1|2.15|2.15"
+        ]
+    );
+}
+
+#[test]
+fn a_previous_balance_and_its_payment_are_not_items() {
+    let items = read_items(
+        "
+Previous balance                     61.00
+Payment - thank you                 -61.00
+Fibre broadband                      45.00
+Router rental                         5.00
+VAT 20%                              10.00
+Amount due                           60.00",
+    );
+    assert_eq!(items, ["Fibre broadband|||45.00", "Router rental|||5.00"]);
+}
+
+#[test]
 fn a_sum_that_no_reading_has_changes_no_amount() {
     let page = format!(
         "{LETTERHEAD}

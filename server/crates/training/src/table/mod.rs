@@ -132,19 +132,13 @@ impl TableTrainer {
         Ok(model)
     }
 
-    /// Without labelled items, takes the synthetic model's reading that has the labelled sum.
+    /// Without labelled items, takes the synthetic model's reading that a printed sum confirms.
     fn describe_document(&self, document: &LabelledDocument) -> Option<Dataset> {
         let (layout, expected) = (&document.analysis.layout, &document.entry.expected);
         let grid = Grid::new(layout);
         let figure_indices = match &expected.line_items {
             Some(items) => targets::match_amounts(&grid, items)?,
-            None => {
-                let sum = expected
-                    .subtotal
-                    .get_value()
-                    .or(expected.total.get_value())?;
-                read_table(layout, &self.synthetic_model).find_amounts(&[*sum])?
-            }
+            None => read_table(layout, &self.synthetic_model).find_confirmed_amounts()?,
         };
         Some(build_amount_dataset(
             &grid,
