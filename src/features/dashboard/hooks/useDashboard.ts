@@ -83,7 +83,11 @@ export function useDashboard(): Dashboard {
         ? 'noInvoices'
         : 'nothingSummed';
     }
-    return currencies.length === 0 ? 'emptyPeriod' : 'ready';
+    if (currencies.length > 0) {
+      return 'ready';
+    }
+    // Placeholder data belongs to the previous period.
+    return summary.isPlaceholderData ? 'loading' : 'emptyPeriod';
   }
 
   return {

@@ -29,7 +29,10 @@ export function useAccountantExport(
   const workspace = useCurrentWorkspace();
   const { share } = useDeviceServices();
   const fileCache = useFileCache();
-  const uploadCount = useWorkspaceUploads().length;
+  // The invoice of a file that was already uploaded is in the totals.
+  const uploadCount = useWorkspaceUploads().filter(
+    upload => upload.state !== 'duplicate',
+  ).length;
   const selection = useInvoiceSelection(filter);
   const {
     invoiceIds = [],

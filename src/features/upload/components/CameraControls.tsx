@@ -12,6 +12,8 @@ import { createStyles, radii, spacing, useTheme } from '../../../theme';
 import type { PageCapture } from '../hooks/usePageCapture';
 
 const SHUTTER_SIZE = 72;
+/** A larger label would run into the button beside it. */
+const MAX_LABEL_FONT_SCALE = 1.3;
 
 interface SideButtonProps {
   icon: IconName;
@@ -35,7 +37,12 @@ function SideButton({
       style={styles.sideButton}
     >
       <Icon name={icon} size={26} color="onHeader" />
-      <Text variant="captionStrong" color="onHeader" align="center">
+      <Text
+        variant="captionStrong"
+        color="onHeader"
+        align="center"
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

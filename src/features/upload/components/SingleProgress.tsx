@@ -24,16 +24,16 @@ export function SingleProgress(trackedUpload: TrackedUpload): ReactElement {
   const { icon, tone, title, message } = getStagePresentation(trackedUpload);
   const { uploadStore } = useUploadQueue();
   const actions = useUploadActions(trackedUpload);
-  const isOnTrack = isActiveStage(stage) || isSuccessStage(stage);
+  const isProgressShown = isActiveStage(stage) || isSuccessStage(stage);
   return (
     <Screen
       header={<Header title="" leading="close" />}
       footer={actions.map(action => (
         <Button key={action.label} {...action} />
       ))}
-      contentStyle={[styles.content, !isOnTrack && styles.centered]}
+      contentStyle={[styles.content, !isProgressShown && styles.centered]}
     >
-      {isOnTrack ? (
+      {isProgressShown ? (
         <DocumentPreview
           uri={uploadStore.getFileUri(upload)}
           mimeType={upload.mimeType}
@@ -62,7 +62,7 @@ export function SingleProgress(trackedUpload: TrackedUpload): ReactElement {
           {message}
         </Text>
       )}
-      {isOnTrack && <StageSteps {...trackedUpload} />}
+      {isProgressShown && <StageSteps {...trackedUpload} />}
       {stage === 'workspace_lost' && <WorkspaceRow />}
     </Screen>
   );

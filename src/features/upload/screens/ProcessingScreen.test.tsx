@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   answerDialog,
   createInvoice,
@@ -146,6 +146,17 @@ test('a duplicate opens the existing invoice', async () => {
   await uploadDuplicate();
   await pressButton('Open existing invoice');
   expect(await screen.findByText('Brand workshop')).toBeOnTheScreen();
+});
+
+test('a duplicate does not count as queued in the export summary', async () => {
+  await uploadDuplicate();
+  await screen.findByText('Already uploaded');
+  await pressButton('Close');
+  fireEvent.press(await screen.findByRole('tab', { name: 'Invoices' }));
+  await pressButton('Export for your accountant');
+  expect(
+    await screen.findByText('Nothing needs review, and nothing is queued.'),
+  ).toBeOnTheScreen();
 });
 
 test('a batch shows a result for each file', async () => {

@@ -57,7 +57,7 @@ export function AmountRow({
           <Text
             variant="caption"
             color="textSecondary"
-            numberOfLines={subtitleLineCount}
+            numberOfLines={isCompactLayout ? 2 : subtitleLineCount}
             style={styles.fill}
           >
             {subtitle}
