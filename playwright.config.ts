@@ -40,7 +40,7 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: 'cargo run --locked --package tallyfold-dev-server',
+      command: 'cargo run --locked --example tallyfold-dev-server',
       cwd: 'server',
       env: {
         DATABASE_URL: databaseUrl,

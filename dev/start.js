@@ -10,7 +10,7 @@ const POLL_INTERVAL_MS = 200;
 const COMMANDS = [
   {
     name: 'server',
-    command: 'cargo run --locked --package tallyfold-dev-server',
+    command: 'cargo run --locked --example tallyfold-dev-server',
     cwd: 'server',
     env: {
       DATABASE_URL: databaseUrl,

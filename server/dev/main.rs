@@ -19,7 +19,7 @@ use url::Url;
 
 use mailer::TerminalMailer;
 
-const SERVER_DIRECTORY: &str = concat!(env!("CARGO_MANIFEST_DIR"), "/..");
+const SERVER_DIRECTORY: &str = env!("CARGO_MANIFEST_DIR");
 const DEFAULT_LOG_FILTER: &str = "warn,sqlx=error";
 
 const DEFAULT_VARIABLES: [(&str, &str); 10] = [
