@@ -43,11 +43,9 @@ async fn restore_backup(app: &TestApp) -> TestApp {
     );
 
     let (database, storage_directory) = (TestDatabase::create().await, TempDir::new().unwrap());
-    let clear_database = "DROP SCHEMA public, apalis CASCADE; CREATE SCHEMA public";
-    sqlx::raw_sql(clear_database)
-        .execute(&database.pool)
-        .await
-        .unwrap();
+    database
+        .execute_sql("DROP SCHEMA public, apalis CASCADE; CREATE SCHEMA public")
+        .await;
     run_command(
         Command::new("pg_restore")
             .args([

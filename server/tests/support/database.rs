@@ -1,15 +1,15 @@
-//! A database for one test, on the server that `DATABASE_URL` names.
+//! A database for one test.
 
-use sha2::{Digest, Sha256};
+use std::sync::atomic::{AtomicBool, Ordering};
+
 use sqlx::postgres::PgPoolOptions;
-use sqlx::{AssertSqlSafe, Connection, PgConnection, PgPool};
+use sqlx::{AssertSqlSafe, PgPool};
 use tokio::sync::{Semaphore, SemaphorePermit};
 use url::Url;
-use uuid::Uuid;
 
-use super::wait_until;
+use super::{database_server, wait_until};
 
-const DEFAULT_DATABASE_URL: &str = "postgres://localhost/tallyfold";
+const SCHEMA_KEYWORDS: [&str; 3] = ["ALTER ", "CREATE ", "DROP "];
 const POOL_SIZE: u32 = 3;
 
 /// Keeps the tests within PostgreSQL's default of 100 connections on a machine with many cores.
@@ -19,22 +19,15 @@ pub struct TestDatabase {
     pub url: Url,
     pub pool: PgPool,
     name: String,
+    is_schema_changed: AtomicBool,
     _permit: SemaphorePermit<'static>,
 }
 
 impl TestDatabase {
-    /// Copies a migrated template, which is faster than migrating.
     pub async fn create() -> Self {
         let permit = DATABASE_PERMITS.acquire().await.unwrap();
-        let mut connection = connect_to_server().await;
-        let template_name = prepare_template(&mut connection).await;
-        let name = format!("{}_test_{}", get_name_prefix(), Uuid::new_v4().simple());
-        execute(
-            &mut connection,
-            format!(r#"CREATE DATABASE "{name}" TEMPLATE "{template_name}""#),
-        )
-        .await;
-        let url = build_url(&name);
+        let name = database_server::create_database().await;
+        let url = database_server::build_url(&name);
         let pool = PgPoolOptions::new()
             .max_connections(POOL_SIZE)
             .connect_lazy(url.as_str())
@@ -43,11 +36,19 @@ impl TestDatabase {
             url,
             pool,
             name,
+            is_schema_changed: AtomicBool::new(false),
             _permit: permit,
         }
     }
 
+    /// Change the schema only through this method, so that no other test reuses the database.
     pub async fn execute_sql(&self, statement: &str) {
+        if SCHEMA_KEYWORDS
+            .iter()
+            .any(|keyword| statement.contains(keyword))
+        {
+            self.is_schema_changed.store(true, Ordering::Relaxed);
+        }
         sqlx::raw_sql(AssertSqlSafe(statement))
             .execute(&self.pool)
             .await
@@ -71,13 +72,9 @@ impl TestDatabase {
         .await;
     }
 
-    /// Ends every connection to this database, and to no other.
     pub async fn terminate_connections(&self) {
-        sqlx::query("SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user")
-            .bind(&self.name)
-            .execute(&mut connect_to_server().await)
-            .await
-            .unwrap();
+        let mut connection = database_server::connect_to("postgres").await;
+        database_server::terminate_connections(&mut connection, &self.name).await;
     }
 
     /// Returns every row of every table as text, each prefixed with its table's name.
@@ -106,87 +103,15 @@ impl TestDatabase {
 
 impl Drop for TestDatabase {
     fn drop(&mut self) {
-        let statement = format!(r#"DROP DATABASE "{}" WITH (FORCE)"#, self.name);
+        let (name, is_schema_changed) = (self.name.clone(), *self.is_schema_changed.get_mut());
         // The test's runtime cannot run a future while it runs this destructor.
-        let thread = std::thread::spawn(|| {
+        let thread = std::thread::spawn(move || {
             let runtime = tokio::runtime::Builder::new_current_thread()
                 .enable_all()
                 .build()
                 .unwrap();
-            runtime.block_on(async { execute(&mut connect_to_server().await, statement).await });
+            runtime.block_on(database_server::release_database(&name, is_schema_changed));
         });
         thread.join().ok();
     }
-}
-
-/// Returns the template's name. Its comment holds a hash of the migrations that it was built from.
-async fn prepare_template(connection: &mut PgConnection) -> String {
-    let name = format!("{}_test_template", get_name_prefix());
-    let checksums: Vec<u8> = sqlx::migrate!()
-        .iter()
-        .flat_map(|migration| migration.checksum.to_vec())
-        .collect();
-    let expected_hash = hex::encode(Sha256::digest(checksums));
-
-    // The lock is held until the connection closes, after the template has been copied.
-    sqlx::query("SELECT pg_advisory_lock(hashtext($1))")
-        .bind(&name)
-        .execute(&mut *connection)
-        .await
-        .unwrap();
-    let stored_hash: Option<String> = sqlx::query_scalar(
-        "SELECT (SELECT shobj_description(oid, 'pg_database') FROM pg_database WHERE datname = $1)",
-    )
-    .bind(&name)
-    .fetch_one(&mut *connection)
-    .await
-    .unwrap();
-    if stored_hash.as_ref() != Some(&expected_hash) {
-        execute(connection, format!(r#"DROP DATABASE IF EXISTS "{name}""#)).await;
-        execute(connection, format!(r#"CREATE DATABASE "{name}""#)).await;
-        let pool = PgPool::connect(build_url(&name).as_str()).await.unwrap();
-        tallyfold_server::database::migrate(&pool).await.unwrap();
-        pool.close().await;
-        execute(
-            connection,
-            format!(r#"COMMENT ON DATABASE "{name}" IS '{expected_hash}'"#),
-        )
-        .await;
-    }
-    name
-}
-
-async fn connect_to_server() -> PgConnection {
-    let connection = PgConnection::connect(build_url("postgres").as_str()).await;
-    connection.expect("cannot connect to the PostgreSQL server at DATABASE_URL")
-}
-
-async fn execute(connection: &mut PgConnection, statement: String) {
-    sqlx::raw_sql(AssertSqlSafe(statement))
-        .execute(connection)
-        .await
-        .unwrap();
-}
-
-fn get_configured_url() -> Url {
-    std::env::var("DATABASE_URL")
-        .unwrap_or(DEFAULT_DATABASE_URL.to_owned())
-        .parse()
-        .unwrap()
-}
-
-/// PostgreSQL truncates a name to 63 bytes.
-fn get_name_prefix() -> String {
-    get_configured_url()
-        .path()
-        .chars()
-        .skip(1)
-        .take(24)
-        .collect()
-}
-
-fn build_url(database_name: &str) -> Url {
-    let mut url = get_configured_url();
-    url.set_path(database_name);
-    url
 }

@@ -6,6 +6,7 @@ pub mod app_store_signer;
 mod archive;
 mod client;
 mod database;
+mod database_server;
 mod deployment;
 mod fake_parser;
 pub mod identity_server;
