@@ -13,8 +13,9 @@ const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
 /// A connection that was used more recently is not pinged first, which saves a round trip a query.
 const MAX_UNTESTED_IDLE_TIME: Duration = Duration::from_secs(1);
 
-/// SQLSTATE classes: connection exception, insufficient resources and operator intervention.
-const CONNECTION_ERROR_CLASSES: [&str; 3] = ["08", "53", "57"];
+/// SQLSTATE classes: connection exception, transaction rollback (such as a deadlock), insufficient
+/// resources and operator intervention.
+const TRANSIENT_ERROR_CLASSES: [&str; 4] = ["08", "40", "53", "57"];
 
 pub async fn connect(config: &Config) -> anyhow::Result<PgPool> {
     PgPoolOptions::new()
@@ -42,12 +43,12 @@ pub async fn migrate(database: &PgPool) -> anyhow::Result<()> {
     jobs::migrate(database).await
 }
 
-/// Returns whether `error` is the connection's fault and not the query's, so that a retry can succeed.
-pub fn is_connection_error(error: &sqlx::Error) -> bool {
+/// Returns whether `error` is not the query's fault, so that a retry can succeed.
+pub fn is_transient_error(error: &sqlx::Error) -> bool {
     match error {
         sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed => true,
         sqlx::Error::Database(cause) => cause.code().is_some_and(|code| {
-            CONNECTION_ERROR_CLASSES
+            TRANSIENT_ERROR_CLASSES
                 .iter()
                 .any(|class| code.starts_with(class))
         }),

@@ -189,7 +189,7 @@ impl From<anyhow::Error> for ApiError {
 
 impl From<sqlx::Error> for ApiError {
     fn from(error: sqlx::Error) -> Self {
-        if crate::database::is_connection_error(&error) {
+        if crate::database::is_transient_error(&error) {
             return Self::unavailable(error);
         }
         match error.as_database_error() {

@@ -20,17 +20,21 @@ pub async fn run_periodically(state: &AppState) {
     }
 }
 
+/// Runs every step even if an earlier one fails, and returns the first error.
 pub async fn run_once(state: &AppState) -> ApiResult<()> {
     let database = &state.database;
-    purge::purge_deleted_invoices(database).await?;
-    purge::prune_tombstones(database).await?;
-    codes::delete_expired_codes(database).await?;
-    sessions::delete_expired_sessions(database).await?;
-    rate_limit::delete_expired_windows(database).await?;
-    identity::delete_expired_nonces(database).await?;
-    identity::delete_abandoned_revocations(database).await?;
-    billing::enqueue_due_rechecks(database).await?;
-    billing::expire_plans(database).await?;
-    jobs::delete_finished_jobs(database).await?;
-    deletions::delete_due_files(state).await
+    let results = [
+        purge::purge_deleted_invoices(database).await,
+        purge::prune_tombstones(database).await,
+        codes::delete_expired_codes(database).await,
+        sessions::delete_expired_sessions(database).await,
+        rate_limit::delete_expired_windows(database).await,
+        identity::delete_expired_nonces(database).await,
+        identity::delete_abandoned_revocations(database).await,
+        billing::enqueue_due_rechecks(database).await,
+        billing::expire_plans(database).await,
+        jobs::delete_finished_jobs(database).await,
+        deletions::delete_due_files(state).await,
+    ];
+    results.into_iter().collect()
 }

@@ -84,6 +84,14 @@ pub fn parse_optional_text(
     Ok(Some(line).filter(|line| !line.is_empty()))
 }
 
+pub fn require_max_count<T>(field: &str, items: &[T], max_count: usize) -> ApiResult<()> {
+    if items.len() > max_count {
+        let problem = format!("must have at most {max_count} items");
+        return Err(ApiError::invalid_field(field, problem));
+    }
+    Ok(())
+}
+
 /// Returns `text` as one trimmed line, cut to `max_length` characters. For text that no user typed.
 pub fn truncate_text(text: &str, max_length: usize) -> String {
     convert_to_line(text).chars().take(max_length).collect()

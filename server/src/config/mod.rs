@@ -5,6 +5,7 @@ mod variables;
 
 use std::net::SocketAddr;
 use std::num::NonZero;
+use std::time::Duration;
 
 use anyhow::ensure;
 use lettre::message::Mailbox;
@@ -18,6 +19,8 @@ const MIN_SECRET_KEY_LENGTH: usize = 32;
 /// Five connections are held by `LISTEN`.
 const MIN_DATABASE_POOL_SIZE: u32 = 7;
 const DEFAULT_DATABASE_POOL_SIZE: u32 = 20;
+/// Enough for 15 MB at 140 kbit/s.
+const DEFAULT_UPLOAD_TIMEOUT_SECONDS: u64 = 900;
 
 #[derive(Clone)]
 pub struct Config {
@@ -34,6 +37,8 @@ pub struct Config {
     pub transport: Transport,
     pub cors_origins: Vec<String>,
     pub rate_limits: RateLimits,
+    /// How long a client has to send one file.
+    pub upload_timeout: Duration,
     /// The number of photos or short scans that one worker reads at a time.
     pub ocr_process_count: NonZero<usize>,
 }
@@ -68,6 +73,9 @@ impl Config {
                 requests_per_user: variables.get_or("RATE_LIMIT_REQUESTS_PER_USER", 6000)?,
                 uploads_per_user: variables.get_or("RATE_LIMIT_UPLOADS_PER_USER", 2000)?,
             },
+            upload_timeout: Duration::from_secs(
+                variables.get_or("UPLOAD_TIMEOUT_SECONDS", DEFAULT_UPLOAD_TIMEOUT_SECONDS)?,
+            ),
             ocr_process_count: variables
                 .get_or("OCR_PROCESS_COUNT", get_default_ocr_process_count())?,
         };

@@ -15,10 +15,11 @@ use super::rows::{stream_invoices, stream_line_items};
 use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult};
 use crate::http::{JsonBody, QueryParams};
+use crate::invoices::repository::MAX_BULK_INVOICE_COUNT;
 use crate::state::AppState;
+use crate::validation::require_max_count;
 use crate::{access, rate_limit};
 
-const MAX_ARCHIVE_INVOICE_COUNT: usize = 20_000;
 const EXPORTS_PER_USER_PER_HOUR: u32 = 120;
 
 pub fn configure(config: &mut ServiceConfig) {
@@ -113,11 +114,9 @@ async fn export_zip(
         decimal_separator,
     }) = body;
     authorize_export(&state, user, workspace_id).await?;
-    if !(1..=MAX_ARCHIVE_INVOICE_COUNT).contains(&invoice_ids.len()) {
-        return Err(ApiError::invalid_field(
-            "invoiceIds",
-            format!("must have 1 to {MAX_ARCHIVE_INVOICE_COUNT} ids"),
-        ));
+    require_max_count("invoiceIds", &invoice_ids, MAX_BULK_INVOICE_COUNT)?;
+    if invoice_ids.is_empty() {
+        return Err(ApiError::invalid_field("invoiceIds", "must not be empty"));
     }
     invoice_ids.sort_unstable();
     invoice_ids.dedup();

@@ -164,7 +164,8 @@ pub async fn mark_deleted(change: &mut InvoiceChange, invoice_ids: &[Uuid]) -> A
     )
     .execute(&mut *change.transaction)
     .await?;
-    duplicates::update_suspicions(change, invoice_ids).await
+    duplicates::relink_copies(change, invoice_ids).await?;
+    duplicates::update_flags(change, invoice_ids).await
 }
 
 /// An invoice that was deleted while queued gave up its parse, so it is admitted and queued again.
@@ -185,5 +186,5 @@ async fn mark_restored(change: &mut InvoiceChange, invoice_ids: &[Uuid]) -> ApiR
     for invoice in invoices {
         processing::enqueue_parse(change, invoice.id, invoice.mime_type).await?;
     }
-    duplicates::update_suspicions(change, invoice_ids).await
+    duplicates::update_flags(change, invoice_ids).await
 }

@@ -1,53 +1,69 @@
-//! Recognizes two different files as the same purchase, such as an invoice and a photo of it.
+//! Flags two invoices that appear to be the same purchase, such as a PDF and a photo of it.
+//!
+//! The `invoice_matches` view holds the rule. A copy links to its original in `duplicate_of_id`,
+//! and has the review reason `possible_duplicate` while that original is not deleted.
 
-use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::InvoiceChange;
-use super::content::InvoiceContent;
 use crate::error::ApiResult;
 
-/// Returns the earliest other invoice with the same vendor, currency and total, and with the same
-/// number or, if either has no number, the same date.
-///
-/// Identical files are skipped, since the user has already chosen to upload the copy anyway.
-pub async fn find_original(
-    connection: &mut PgConnection,
-    invoice_id: Uuid,
-    vendor_id: Option<Uuid>,
-    content: &InvoiceContent,
-) -> ApiResult<Option<Uuid>> {
-    let original_id = sqlx::query_scalar!(
-        "SELECT id FROM invoices
-         WHERE vendor_id = $2 AND total = $3 AND currency = $4 AND deleted_at IS NULL
-           AND file_sha256 <> (SELECT file_sha256 FROM invoices WHERE id = $1)
-           AND duplicate_of_id IS DISTINCT FROM $1
-           AND coalesce(normalize_invoice_number(invoice_number) = normalize_invoice_number($5), invoice_date = $6)
-         ORDER BY created_at
-         LIMIT 1",
+/// Links the invoice, as it is stored, to its earliest match, or unlinks it if it has none.
+pub async fn link_to_original(change: &mut InvoiceChange, invoice_id: Uuid) -> ApiResult<()> {
+    sqlx::query!(
+        "UPDATE invoices SET duplicate_of_id = (
+             SELECT match_id FROM invoice_matches WHERE invoice_id = $1 ORDER BY match_created_at LIMIT 1
+         )
+         WHERE id = $1",
         invoice_id,
-        vendor_id,
-        content.total as _,
-        content.currency,
-        content.invoice_number,
-        content.invoice_date,
     )
-    .fetch_optional(connection)
+    .execute(&mut *change.transaction)
     .await?;
-    Ok(original_id)
+    update_flags(change, &[invoice_id]).await
 }
 
-/// Before a restore, links each deleted invoice to an upload of its file since its deletion.
+/// Records that the user keeps both the invoice and its original.
+pub async fn unlink_from_original(change: &mut InvoiceChange, invoice_id: Uuid) -> ApiResult<()> {
+    sqlx::query!(
+        "UPDATE invoices SET duplicate_of_id = NULL WHERE id = $1",
+        invoice_id
+    )
+    .execute(&mut *change.transaction)
+    .await?;
+    update_flags(change, &[invoice_id]).await
+}
+
+/// After a deletion, links the copies of `deleted_ids` to each other, since they still count twice.
+pub async fn relink_copies(change: &mut InvoiceChange, deleted_ids: &[Uuid]) -> ApiResult<()> {
+    sqlx::query!(
+        "UPDATE invoices SET duplicate_of_id = match_id, change_version = $2, updated_at = now()
+         FROM invoices AS copy, LATERAL (
+             SELECT match_id FROM invoice_matches
+             WHERE invoice_id = copy.id AND match_created_at < copy.created_at
+             ORDER BY match_created_at LIMIT 1
+         ) AS earliest
+         WHERE copy.duplicate_of_id = ANY($1) AND invoices.id = copy.id",
+        deleted_ids,
+        change.change_version,
+    )
+    .execute(&mut *change.transaction)
+    .await?;
+    Ok(())
+}
+
+/// Before a restore, links each deleted invoice to a match that was uploaded since its deletion.
 pub async fn link_to_later_uploads(
     change: &mut InvoiceChange,
     invoice_ids: &[Uuid],
 ) -> ApiResult<()> {
     sqlx::query!(
-        "UPDATE invoices AS deleted SET duplicate_of_id = later.id
-         FROM invoices AS later
-         WHERE deleted.id = ANY($1) AND deleted.status IN ('parsed', 'needs_review')
-           AND later.workspace_id = deleted.workspace_id AND later.file_sha256 = deleted.file_sha256
-           AND later.created_at > deleted.deleted_at AND later.deleted_at IS NULL AND later.status <> 'failed'",
+        "UPDATE invoices SET duplicate_of_id = match_id
+         FROM invoices AS deleted, LATERAL (
+             SELECT match_id FROM invoice_matches
+             WHERE invoice_id = deleted.id AND match_created_at > deleted.deleted_at
+             ORDER BY match_created_at LIMIT 1
+         ) AS earliest
+         WHERE deleted.id = ANY($1) AND invoices.id = deleted.id",
         invoice_ids,
     )
     .execute(&mut *change.transaction)
@@ -55,19 +71,8 @@ pub async fn link_to_later_uploads(
     Ok(())
 }
 
-pub async fn dismiss_suspicion(change: &mut InvoiceChange, invoice_id: Uuid) -> ApiResult<()> {
-    sqlx::query!(
-        "UPDATE invoices SET duplicate_of_id = NULL WHERE id = $1",
-        invoice_id
-    )
-    .execute(&mut *change.transaction)
-    .await?;
-    update_suspicions(change, &[invoice_id]).await
-}
-
-/// Updates the review reason and status of `invoice_ids` and their suspected copies: an invoice is
-/// a possible duplicate only while its original is not deleted.
-pub async fn update_suspicions(change: &mut InvoiceChange, invoice_ids: &[Uuid]) -> ApiResult<()> {
+/// Updates the review reason and status of `invoice_ids` and their copies from their links.
+pub async fn update_flags(change: &mut InvoiceChange, invoice_ids: &[Uuid]) -> ApiResult<()> {
     sqlx::query!(
         "WITH updated AS (
              SELECT copy.id, array_remove(copy.review_reasons, 'possible_duplicate') || ARRAY(

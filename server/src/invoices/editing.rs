@@ -3,7 +3,7 @@
 use super::content::InvoiceContent;
 use super::patch::InvoicePatch;
 use super::repository::{self, ReviewOutcome};
-use super::{Invoice, InvoiceChange, InvoiceStatus, ReviewReason, duplicates};
+use super::{Invoice, InvoiceChange, InvoiceStatus, duplicates};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::vendors;
 
@@ -15,9 +15,8 @@ pub async fn save_review(
     require_editable(&invoice, patch.version)?;
     let invoice_id = invoice.id;
     let is_edited_by_user = invoice.edited_by_user || patch.has_field_edits();
-    let suspected_original_id = invoice
-        .duplicate_of_id
-        .filter(|_| patch.confirm != Some(true));
+    let keeps_duplicate = invoice.duplicate_of_id.is_some() && patch.confirm == Some(true);
+    let original_vendor_id = invoice.vendor_id;
 
     let original = InvoiceContent::from(invoice);
     let mut content = patch.apply_to(&original)?;
@@ -28,24 +27,30 @@ pub async fn save_review(
     }
     let vendor_id = vendors::learn_from_review(change, invoice_id, &original, &content).await?;
 
-    // A suspicion stays as a notice while the edited values still support it.
-    let duplicate_of_id = match suspected_original_id {
-        Some(_) => {
-            duplicates::find_original(&mut change.transaction, invoice_id, vendor_id, &content)
-                .await?
-        }
-        None => None,
-    };
-    let mut review_reasons = content.list_review_reasons();
-    review_reasons.extend(duplicate_of_id.map(|_| ReviewReason::PossibleDuplicate));
     let outcome = ReviewOutcome {
         status: InvoiceStatus::Parsed,
-        review_reasons,
+        review_reasons: content.list_review_reasons(),
         vendor_id,
-        duplicate_of_id,
         is_edited_by_user,
     };
-    repository::save_content(change, invoice_id, &content, &outcome).await
+    repository::save_content(change, invoice_id, &content, &outcome).await?;
+
+    // Other edits do not search again, which would flag a pair that the user chose to keep.
+    if keeps_duplicate {
+        duplicates::unlink_from_original(change, invoice_id).await
+    } else if vendor_id != original_vendor_id || has_matched_field_changed(&original, &content) {
+        duplicates::link_to_original(change, invoice_id).await
+    } else {
+        duplicates::update_flags(change, &[invoice_id]).await
+    }
+}
+
+/// Compares the fields that, with the vendor, decide whether two invoices match.
+fn has_matched_field_changed(original: &InvoiceContent, edited: &InvoiceContent) -> bool {
+    original.invoice_number != edited.invoice_number
+        || original.invoice_date != edited.invoice_date
+        || original.currency != edited.currency
+        || original.total != edited.total
 }
 
 fn require_editable(invoice: &Invoice, edited_version: Option<i32>) -> ApiResult<()> {
@@ -69,7 +74,7 @@ fn require_editable(invoice: &Invoice, edited_version: Option<i32>) -> ApiResult
     Ok(())
 }
 
-/// The user vouches for every field. A changed one is no longer the text at its location.
+/// A review confirms every field. A changed one is no longer the text at its location.
 fn mark_as_reviewed(content: &mut InvoiceContent, original: &InvoiceContent) {
     let mut field_evidence = std::mem::take(&mut content.field_evidence);
     for evidence in &mut field_evidence {

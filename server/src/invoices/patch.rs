@@ -9,7 +9,9 @@ use super::TaxLine;
 use super::content::*;
 use crate::decimal::Amount;
 use crate::error::{ApiError, ApiResult};
-use crate::validation::{CurrencyCode, deserialize_present, parse_optional_text};
+use crate::validation::{
+    CurrencyCode, deserialize_present, parse_optional_text, require_max_count,
+};
 
 /// An absent key leaves its field unchanged, and `null` clears it.
 #[derive(Debug, Default, PartialEq, Deserialize, ToSchema)]
@@ -99,7 +101,8 @@ impl InvoicePatch {
         content.total = self.total.unwrap_or(content.total);
         match self.tax_lines {
             Some(lines) => {
-                content.tax_lines = validate_count("taxLines", lines, MAX_TAX_LINE_COUNT)?
+                require_max_count("taxLines", &lines, MAX_TAX_LINE_COUNT)?;
+                content.tax_lines = lines;
             }
             // The breakdown of the previous tax would contradict the new one in exports.
             None if content.tax != original.tax => content.tax_lines.clear(),
@@ -128,22 +131,12 @@ fn validate_date(field: &str, date: Option<NaiveDate>) -> ApiResult<Option<Naive
     Ok(date)
 }
 
-fn validate_line_items(lines: Vec<LineItemInput>) -> ApiResult<Vec<LineItemInput>> {
-    let mut lines = validate_count("lineItems", lines, MAX_LINE_ITEM_COUNT)?;
+fn validate_line_items(mut lines: Vec<LineItemInput>) -> ApiResult<Vec<LineItemInput>> {
+    require_max_count("lineItems", &lines, MAX_LINE_ITEM_COUNT)?;
     for (index, line) in lines.iter_mut().enumerate() {
         let field = format!("lineItems[{index}].description");
         line.description = parse_optional_text(&field, &line.description, MAX_DESCRIPTION_LENGTH)?
             .unwrap_or_default();
     }
     Ok(lines)
-}
-
-fn validate_count<T>(field: &str, items: Vec<T>, max_count: usize) -> ApiResult<Vec<T>> {
-    if items.len() > max_count {
-        return Err(ApiError::invalid_field(
-            field,
-            format!("must have at most {max_count} items"),
-        ));
-    }
-    Ok(items)
 }

@@ -1,4 +1,4 @@
-//! Removes deleted invoices for good, leaving content-free tombstones for sync.
+//! Removes deleted invoices permanently, leaving content-free tombstones for sync.
 
 use chrono::{DateTime, TimeDelta, Utc};
 use sqlx::PgPool;
@@ -6,6 +6,7 @@ use uuid::Uuid;
 
 use crate::error::ApiResult;
 use crate::vendors;
+use crate::workspaces::lock_workspaces;
 
 /// Leaves an hour of margin before the promised 24.
 pub const PURGE_DELAY: TimeDelta = TimeDelta::hours(23);
@@ -34,12 +35,7 @@ async fn purge_workspace_invoices(
 ) -> ApiResult<()> {
     let mut transaction = database.begin().await?;
     // This takes the lock of `begin_change` without a new version, since devices see no change.
-    sqlx::query!(
-        "SELECT FROM workspaces WHERE id = $1 FOR NO KEY UPDATE",
-        workspace_id
-    )
-    .execute(&mut *transaction)
-    .await?;
+    lock_workspaces(&mut transaction, &[workspace_id]).await?;
     let vendor_ids = sqlx::query_scalar!(
         r#"WITH purged AS (
                DELETE FROM invoices WHERE workspace_id = $1 AND deleted_at < $2
@@ -59,6 +55,16 @@ async fn purge_workspace_invoices(
 }
 
 pub async fn prune_tombstones(database: &PgPool) -> ApiResult<()> {
+    let cutoff = Utc::now() - TOMBSTONE_RETENTION;
+    let mut transaction = database.begin().await?;
+    let workspace_ids = sqlx::query_scalar!(
+        "SELECT DISTINCT workspace_id FROM invoice_tombstones WHERE created_at < $1",
+        cutoff
+    )
+    .fetch_all(&mut *transaction)
+    .await?;
+    // Deleting a workspace also locks it before its tombstones. The reverse order could deadlock.
+    lock_workspaces(&mut transaction, &workspace_ids).await?;
     sqlx::query!(
         "WITH pruned AS (
              DELETE FROM invoice_tombstones WHERE created_at < $1 RETURNING workspace_id, change_version
@@ -66,9 +72,9 @@ pub async fn prune_tombstones(database: &PgPool) -> ApiResult<()> {
          UPDATE workspaces SET pruned_change_version = greatest(pruned_change_version, latest.change_version)
          FROM (SELECT workspace_id, max(change_version) AS change_version FROM pruned GROUP BY workspace_id) AS latest
          WHERE id = latest.workspace_id",
-        Utc::now() - TOMBSTONE_RETENTION,
+        cutoff,
     )
-    .execute(database)
+    .execute(&mut *transaction)
     .await?;
-    Ok(())
+    Ok(transaction.commit().await?)
 }

@@ -8,9 +8,10 @@ use super::content::{InvoiceContent, LineItemInput};
 use super::{Invoice, InvoiceChange, InvoiceStatus, LineItemKind, ReviewReason};
 use crate::decimal::Factor;
 use crate::error::{ApiError, ApiResult};
+use crate::validation::require_max_count;
 
-/// The most invoices that one bulk request can name.
-const MAX_BULK_INVOICE_COUNT: usize = 10_000;
+/// The most invoices that one bulk request or ZIP export can name.
+pub const MAX_BULK_INVOICE_COUNT: usize = 20_000;
 
 /// What a handler needs to know after it has authorized access to an invoice.
 pub struct InvoiceAccess {
@@ -57,12 +58,7 @@ pub async fn require_in_workspace(
     change: &mut InvoiceChange,
     invoice_ids: &[Uuid],
 ) -> ApiResult<()> {
-    if invoice_ids.len() > MAX_BULK_INVOICE_COUNT {
-        return Err(ApiError::invalid_field(
-            "invoiceIds",
-            format!("must have at most {MAX_BULK_INVOICE_COUNT} items"),
-        ));
-    }
+    require_max_count("invoiceIds", invoice_ids, MAX_BULK_INVOICE_COUNT)?;
     let unknown_id = sqlx::query_scalar!(
         "SELECT unnest($1::uuid[]) EXCEPT SELECT id FROM invoices WHERE id = ANY($1) AND workspace_id = $2 LIMIT 1",
         invoice_ids,
@@ -118,7 +114,6 @@ pub struct ReviewOutcome {
     pub status: InvoiceStatus,
     pub review_reasons: Vec<ReviewReason>,
     pub vendor_id: Option<Uuid>,
-    pub duplicate_of_id: Option<Uuid>,
     pub is_edited_by_user: bool,
 }
 
@@ -134,7 +129,7 @@ pub async fn save_content(
              vendor_name = $3, invoice_number = $4, invoice_date = $5, due_date = $6, currency = $7,
              is_currency_assumed = $8, subtotal = $9, tax = $10, total = $11, tax_lines = $12,
              confidence = $13, field_evidence = $14, status = $15, review_reasons = $16, vendor_id = $17,
-             duplicate_of_id = $18, edited_by_user = $19, failure_code = NULL, failure_reason = NULL,
+             edited_by_user = $18, failure_code = NULL, failure_reason = NULL,
              version = version + 1, change_version = $2, updated_at = now()
          WHERE id = $1",
         invoice_id,
@@ -154,7 +149,6 @@ pub async fn save_content(
         outcome.status as _,
         &outcome.review_reasons as _,
         outcome.vendor_id,
-        outcome.duplicate_of_id,
         outcome.is_edited_by_user,
     )
     .execute(&mut *change.transaction)

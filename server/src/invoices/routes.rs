@@ -123,7 +123,7 @@ async fn keep_duplicate(
     id: Path<Uuid>,
 ) -> ApiResult<Json<Invoice>> {
     let (mut change, invoice) = lock_invoice(&state, user, *id).await?;
-    duplicates::dismiss_suspicion(&mut change, invoice.id).await?;
+    duplicates::unlink_from_original(&mut change, invoice.id).await?;
     Ok(Json(change.commit_and_load(invoice.id).await?))
 }
 

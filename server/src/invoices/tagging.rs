@@ -13,6 +13,7 @@ use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult};
 use crate::http::JsonBody;
 use crate::state::AppState;
+use crate::validation::require_max_count;
 
 const MAX_TAG_ID_COUNT: usize = 100;
 
@@ -63,12 +64,7 @@ pub async fn replace_tags(
 }
 
 async fn require_tags(change: &mut InvoiceChange, field: &str, tag_ids: &[Uuid]) -> ApiResult<()> {
-    if tag_ids.len() > MAX_TAG_ID_COUNT {
-        return Err(ApiError::invalid_field(
-            field,
-            format!("must have at most {MAX_TAG_ID_COUNT} items"),
-        ));
-    }
+    require_max_count(field, tag_ids, MAX_TAG_ID_COUNT)?;
     let unknown_id = sqlx::query_scalar!(
         "SELECT unnest($1::uuid[]) EXCEPT SELECT id FROM tags WHERE workspace_id = $2 LIMIT 1",
         tag_ids,

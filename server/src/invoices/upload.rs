@@ -1,11 +1,14 @@
 //! The upload route: reads and checks the request.
 
+use std::time::Duration;
+
 use actix_multipart::MultipartError;
 use actix_multipart::form::text::Text;
 use actix_multipart::form::{MultipartForm, MultipartFormConfig};
 use actix_web::error::PayloadError;
-use actix_web::web::Data;
-use actix_web::{HttpRequest, HttpResponse, post};
+use actix_web::web::{Data, Payload};
+use actix_web::{FromRequest, HttpRequest, HttpResponse, post};
+use anyhow::anyhow;
 use percent_encoding::percent_decode_str;
 use tallyfold_parser::ParseFailure;
 use utoipa::ToSchema;
@@ -69,13 +72,13 @@ async fn upload_invoice(
     state: Data<AppState>,
     user: CurrentUser,
     request: HttpRequest,
-    form: actix_web::Result<MultipartForm<UploadForm>>,
+    payload: Payload,
 ) -> ApiResult<HttpResponse> {
     let UploadForm {
         workspace_id,
         allow_duplicate,
         mut file,
-    } = form.map_err(convert_form_error)?.into_inner();
+    } = receive_form(&request, payload, state.config.upload_timeout).await?;
     require_member(&state.database, user.user_id, *workspace_id).await?;
     limit_upload_rate(&state, user.user_id).await?;
     if file.size > MAX_FILE_BYTES {
@@ -104,6 +107,20 @@ async fn upload_invoice(
     })
 }
 
+/// A timeout is a 503, so that the client sends the file again.
+async fn receive_form(
+    request: &HttpRequest,
+    payload: Payload,
+    timeout: Duration,
+) -> ApiResult<UploadForm> {
+    let form = MultipartForm::<UploadForm>::from_request(request, &mut payload.into_inner());
+    tokio::time::timeout(timeout, form)
+        .await
+        .map_err(|_| ApiError::unavailable(anyhow!("the upload exceeded UPLOAD_TIMEOUT_SECONDS")))?
+        .map(MultipartForm::into_inner)
+        .map_err(convert_form_error)
+}
+
 fn read_idempotency_key(request: &HttpRequest) -> ApiResult<Option<String>> {
     let Some(value) = request.headers().get(IDEMPOTENCY_KEY_HEADER) else {
         return Ok(None);
@@ -129,7 +146,7 @@ fn clean_file_name(sent_name: &str, mime_type: MimeType) -> String {
 /// `MultipartFormConfig::error_handler` would miss the errors about the `Content-Type` header.
 fn convert_form_error(error: actix_web::Error) -> ApiError {
     if error.as_response_error().status_code().is_server_error() {
-        return ApiError::unavailable(anyhow::anyhow!("cannot receive the file: {error:?}"));
+        return ApiError::unavailable(anyhow!("cannot receive the file: {error:?}"));
     }
     match error.as_error() {
         Some(MultipartError::Payload(PayloadError::Overflow)) => build_too_large_error(),

@@ -137,8 +137,8 @@ async fn insert_invoice(
 ) -> ApiResult<()> {
     sqlx::query!(
         "INSERT INTO invoices (id, workspace_id, change_version, uploaded_by, idempotency_key,
-                               file_key, file_name, mime_type, file_bytes, file_sha256)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)",
+                               file_key, file_name, mime_type, file_bytes, file_sha256, allows_duplicate)
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)",
         invoice_id,
         change.workspace_id,
         change.change_version,
@@ -149,6 +149,7 @@ async fn insert_invoice(
         upload.mime_type as _,
         upload.content.len() as i32,
         sha256,
+        upload.allows_duplicate,
     )
     .execute(&mut *change.transaction)
     .await?;

@@ -13,21 +13,22 @@ use crate::error::ApiResult;
 use crate::state::AppState;
 use crate::{billing, identity, members, processing};
 
-pub use queue::{delete_finished_jobs, enqueue, enqueue_after, enqueue_behind, migrate};
+pub use queue::{delete_finished_jobs, enqueue, enqueue_with_backlog, migrate};
 pub use worker::run_queues;
 
 /// Queued jobs outlive a release: add variants and optional fields, and never rename one.
 #[derive(Debug, Clone, Serialize, Deserialize)]
 #[serde(tag = "type", rename_all = "snake_case")]
 pub enum Job {
-    /// Parses a PDF from its text layer, or hands it to `ParseScan`.
+    /// Parses a PDF from its text layer, or enqueues one of the two OCR jobs.
     ParseText {
         invoice_id: Uuid,
     },
-    ParseScan {
+    ParseLongScan {
         invoice_id: Uuid,
     },
-    ParseImage {
+    /// A photo, or a PDF with few pages that need OCR.
+    ParseShortScan {
         invoice_id: Uuid,
     },
     SendInvitation {
@@ -46,8 +47,8 @@ impl Job {
     fn get_queue(&self) -> Queue {
         match self {
             Self::ParseText { .. } => Queue::Text,
-            Self::ParseScan { .. } => Queue::Scan,
-            Self::ParseImage { .. } => Queue::Image,
+            Self::ParseLongScan { .. } => Queue::LongScan,
+            Self::ParseShortScan { .. } => Queue::ShortScan,
             Self::SendInvitation { .. }
             | Self::RevokeToken { .. }
             | Self::RecheckPurchase { .. } => Queue::Background,
@@ -58,7 +59,7 @@ impl Job {
     async fn run(self, state: &AppState) -> ApiResult<()> {
         match self {
             Self::ParseText { invoice_id } => processing::parse_text(state, invoice_id).await,
-            Self::ParseScan { invoice_id } | Self::ParseImage { invoice_id } => {
+            Self::ParseLongScan { invoice_id } | Self::ParseShortScan { invoice_id } => {
                 processing::parse_with_ocr(state, invoice_id).await
             }
             Self::SendInvitation {
@@ -79,8 +80,8 @@ impl Job {
 #[derive(Debug, Clone, Copy, PartialEq, Eq)]
 enum Queue {
     Text,
-    Scan,
-    Image,
+    LongScan,
+    ShortScan,
     /// Jobs that no user waits for.
     Background,
 }
@@ -89,15 +90,15 @@ impl Queue {
     fn get_name(self) -> &'static str {
         match self {
             Self::Text => "text",
-            Self::Scan => "scan",
-            Self::Image => "image",
+            Self::LongScan => "long_scan",
+            Self::ShortScan => "short_scan",
             Self::Background => "background",
         }
     }
 
     fn get_max_retry_delay(self) -> Duration {
         match self {
-            Self::Text | Self::Scan | Self::Image => Duration::from_secs(15),
+            Self::Text | Self::LongScan | Self::ShortScan => Duration::from_secs(15),
             Self::Background => Duration::from_secs(3600),
         }
     }

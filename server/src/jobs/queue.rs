@@ -22,12 +22,12 @@ pub async fn migrate(database: &PgPool) -> anyhow::Result<()> {
 
 /// Adds `job` when `transaction` commits.
 pub async fn enqueue(transaction: &mut PgConnection, job: Job) -> ApiResult<()> {
-    enqueue_behind(transaction, job, 0).await
+    enqueue_with_backlog(transaction, job, 0).await
 }
 
-/// Adds `job` behind every job with a smaller `backlog_count`, the number of jobs that the same
-/// workspace already has waiting. Workspaces then take turns, however large one's batch is.
-pub async fn enqueue_behind(
+/// Adds `job` with a priority that falls with `backlog_count`, the number of jobs that the same
+/// workspace already has waiting, so that workspaces are served round-robin.
+pub async fn enqueue_with_backlog(
     transaction: &mut PgConnection,
     job: Job,
     backlog_count: usize,
@@ -41,23 +41,6 @@ pub async fn enqueue_behind(
         envelope,
         SystemTime::now() - BACKDATE_INTERVAL,
         backlog_count,
-    )
-    .await
-}
-
-pub async fn enqueue_after(
-    transaction: &mut PgConnection,
-    job: Job,
-    delay: Duration,
-) -> ApiResult<()> {
-    push_task(
-        transaction,
-        Envelope {
-            job,
-            failure_count: 0,
-        },
-        SystemTime::now() + delay,
-        0,
     )
     .await
 }

@@ -14,8 +14,6 @@ use super::{Envelope, Queue};
 use crate::state::AppState;
 
 const TEXT_CONCURRENCY: usize = 4;
-/// More than the parser runs at once, so that it can let a short scan pass the long ones.
-const SCAN_CONCURRENCY: usize = 12;
 const BACKGROUND_CONCURRENCY: usize = 2;
 /// Polling finds delayed jobs and covers lost notifications.
 const POLL_INTERVAL: Duration = Duration::from_millis(250);
@@ -26,11 +24,12 @@ const RESTART_DELAY: Duration = Duration::from_secs(1);
 const MAX_FAILURE_COUNT: u32 = 30;
 
 pub async fn run_queues(state: Arc<AppState>, shutdown: CancellationToken) {
+    // The extra job loads its file while the others use the OCR processes.
+    let ocr_concurrency = state.config.ocr_process_count.get() + 1;
     let queues = [
         (Queue::Text, TEXT_CONCURRENCY),
-        (Queue::Scan, SCAN_CONCURRENCY),
-        // The extra job loads its file while the others use the OCR processes.
-        (Queue::Image, state.config.ocr_process_count.get() + 1),
+        (Queue::ShortScan, ocr_concurrency),
+        (Queue::LongScan, ocr_concurrency),
         (Queue::Background, BACKGROUND_CONCURRENCY),
     ];
     // A worker queries its queue whenever its task wakes, so workers that shared a task would keep

@@ -8,7 +8,7 @@ pub mod transitions;
 
 use bytes::Bytes;
 use sqlx::PgConnection;
-use tallyfold_parser::{ParseFailure, ParsedDocument};
+use tallyfold_parser::{ParseFailure, ParsedDocument, ScanLength, TextLayerOutcome};
 use uuid::Uuid;
 
 use crate::error::{ApiError, ApiResult};
@@ -29,9 +29,9 @@ pub async fn enqueue_parse(
 ) -> ApiResult<()> {
     let job = match mime_type {
         MimeType::Pdf => Job::ParseText { invoice_id },
-        MimeType::Jpeg | MimeType::Png => Job::ParseImage { invoice_id },
+        MimeType::Jpeg | MimeType::Png => Job::ParseShortScan { invoice_id },
     };
-    enqueue_in_turn(
+    enqueue_with_priority(
         &mut change.transaction,
         change.workspace_id,
         invoice_id,
@@ -40,27 +40,26 @@ pub async fn enqueue_parse(
     .await
 }
 
-/// Parses a PDF from its text layer, or moves it to the scan queue if it needs OCR.
+/// Parses a PDF from its text layer, or moves it to a scan queue if it needs OCR.
 pub async fn parse_text(state: &AppState, invoice_id: Uuid) -> ApiResult<()> {
     let Some((attempt, file)) = begin_attempt(state, invoice_id).await? else {
         return Ok(());
     };
-    if let Some(result) = state
-        .parser
-        .parse_without_ocr(file, attempt.build_options())
-        .await
-        .transpose()
-    {
-        return store_result(state, invoice_id, &attempt, result).await;
-    }
-    let mut connection = state.database.acquire().await?;
-    enqueue_in_turn(
-        &mut connection,
-        attempt.workspace_id,
-        invoice_id,
-        Job::ParseScan { invoice_id },
-    )
-    .await
+    let options = attempt.build_options();
+    let result = match state.parser.parse_without_ocr(file, options).await {
+        Ok(TextLayerOutcome::Parsed(document)) => Ok(*document),
+        Err(failure) => Err(failure),
+        Ok(TextLayerOutcome::OcrRequired(scan_length)) => {
+            let job = match scan_length {
+                ScanLength::Short => Job::ParseShortScan { invoice_id },
+                ScanLength::Long => Job::ParseLongScan { invoice_id },
+            };
+            let mut connection = state.database.acquire().await?;
+            return enqueue_with_priority(&mut connection, attempt.workspace_id, invoice_id, job)
+                .await;
+        }
+    };
+    store_result(state, invoice_id, &attempt, result).await
 }
 
 pub async fn parse_with_ocr(state: &AppState, invoice_id: Uuid) -> ApiResult<()> {
@@ -112,7 +111,7 @@ async fn store_result(
 }
 
 /// Enqueues `job` with a priority that falls with the workspace's earlier unfinished invoices.
-async fn enqueue_in_turn(
+async fn enqueue_with_priority(
     connection: &mut PgConnection,
     workspace_id: Uuid,
     invoice_id: Uuid,
@@ -126,5 +125,5 @@ async fn enqueue_in_turn(
     )
     .fetch_one(&mut *connection)
     .await?;
-    jobs::enqueue_behind(connection, job, backlog_count as usize).await
+    jobs::enqueue_with_backlog(connection, job, backlog_count as usize).await
 }

@@ -9,7 +9,7 @@ use uuid::Uuid;
 use super::conversion::{convert_extraction, convert_failure};
 use crate::error::ApiResult;
 use crate::invoices::repository::{self, ReviewOutcome};
-use crate::invoices::{InvoiceChange, InvoiceStatus, ReviewReason, duplicates};
+use crate::invoices::{InvoiceChange, InvoiceStatus, duplicates};
 use crate::{quota, vendors};
 
 pub struct Attempt {
@@ -78,10 +78,7 @@ pub async fn complete_parse(
 
     let (vendor_id, extracted) = vendors::recognize_vendor(&mut change, document.invoice).await?;
     let content = convert_extraction(&extracted);
-    let duplicate_of_id =
-        duplicates::find_original(&mut change.transaction, invoice_id, vendor_id, &content).await?;
-    let mut review_reasons = content.list_review_reasons();
-    review_reasons.extend(duplicate_of_id.map(|_| ReviewReason::PossibleDuplicate));
+    let review_reasons = content.list_review_reasons();
     let status = if review_reasons.is_empty() {
         InvoiceStatus::Parsed
     } else {
@@ -91,12 +88,12 @@ pub async fn complete_parse(
         status,
         review_reasons,
         vendor_id,
-        duplicate_of_id,
         is_edited_by_user: false,
     };
     repository::save_content(&mut change, invoice_id, &content, &outcome).await?;
     repository::replace_line_items(&mut change.transaction, invoice_id, &content.line_items)
         .await?;
+    duplicates::link_to_original(&mut change, invoice_id).await?;
     vendors::suggest_tags(&mut change.transaction, invoice_id).await?;
     change.commit().await
 }

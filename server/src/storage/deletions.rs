@@ -6,7 +6,7 @@
 use std::time::Duration;
 
 use anyhow::anyhow;
-use sqlx::{PgConnection, PgPool};
+use sqlx::{PgConnection, PgExecutor};
 use uuid::Uuid;
 
 use crate::error::{ApiError, ApiResult};
@@ -15,7 +15,7 @@ use crate::state::AppState;
 const BATCH_SIZE: i64 = 100;
 
 pub async fn schedule_deletion(
-    database: &PgPool,
+    executor: impl PgExecutor<'_>,
     invoice_id: Uuid,
     delay: Duration,
 ) -> ApiResult<()> {
@@ -25,7 +25,7 @@ pub async fn schedule_deletion(
         invoice_id,
         delay.as_secs_f64(),
     )
-    .execute(database)
+    .execute(executor)
     .await?;
     Ok(())
 }
@@ -42,20 +42,28 @@ pub async fn cancel_deletion(transaction: &mut PgConnection, invoice_id: Uuid) -
     .ok_or_else(|| ApiError::unavailable(anyhow!("the upload of invoice {invoice_id} timed out")))
 }
 
+/// A failed deletion is logged and left for the next call, so that it does not block the others.
 pub async fn delete_due_files(state: &AppState) -> ApiResult<()> {
+    let started_at = sqlx::query_scalar!(r#"SELECT now() AS "now!""#)
+        .fetch_one(&state.database)
+        .await?;
     loop {
         let mut transaction = state.database.begin().await?;
         let invoice_ids = sqlx::query_scalar!(
             "DELETE FROM file_deletions WHERE invoice_id IN (
-                 SELECT invoice_id FROM file_deletions WHERE due_at <= now() LIMIT $1 FOR UPDATE SKIP LOCKED
+                 SELECT invoice_id FROM file_deletions WHERE due_at < $2 LIMIT $1 FOR UPDATE SKIP LOCKED
              )
              RETURNING invoice_id",
             BATCH_SIZE,
+            started_at,
         )
         .fetch_all(&mut *transaction)
         .await?;
-        for invoice_id in &invoice_ids {
-            state.storage.delete_invoice_files(*invoice_id).await?;
+        for &invoice_id in &invoice_ids {
+            if let Err(error) = state.storage.delete_invoice_files(invoice_id).await {
+                tracing::error!(%invoice_id, %error, "file deletion failed");
+                schedule_deletion(&mut *transaction, invoice_id, Duration::ZERO).await?;
+            }
         }
         transaction.commit().await?;
         if invoice_ids.is_empty() {

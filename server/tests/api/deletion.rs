@@ -1,6 +1,7 @@
 use serde_json::{Value, json};
 use tallyfold_extraction::VendorIdentifier;
-use tallyfold_server::processing;
+use tallyfold_server::{maintenance, processing};
+use uuid::Uuid;
 
 use crate::support::*;
 
@@ -219,4 +220,41 @@ async fn the_file_of_an_upload_that_never_committed_is_deleted() {
     app.run_maintenance().await;
 
     assert!(app.list_stored_files().is_empty());
+}
+
+#[tokio::test]
+async fn a_failing_maintenance_step_does_not_keep_deleted_files() {
+    let app = TestApp::start_without_worker().await;
+    let user = app.create_user().await;
+    user.upload(&FakeFile::new()).await.expect_status(201);
+    user.delete_workspace().await;
+    app.execute_sql("DROP TABLE identity_nonces").await;
+
+    maintenance::run_once(&app.state).await.unwrap_err();
+
+    assert!(app.list_stored_files().is_empty());
+}
+
+#[tokio::test]
+async fn an_undeletable_file_stays_scheduled_and_does_not_block_the_others() {
+    let app = TestApp::start_without_worker().await;
+    let user = app.create_user().await;
+    user.upload(&FakeFile::new()).await.expect_status(201);
+    // Removing a regular file as a directory fails.
+    let undeletable_path = app
+        .storage_directory
+        .path()
+        .join(format!("invoices/{}", Uuid::nil()));
+    std::fs::write(&undeletable_path, "").unwrap();
+    app.execute_sql(&format!(
+        "INSERT INTO file_deletions VALUES ('{}')",
+        Uuid::nil()
+    ))
+    .await;
+    user.delete_workspace().await;
+
+    app.run_maintenance().await;
+
+    assert_eq!(app.list_stored_files(), [undeletable_path]);
+    assert_eq!(app.count_rows("file_deletions").await, 1);
 }

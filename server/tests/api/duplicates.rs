@@ -1,8 +1,9 @@
 use serde_json::{Value, json};
+use tallyfold_parser::ParseFailure;
 
 use crate::support::*;
 
-/// Returns an original and its suspected copy.
+/// Returns an original and its flagged copy.
 async fn create_duplicates(user: &TestUser) -> (Value, Value) {
     let original = user
         .create_invoice(&FakeFile::new().with_number("INV-0042"))
@@ -67,7 +68,7 @@ async fn one_differing_value_is_no_duplicate() {
 }
 
 #[tokio::test]
-async fn keeping_both_clears_the_suspicion() {
+async fn keeping_both_clears_the_flag() {
     let app = TestApp::start().await;
     let user = app.create_user().await;
     let (_, copy) = create_duplicates(&user).await;
@@ -109,7 +110,7 @@ async fn keeping_both_leaves_other_reasons_for_review() {
 }
 
 #[tokio::test]
-async fn deleting_the_original_clears_the_suspicion_on_every_device() {
+async fn deleting_the_original_clears_the_flag_on_every_device() {
     let app = TestApp::start().await;
     let user = app.create_user().await;
     let (original, _) = create_duplicates(&user).await;
@@ -125,7 +126,7 @@ async fn deleting_the_original_clears_the_suspicion_on_every_device() {
 }
 
 #[tokio::test]
-async fn restoring_the_original_restores_the_suspicion() {
+async fn restoring_the_original_restores_the_flag() {
     let app = TestApp::start().await;
     let user = app.create_user().await;
     let (original, copy) = create_duplicates(&user).await;
@@ -143,7 +144,7 @@ async fn restoring_the_original_restores_the_suspicion() {
 }
 
 #[tokio::test]
-async fn an_edit_keeps_the_suspicion_only_while_the_values_match() {
+async fn an_edit_keeps_the_flag_only_while_the_values_match() {
     let app = TestApp::start().await;
     let user = app.create_user().await;
     let (original, copy) = create_duplicates(&user).await;
@@ -181,4 +182,96 @@ async fn restoring_an_invoice_whose_file_was_uploaded_again_flags_it() {
         .expect_status(200);
 
     assert_eq!(restored["duplicateOfId"], replacement["id"]);
+}
+
+#[tokio::test]
+async fn deleting_the_first_of_three_copies_leaves_the_other_two_flagged() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    let (first, second) = create_duplicates(&user).await;
+    let third = user
+        .create_invoice(&FakeFile::new().with_number("INV0042"))
+        .await;
+
+    user.delete_invoice(&first).await;
+
+    assert_eq!(
+        user.reload_invoice(&third).await["duplicateOfId"],
+        second["id"]
+    );
+}
+
+#[tokio::test]
+async fn a_correction_that_makes_two_invoices_match_flags_the_corrected_one() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    let original = user
+        .create_invoice(&FakeFile::new().with_number("42"))
+        .await;
+    let misread = user
+        .create_invoice(&FakeFile::new().with_number("47"))
+        .await;
+
+    let corrected = user
+        .edit_invoice(&misread, json!({ "invoiceNumber": "42" }))
+        .await
+        .expect_status(200);
+
+    assert_eq!(corrected["duplicateOfId"], original["id"]);
+}
+
+#[tokio::test]
+async fn an_unrelated_edit_does_not_flag_a_kept_pair_again() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    let (_, copy) = create_duplicates(&user).await;
+    user.post_action(&copy, "keep-duplicate")
+        .await
+        .expect_status(200);
+
+    let edited = user
+        .edit_invoice(&copy, json!({ "dueDate": null }))
+        .await
+        .expect_status(200);
+
+    assert_eq!(edited["duplicateOfId"], Value::Null);
+}
+
+#[tokio::test]
+async fn restoring_an_invoice_whose_photo_was_uploaded_meanwhile_flags_it() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    let deleted = user
+        .create_invoice(&FakeFile::new().with_number("42"))
+        .await;
+    user.delete_invoice(&deleted).await;
+    let photo = user
+        .create_invoice(&FakeFile::new().with_number("42"))
+        .await;
+
+    let restored = user
+        .post_action(&deleted, "restore")
+        .await
+        .expect_status(200);
+
+    assert_eq!(restored["duplicateOfId"], photo["id"]);
+}
+
+#[tokio::test]
+async fn entering_both_failed_uploads_of_one_file_flags_the_second() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    let file = FakeFile::new().with_failure(ParseFailure::Damaged);
+    let (first, second) = (
+        user.create_invoice(&file).await,
+        user.create_invoice(&file).await,
+    );
+    let values = json!({ "currency": "EUR", "total": "10.00" });
+    user.edit_invoice(&first, values.clone())
+        .await
+        .expect_status(200);
+
+    let entered = user.edit_invoice(&second, values).await.expect_status(200);
+
+    assert_eq!(entered["duplicateOfId"], first["id"]);
 }

@@ -1,5 +1,6 @@
 use futures_util::future::join_all;
-use reqwest::multipart::Form;
+use futures_util::stream;
+use reqwest::multipart::{Form, Part};
 use tallyfold_parser::ParseFailure;
 
 use crate::support::*;
@@ -268,4 +269,17 @@ async fn a_body_that_is_not_a_form_gets_a_json_error() {
     let response = user.post("/invoices", serde_json::json!({})).await;
 
     response.expect_invalid_field("body");
+}
+
+#[tokio::test]
+async fn a_stalled_upload_times_out() {
+    let app = TestApp::start_with_variables(&[("UPLOAD_TIMEOUT_SECONDS", "1")]).await;
+    let user = app.create_user().await;
+    let stalled_body = reqwest::Body::wrap_stream(stream::pending::<std::io::Result<Vec<u8>>>());
+
+    let response = user
+        .upload_form(Form::new().part("file", Part::stream(stalled_body)))
+        .await;
+
+    response.expect_error(503, "service_unavailable");
 }

@@ -6,7 +6,7 @@ use serde::{Deserialize, Serialize};
 use tallyfold_extraction::{
     ExtractedInvoice, ExtractionOptions, Field, LineItem, LineItemKind, VendorIdentifier,
 };
-use tallyfold_parser::{ParseFailure, ParsedDocument, Parser};
+use tallyfold_parser::{ParseFailure, ParsedDocument, Parser, ScanLength, TextLayerOutcome};
 use tokio::sync::watch;
 use uuid::Uuid;
 
@@ -17,7 +17,8 @@ const PDF_HEADER: &[u8] = b"%PDF-1.7\n";
 pub struct FakeFile {
     pub invoice: ExtractedInvoice,
     pub failure: Option<ParseFailure>,
-    pub needs_ocr: bool,
+    /// `None` for a file that needs no OCR.
+    pub scan_length: Option<ScanLength>,
     /// Whether the parse waits for `FakeParser::release_held_files`.
     pub is_held: bool,
     /// Makes the bytes of each file different.
@@ -46,7 +47,7 @@ impl FakeFile {
         Self {
             invoice,
             failure: None,
-            needs_ocr: false,
+            scan_length: None,
             is_held: false,
             nonce,
         }
@@ -75,9 +76,9 @@ impl FakeFile {
         }
     }
 
-    pub fn with_ocr(self) -> Self {
+    pub fn with_ocr(self, scan_length: ScanLength) -> Self {
         Self {
-            needs_ocr: true,
+            scan_length: Some(scan_length),
             ..self
         }
     }
@@ -165,11 +166,11 @@ impl Parser for FakeParser {
         &self,
         file: Bytes,
         options: ExtractionOptions,
-    ) -> Result<Option<ParsedDocument>, ParseFailure> {
-        if FakeFile::from_bytes(&file)?.needs_ocr {
-            return Ok(None);
-        }
-        self.parse(file, options).await.map(Some)
+    ) -> Result<TextLayerOutcome, ParseFailure> {
+        Ok(match FakeFile::from_bytes(&file)?.scan_length {
+            Some(scan_length) => TextLayerOutcome::OcrRequired(scan_length),
+            None => TextLayerOutcome::Parsed(self.parse(file, options).await?.into()),
+        })
     }
 
     async fn render_page(&self, file: Bytes, page_index: usize) -> Result<Bytes, ParseFailure> {

@@ -12,6 +12,19 @@ pub struct ParsedDocument {
     pub invoice: ExtractedInvoice,
 }
 
+#[derive(Debug, Clone, PartialEq)]
+pub enum TextLayerOutcome {
+    Parsed(Box<ParsedDocument>),
+    OcrRequired(ScanLength),
+}
+
+/// How many pages of a file need OCR. A short scan never waits for a long one.
+#[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize)]
+pub enum ScanLength {
+    Short,
+    Long,
+}
+
 /// Why a file has no result. The `Display` text is the `failureReason` that users read.
 #[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize, thiserror::Error)]
 #[serde(rename_all = "snake_case")]
@@ -41,12 +54,12 @@ pub trait Parser: Send + Sync {
         options: ExtractionOptions,
     ) -> Result<ParsedDocument, ParseFailure>;
 
-    /// Like `parse`, but returns `None` as soon as the file needs OCR, and never waits for OCR work.
+    /// Like `parse`, but returns as soon as the file needs OCR, and never waits for OCR work.
     async fn parse_without_ocr(
         &self,
         file: Bytes,
         options: ExtractionOptions,
-    ) -> Result<Option<ParsedDocument>, ParseFailure>;
+    ) -> Result<TextLayerOutcome, ParseFailure>;
 
     /// Renders one page as the JPEG to which each field's `Location` refers.
     async fn render_page(&self, file: Bytes, page_index: usize) -> Result<Bytes, ParseFailure>;

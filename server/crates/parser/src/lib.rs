@@ -11,7 +11,7 @@ mod subprocess;
 mod subprocess_parser;
 
 pub use command::{ParseArguments, run_parse_command};
-pub use interface::{ParseFailure, ParsedDocument, Parser};
+pub use interface::{ParseFailure, ParsedDocument, Parser, ScanLength, TextLayerOutcome};
 pub use pipeline::{ParsedFile, parse_file};
 pub use subprocess::{SUBPROCESS_COMMAND, SubprocessArguments, run_subprocess};
 pub use subprocess_parser::{ParserSettings, StartError, SubprocessParser};

@@ -13,7 +13,7 @@ use crate::limits::{BASE_CPU_TIME_LIMIT, CPU_TIME_LIMIT_PER_OCR_PAGE};
 use crate::pool::Pool;
 use crate::process::{ProcessError, ProcessSettings};
 use crate::protocol::{Request, Response, Task};
-use crate::{ParseFailure, ParsedDocument, Parser};
+use crate::{ParseFailure, ParsedDocument, Parser, ScanLength, TextLayerOutcome};
 
 /// With two subprocesses, one file that runs into its time limit does not hold up the others.
 const MIN_TEXT_PROCESS_COUNT: usize = 2;
@@ -116,17 +116,25 @@ impl Parser for SubprocessParser {
         if let Response::OcrRequired { page_count } = response {
             response = self.send_parse_request(&file, &options, page_count).await?;
         }
-        take_document(response).ok_or(ParseFailure::Internal)
+        match response {
+            Response::Parsed(document) => Ok(*document),
+            _ => Err(ParseFailure::Internal),
+        }
     }
 
     async fn parse_without_ocr(
         &self,
         file: Bytes,
         options: ExtractionOptions,
-    ) -> Result<Option<ParsedDocument>, ParseFailure> {
-        self.send_parse_request(&file, &options, 0)
-            .await
-            .map(take_document)
+    ) -> Result<TextLayerOutcome, ParseFailure> {
+        match self.send_parse_request(&file, &options, 0).await? {
+            Response::Parsed(document) => Ok(TextLayerOutcome::Parsed(document)),
+            Response::OcrRequired {
+                page_count: ..=MAX_SHORT_SCAN_PAGE_COUNT,
+            } => Ok(TextLayerOutcome::OcrRequired(ScanLength::Short)),
+            Response::OcrRequired { .. } => Ok(TextLayerOutcome::OcrRequired(ScanLength::Long)),
+            _ => Err(ParseFailure::Internal),
+        }
     }
 
     async fn render_page(&self, file: Bytes, page_index: usize) -> Result<Bytes, ParseFailure> {
@@ -136,12 +144,5 @@ impl Parser for SubprocessParser {
         };
         let (_, jpeg) = self.render_pool.execute(&request, &file).await?;
         Ok(jpeg.into())
-    }
-}
-
-fn take_document(response: Response) -> Option<ParsedDocument> {
-    match response {
-        Response::Parsed(document) => Some(*document),
-        _ => None,
     }
 }

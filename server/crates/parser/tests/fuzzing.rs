@@ -15,7 +15,7 @@ use rand::seq::IndexedRandom;
 use rand::{RngExt, SeedableRng};
 use tallyfold_document::{Document, ReadError, Source};
 use tallyfold_extraction::{ExtractionOptions, decide_status, extract_invoice};
-use tallyfold_parser::{ParseFailure, Parser, SubprocessParser};
+use tallyfold_parser::{ParseFailure, Parser, SubprocessParser, TextLayerOutcome};
 
 use self::support::pdf::build_pdf;
 use self::support::{create_parser, draw_invoice, parse_bytes, read_sample};
@@ -146,8 +146,8 @@ async fn open_file(
         .parse_without_ocr(file.clone(), ExtractionOptions::default())
         .await?
     {
-        Some(_) => Ok(()),
-        None => parser.render_page(file, 0).await.map(drop),
+        TextLayerOutcome::Parsed(_) => Ok(()),
+        TextLayerOutcome::OcrRequired(_) => parser.render_page(file, 0).await.map(drop),
     }
 }
 

@@ -1,6 +1,8 @@
 use rust_decimal::Decimal;
 use tallyfold_extraction::ExtractionOptions;
-use tallyfold_parser::{ParsedDocument, Parser, ParserSettings, SubprocessParser};
+use tallyfold_parser::{
+    ParsedDocument, Parser, ParserSettings, ScanLength, SubprocessParser, TextLayerOutcome,
+};
 
 use crate::support::pdf::{PdfBuilder, build_pdf, draw_text};
 use crate::support::{
@@ -27,7 +29,10 @@ async fn a_text_pdf_is_parsed_without_ocr() {
         .parse_without_ocr(build_invoice_pdf().into(), ExtractionOptions::default())
         .await;
 
-    assert_has_invoice_total(&result.unwrap().unwrap());
+    let Ok(TextLayerOutcome::Parsed(document)) = result else {
+        panic!("expected a parsed document, got {result:?}");
+    };
+    assert_has_invoice_total(&document);
 }
 
 #[tokio::test]
@@ -39,7 +44,7 @@ async fn a_scan_has_no_result_without_ocr() {
         parser
             .parse_without_ocr(scan.into(), ExtractionOptions::default())
             .await,
-        Ok(None)
+        Ok(TextLayerOutcome::OcrRequired(ScanLength::Short))
     );
 }
 
