@@ -38,7 +38,7 @@ test('a tap outside the invitation sheet asks before discarding the address', as
   await page.getByRole('button', { name: 'Workspace and members' }).click();
   await page.getByRole('button', { name: 'Invite someone' }).click();
   await expect(page.getByLabel('Email')).toBeFocused();
-  await page.getByLabel('Email').fill('cy@example.com');
+  await page.getByLabel('Email').pressSequentially('cy@example.com');
 
   await page.mouse.click(200, 100);
   await page.getByRole('button', { name: 'Keep editing' }).click();
