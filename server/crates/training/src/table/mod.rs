@@ -16,10 +16,10 @@ use tallyfold_extraction::table::{
 use crate::corpus::LabelledDocument;
 use crate::synthetic::generate_sample;
 
-const AMOUNT_TREE_COUNT: usize = 300;
+const AMOUNT_TREE_COUNT: usize = 280;
 /// Each round adds one tree for each role.
 const CELL_ROUND_COUNT: usize = 60;
-const AMOUNT_LEARNING_RATE: f64 = 0.15;
+const AMOUNT_LEARNING_RATE: f64 = 0.12;
 const CELL_LEARNING_RATE: f64 = 0.25;
 const MAX_DEPTH: usize = 6;
 /// Sampling few features per tree makes the model use redundant evidence.
