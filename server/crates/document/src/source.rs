@@ -43,10 +43,9 @@ impl<'a> Source<'a> {
             Content::Image(_) => 1,
         };
         let engine = engine.ok_or(ReadError::OcrRequired { page_count })?;
-        let pages =
-            (0..page_count).map(|page_index| engine.read_page(&self.rasterize_page(page_index)?));
+        let images = (0..page_count).map(|page_index| self.rasterize_page(page_index));
         Ok(Document {
-            pages: pages.collect::<Result<_, _>>()?,
+            pages: engine.read_pages(images)?,
             embedded_xml: Vec::new(),
         })
     }

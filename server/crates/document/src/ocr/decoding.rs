@@ -4,19 +4,15 @@ use crate::geometry::compute_median;
 
 const BLANK_CLASS: usize = 0;
 
-/// Latin-1 and Latin Extended-A end here. The model also knows scripts that no vocabulary covers.
-const FIRST_EXCLUDED_CHARACTER: char = '\u{180}';
-const EXTRA_CHARACTERS: &str = "€₹‘’“”–—•™−";
-
 /// A space this probable between two characters ends a word, even where the blank is more probable.
 const MIN_SPACE_PROBABILITY: f32 = 0.1;
 
 /// The character pitch, in frames, of a line with one character.
 const DEFAULT_PITCH: f64 = 3.0;
 
-/// The classes that decoding can choose.
+/// The model's classes are the blank, each of `characters`, and the space.
 pub struct Alphabet {
-    characters: Vec<(usize, char)>,
+    characters: Vec<char>,
     space_class: usize,
 }
 
@@ -45,19 +41,10 @@ struct Emission {
 }
 
 impl Alphabet {
-    /// The classes are the blank, each line of `character_list`, and the space.
-    pub fn new(character_list: &str) -> Self {
-        let is_permitted = |character: char| {
-            character < FIRST_EXCLUDED_CHARACTER || EXTRA_CHARACTERS.contains(character)
-        };
-        let characters = (1..)
-            .zip(character_list.lines())
-            .filter_map(|(class, line)| Some((class, line.parse::<char>().ok()?)))
-            .filter(|&(_, character)| is_permitted(character) && !character.is_whitespace())
-            .collect();
+    pub fn new(characters: Vec<char>) -> Self {
         Self {
+            space_class: characters.len() + 1,
             characters,
-            space_class: character_list.lines().count() + 1,
         }
     }
 
@@ -121,7 +108,8 @@ impl Alphabet {
     fn find_best_character(&self, frame: &[f32]) -> Option<(char, f32)> {
         self.characters
             .iter()
-            .map(|&(class, character)| (character, frame[class]))
+            .zip(&frame[BLANK_CLASS + 1..])
+            .map(|(&character, &probability)| (character, probability))
             .max_by(|first, second| first.1.total_cmp(&second.1))
             .filter(|&(_, probability)| {
                 probability > frame[BLANK_CLASS].max(frame[self.space_class])

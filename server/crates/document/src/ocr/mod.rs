@@ -8,14 +8,19 @@ mod alignment;
 mod crop;
 mod decoding;
 mod detection;
+mod onnx;
 mod orientation;
 mod perspective;
+mod pruning;
 mod recognition;
 mod rectification;
 mod region;
 mod runtime;
 mod slope_field;
 mod text_box;
+
+use std::sync::mpsc;
+use std::thread;
 
 use image::RgbImage;
 use kurbo::Rect;
@@ -46,7 +51,32 @@ impl OcrEngine {
         })
     }
 
-    pub(crate) fn read_page(&mut self, image: &RgbImage) -> Result<Page, ReadError> {
+    /// Reads one page from each of `images`. The next image is produced while a page is read,
+    /// because decoding and rendering use only one thread.
+    pub(crate) fn read_pages(
+        &mut self,
+        images: impl Iterator<Item = Result<RgbImage, ReadError>>,
+    ) -> Result<Vec<Page>, ReadError> {
+        thread::scope(|scope| {
+            let (sender, receiver) = mpsc::sync_channel(0);
+            let reader = scope.spawn(|| {
+                receiver
+                    .into_iter()
+                    .map(|image| self.read_page(&image))
+                    .collect()
+            });
+            for image in images {
+                // The receiver closes at the first page that fails.
+                if sender.send(image?).is_err() {
+                    break;
+                }
+            }
+            drop(sender);
+            reader.join().expect("the page reading thread panicked")
+        })
+    }
+
+    fn read_page(&mut self, image: &RgbImage) -> Result<Page, ReadError> {
         self.read_areas(image, &[get_image_size(image).to_rect()])
     }
 

@@ -9,6 +9,7 @@ use ort::session::Session;
 use super::OcrError;
 use super::crop::crop_text_box;
 use super::decoding::{Alphabet, DecodedLine};
+use super::pruning::prune_model;
 use super::runtime::Runtime;
 use super::text_box::TextBox;
 
@@ -25,10 +26,11 @@ pub struct Recognizer {
 
 impl Recognizer {
     pub fn load(runtime: &Runtime) -> Result<Self, OcrError> {
-        let sessions = runtime.create_recognition_sessions()?;
-        let character_list = sessions[0].metadata()?.custom("character");
-        let alphabet = Alphabet::new(&character_list.ok_or(OcrError::MissingAlphabet)?);
-        Ok(Self { sessions, alphabet })
+        let model = prune_model(&runtime.read_recognition_model()?)?;
+        Ok(Self {
+            sessions: runtime.create_recognition_sessions(&model.file)?,
+            alphabet: Alphabet::new(model.characters),
+        })
     }
 
     /// Returns one line for each of `text_boxes`, from top to bottom of the image.

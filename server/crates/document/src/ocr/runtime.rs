@@ -5,6 +5,7 @@ use std::path::PathBuf;
 
 use ort::environment::Environment;
 use ort::session::Session;
+use ort::session::builder::SessionBuilder;
 use serde::{Deserialize, Serialize};
 
 const DETECTION_MODEL_FILE_NAME: &str = "PP-OCRv6_det_small.onnx";
@@ -24,6 +25,10 @@ pub enum OcrError {
     MissingFile(PathBuf),
     #[error("ONNX Runtime failed to load: {0}")]
     Library(#[from] ort::LoadDynamicError),
+    #[error("reading the recognition model failed: {0}")]
+    UnreadableModel(#[from] std::io::Error),
+    #[error("the recognition model is not an ONNX file: {0}")]
+    MalformedModel(#[from] prost::DecodeError),
     #[error("the recognition model has no `character` metadata")]
     MissingAlphabet,
     #[error("ONNX Runtime failed: {0}")]
@@ -107,23 +112,27 @@ impl<'a> Runtime<'a> {
     /// Detection is one large inference, which uses all threads.
     pub fn create_detection_session(&self) -> Result<Session, OcrError> {
         let path = self.settings.find_model(DETECTION_MODEL_FILE_NAME)?;
-        Ok(self.create_session(path, self.settings.thread_count.get())?)
+        let mut builder = self.configure_session(self.settings.thread_count.get())?;
+        Ok(builder.commit_from_file(path)?)
+    }
+
+    pub fn read_recognition_model(&self) -> Result<Vec<u8>, OcrError> {
+        let path = self.settings.find_model(RECOGNITION_MODEL_FILE_NAME)?;
+        Ok(std::fs::read(path)?)
     }
 
     /// Recognition is many small inferences, so each thread has a session of its own.
-    pub fn create_recognition_sessions(&self) -> Result<Vec<Session>, OcrError> {
-        let path = self.settings.find_model(RECOGNITION_MODEL_FILE_NAME)?;
+    pub fn create_recognition_sessions(&self, model: &[u8]) -> ort::Result<Vec<Session>> {
         (0..self.settings.thread_count.get())
-            .map(|_| Ok(self.create_session(path.clone(), 1)?))
+            .map(|_| self.configure_session(1)?.commit_from_memory(model))
             .collect()
     }
 
-    fn create_session(&self, model_path: PathBuf, thread_count: usize) -> ort::Result<Session> {
-        Session::builder(&self.environment)?
+    fn configure_session(&self, thread_count: usize) -> ort::Result<SessionBuilder> {
+        Ok(Session::builder(&self.environment)?
             .with_intra_threads(thread_count)?
             .with_intra_op_spinning(false)?
             // A memory pattern is valid for one input shape, and the shape varies with each call.
-            .with_memory_pattern(false)?
-            .commit_from_file(model_path)
+            .with_memory_pattern(false)?)
     }
 }

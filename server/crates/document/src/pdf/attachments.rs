@@ -54,9 +54,13 @@ fn has_xml_name(specification: &Dict) -> bool {
         .any(|name| name.to_lowercase().ends_with(".xml"))
 }
 
+/// Electronic invoices must be UTF-8. Another encoding would yield wrong names as exact values.
 fn read_text(specification: &Dict) -> Option<String> {
     let streams = specification.get::<Dict>("EF")?;
     let stream = streams.get::<Stream>("F").or_else(|| streams.get("UF"))?;
     let bytes = stream.decoded().ok()?;
-    (bytes.len() <= MAX_XML_BYTE_COUNT).then(|| String::from_utf8_lossy(&bytes).into_owned())
+    if bytes.len() > MAX_XML_BYTE_COUNT {
+        return None;
+    }
+    String::from_utf8(bytes.to_vec()).ok()
 }

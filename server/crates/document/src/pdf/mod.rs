@@ -44,19 +44,21 @@ impl PdfFile {
         }
     }
 
-    pub fn read_document(&self, mut engine: Option<&mut OcrEngine>) -> Result<Document, ReadError> {
-        let text_pages = self.read_text_pages()?;
-        let page_count = text_pages.iter().filter(|page| page.is_none()).count();
-        let mut pages = Vec::new();
-        for (page_index, text_page) in text_pages.into_iter().enumerate() {
-            pages.push(match (text_page, &mut engine) {
-                (Some(page), _) => page,
-                (None, Some(engine)) => engine.read_page(&self.rasterize_page(page_index)?)?,
-                (None, None) => return Err(ReadError::OcrRequired { page_count }),
-            });
+    pub fn read_document(&self, engine: Option<&mut OcrEngine>) -> Result<Document, ReadError> {
+        let mut pages = self.read_text_pages()?;
+        let ocr_indexes: Vec<usize> = (0..pages.len())
+            .filter(|&index| pages[index].is_none())
+            .collect();
+        if !ocr_indexes.is_empty() {
+            let page_count = ocr_indexes.len();
+            let engine = engine.ok_or(ReadError::OcrRequired { page_count })?;
+            let images = ocr_indexes.iter().map(|&index| self.rasterize_page(index));
+            for (&index, page) in ocr_indexes.iter().zip(engine.read_pages(images)?) {
+                pages[index] = Some(page);
+            }
         }
         Ok(Document {
-            pages,
+            pages: pages.into_iter().flatten().collect(),
             embedded_xml: attachments::read_xml_attachments(&self.0),
         })
     }

@@ -121,6 +121,15 @@ fn only_xml_attachments_are_read() {
 }
 
 #[test]
+fn an_attachment_that_is_not_utf_8_is_ignored() {
+    let mut builder = PdfBuilder::default();
+    let stream = builder.add_stream("", b"<Invoice>M\xFCller</Invoice>");
+    builder.catalog_entries = format!("/AF [<< /F (factur-x.xml) /EF << /F {stream} >> >>]");
+
+    assert!(read_attachments(&mut builder).is_empty());
+}
+
+#[test]
 fn a_cyclic_name_tree_ends() {
     let mut builder = PdfBuilder::default();
     let node = builder.add_object("<< /Kids [3 0 R] >>");

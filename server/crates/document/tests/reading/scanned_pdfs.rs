@@ -3,8 +3,8 @@ use tallyfold_document::{ReadError, Source, TextSource};
 
 use crate::support::pdf::{PdfBuilder, build_pdf, draw_text};
 use crate::support::{
-    assert_reads_as_receipt, draw_receipt, encode_image, get_receipt_image, read_with_ocr,
-    read_without_ocr, render_pdf, use_engine,
+    assert_reads_as_receipt, draw_receipt, encode_image, get_receipt_image, list_rows,
+    read_with_ocr, read_without_ocr, render_pdf, use_engine,
 };
 
 const DRAW_SCAN: &str = "q 300 0 0 200 0 0 cm /Picture Do Q\n";
@@ -65,6 +65,21 @@ fn each_page_has_its_own_text_source() {
         [pages[0].source, pages[1].source],
         [TextSource::TextLayer, TextSource::Ocr]
     );
+}
+
+#[test]
+fn scanned_pages_keep_their_order() {
+    let mut builder = PdfBuilder::default();
+    for text in ["Total 42.10", "Total 17.50", "Total 93.00"] {
+        let page = render_pdf(&build_pdf(&draw_text(40, 100, text)), 600);
+        builder.add_picture(&encode_image(page, ImageFormat::Jpeg));
+        builder.add_page(DRAW_SCAN);
+    }
+
+    let pages = read_with_ocr(&builder.build()).unwrap().pages;
+
+    let rows: Vec<String> = pages.iter().flat_map(list_rows).collect();
+    assert_eq!(rows, ["Total 42.10", "Total 17.50", "Total 93.00"]);
 }
 
 #[test]

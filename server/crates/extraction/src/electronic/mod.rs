@@ -30,7 +30,8 @@ pub fn apply_embedded_invoice(
     };
     let subtotal = apply_line_items(&mut embedded, invoice);
     invoice.is_currency_assumed &= embedded.currency.is_none();
-    if !embedded.tax_lines.is_empty() || invoice.tax.value != embedded.tax {
+    let replaces_tax = embedded.tax.is_some() && embedded.tax != invoice.tax.value;
+    if replaces_tax || !embedded.tax_lines.is_empty() {
         invoice.tax_lines = embedded.tax_lines;
     }
     if let Some(name) = &embedded.vendor_name {

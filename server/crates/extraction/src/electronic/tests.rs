@@ -146,6 +146,16 @@ fn a_total_that_the_page_contradicts_needs_review() {
 }
 
 #[test]
+fn xml_without_a_tax_amount_keeps_the_printed_tax_lines() {
+    let xml = MINIMUM.replace("<TaxTotalAmount>17.10</TaxTotalAmount>", "");
+    let printed = read_xml(CII);
+
+    let invoice = apply_xml(&xml, "", printed.clone());
+
+    assert_eq!(invoice.tax_lines, printed.tax_lines);
+}
+
+#[test]
 fn xml_that_is_not_an_invoice_is_ignored() {
     assert_eq!(
         read_xml("<Order><ID>7</ID></Order>"),
