@@ -11,7 +11,7 @@ use crate::database;
 use crate::events::EventHub;
 use crate::identity::IdentityProviders;
 use crate::mail::Mailer;
-use crate::rate_limit::RequestLimiter;
+use crate::request_limiter::RequestLimiter;
 use crate::storage::Storage;
 use crate::tokens::TokenSigner;
 

@@ -10,7 +10,7 @@ use anyhow::Context;
 use chrono::{Datelike, Months, NaiveDate, Utc};
 use tallyfold_parser::ParsedDocument;
 use tallyfold_server::invoices::MimeType;
-use tallyfold_server::invoices::uploading::{Upload, UploadOutcome, accept_upload};
+use tallyfold_server::invoices::admission::{Upload, UploadOutcome, accept_upload};
 use tallyfold_server::processing::transitions::{begin_extraction, complete_parse};
 use tallyfold_server::state::AppState;
 use tallyfold_server::validation::{CurrencyCode, EmailAddress};

@@ -1,29 +1,9 @@
 //! The text of the e-mail that carries a sign-in code.
 
-use serde::{Deserialize, Serialize};
-
 use super::codes::CODE_LIFETIME_MINUTES;
+use crate::language::Language;
 use crate::mail::Mail;
 use crate::validation::EmailAddress;
-
-#[derive(Debug, Clone, Copy, PartialEq, Eq, Serialize, Deserialize)]
-#[serde(rename_all = "snake_case")]
-pub enum Language {
-    English,
-    Spanish,
-    French,
-}
-
-impl Language {
-    /// Reads a BCP 47 tag such as `es-MX`. Any other language, or none, is English.
-    pub fn from_tag(tag: Option<&str>) -> Self {
-        match tag.and_then(|tag| tag.split(['-', '_']).next()) {
-            Some("es") => Self::Spanish,
-            Some("fr") => Self::French,
-            _ => Self::English,
-        }
-    }
-}
 
 pub fn build_code_mail(to: &EmailAddress, code: &str, language: Language) -> Mail {
     let minutes = CODE_LIFETIME_MINUTES;

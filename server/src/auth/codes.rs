@@ -2,9 +2,10 @@
 
 use sqlx::PgPool;
 
-use super::code_mail::{Language, build_code_mail};
+use super::code_mail::build_code_mail;
 use super::hashing::{hash_secret, verify_secret};
 use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::language::Language;
 use crate::rate_limit;
 use crate::state::AppState;
 use crate::validation::EmailAddress;

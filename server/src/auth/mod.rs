@@ -7,6 +7,5 @@ mod hashing;
 mod routes;
 pub mod sessions;
 
-pub use code_mail::Language;
 pub use current_user::CurrentUser;
 pub use routes::{configure, limit_sign_in_rate};

@@ -6,9 +6,10 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::sessions::{self, Session};
-use super::{CurrentUser, Language, codes};
+use super::{CurrentUser, codes};
 use crate::error::{ApiResult, ErrorBody};
 use crate::http::{ClientAddress, JsonBody};
+use crate::language::Language;
 use crate::state::AppState;
 use crate::validation::{CurrencyCode, EmailAddress};
 use crate::{rate_limit, users};

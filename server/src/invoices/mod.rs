@@ -1,5 +1,6 @@
 //! Invoices: upload, sync, review, deletion and files.
 
+pub mod admission;
 mod change;
 pub mod content;
 mod deletion;
@@ -17,7 +18,6 @@ mod sync_cursor;
 mod tagging;
 mod upload;
 mod upload_cancellation;
-pub mod uploading;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 

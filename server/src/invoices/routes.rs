@@ -7,7 +7,7 @@ use uuid::Uuid;
 
 use super::patch::InvoicePatch;
 use super::repository::{load_invoice, require_live_access};
-use super::{Invoice, InvoiceChange, InvoiceStatus, duplicates, editing, tagging, uploading};
+use super::{Invoice, InvoiceChange, InvoiceStatus, admission, duplicates, editing, tagging};
 use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult, ErrorBody, ErrorCode};
 use crate::http::JsonBody;
@@ -86,7 +86,7 @@ async fn retry_invoice(
     user: CurrentUser,
     id: Path<Uuid>,
 ) -> ApiResult<Json<Invoice>> {
-    uploading::limit_upload_rate(&state, user.user_id).await?;
+    admission::limit_upload_rate(&state, user.user_id).await?;
     let (mut change, invoice) = lock_invoice(&state, user, *id).await?;
     if invoice.status != InvoiceStatus::Failed {
         return Err(ApiError::new(

@@ -15,7 +15,7 @@ use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::uploading::{Upload, UploadOutcome, accept_upload, limit_upload_rate};
+use super::admission::{Upload, UploadOutcome, accept_upload, limit_upload_rate};
 use super::{Invoice, MimeType};
 use crate::access::require_member;
 use crate::auth::CurrentUser;

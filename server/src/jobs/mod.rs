@@ -8,8 +8,8 @@ use std::time::Duration;
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
-use crate::auth::Language;
 use crate::error::ApiResult;
+use crate::language::Language;
 use crate::state::AppState;
 use crate::{billing, identity, members, processing};
 

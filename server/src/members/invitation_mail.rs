@@ -3,8 +3,8 @@
 use uuid::Uuid;
 
 use super::invitations::{self, Invitation};
-use crate::auth::Language;
 use crate::error::{ApiError, ApiResult};
+use crate::language::Language;
 use crate::mail::Mail;
 use crate::state::AppState;
 use crate::validation::EmailAddress;

@@ -7,10 +7,11 @@ use uuid::Uuid;
 
 use super::invitations::{self, Invitation};
 use super::repository::{self, Member};
-use crate::auth::{CurrentUser, Language};
+use crate::auth::CurrentUser;
 use crate::error::{ApiResult, ErrorBody};
 use crate::http::JsonBody;
 use crate::jobs::{self, Job};
+use crate::language::Language;
 use crate::state::AppState;
 use crate::validation::EmailAddress;
 use crate::workspaces::{self, Workspace};

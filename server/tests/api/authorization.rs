@@ -148,7 +148,7 @@ async fn every_route_refuses_a_missing_session() {
 async fn every_route_answers_not_found_for_another_workspaces_ids() {
     let app = TestApp::start().await;
     let resources = Resources::create(&app).await;
-    let stranger = app.create_user().await;
+    let other_user = app.create_user().await;
     let names_resource = |operation: &Operation| {
         operation.path.contains('{')
             || operation.has_workspace_parameter
@@ -162,7 +162,7 @@ async fn every_route_answers_not_found_for_another_workspaces_ids() {
     assert!(operations.len() > 30);
 
     for operation in operations {
-        let response = resources.call_operation(&stranger, &operation).await;
+        let response = resources.call_operation(&other_user, &operation).await;
 
         assert_eq!(
             response.status, 404,

@@ -160,10 +160,10 @@ async fn bulk_restore_undoes_bulk_delete() {
 #[tokio::test]
 async fn a_bulk_request_with_another_workspaces_invoice_changes_nothing() {
     let app = TestApp::start().await;
-    let (user, stranger) = (app.create_user().await, app.create_user().await);
+    let (user, other_user) = (app.create_user().await, app.create_user().await);
     let ids = [
         get_id(&user.create_invoice(&FakeFile::new()).await),
-        get_id(&stranger.create_invoice(&FakeFile::new()).await),
+        get_id(&other_user.create_invoice(&FakeFile::new()).await),
     ];
     let body = json!({
         "workspaceId": user.workspace_id, "invoiceIds": ids,

@@ -36,10 +36,10 @@ async fn a_change_reaches_a_member_on_another_instance() {
 #[tokio::test]
 async fn another_workspaces_change_is_not_announced() {
     let app = TestApp::start().await;
-    let (user, stranger) = (app.create_user().await, app.create_user().await);
+    let (user, other_user) = (app.create_user().await, app.create_user().await);
     let mut socket = EventSocket::subscribe(&user).await;
 
-    stranger.create_invoice(&FakeFile::new()).await;
+    other_user.create_invoice(&FakeFile::new()).await;
     user.upload(&FakeFile::new()).await.expect_status(201);
 
     assert_eq!(

@@ -175,12 +175,12 @@ async fn a_large_export_has_every_invoice_in_order_of_date() {
 #[tokio::test]
 async fn another_workspace_cannot_be_exported() {
     let app = TestApp::start().await;
-    let stranger = TestUser {
+    let other_user = TestUser {
         workspace_id: app.create_user().await.workspace_id,
         ..app.create_user().await
     };
 
-    export_csv(&stranger, "")
+    export_csv(&other_user, "")
         .await
         .expect_error(404, "not_found");
 }

@@ -184,12 +184,12 @@ async fn another_workspace_cannot_be_exported() {
     let app = TestApp::start().await;
     let owner = app.create_user().await;
     let invoice = owner.create_invoice(&FakeFile::new()).await;
-    let stranger = TestUser {
+    let other_user = TestUser {
         workspace_id: owner.workspace_id,
         ..app.create_user().await
     };
 
-    stranger
+    other_user
         .export_zip(&[&invoice])
         .await
         .expect_error(404, "not_found");

@@ -199,11 +199,11 @@ async fn an_invitation_reaches_the_invitees_socket() {
 #[tokio::test]
 async fn another_persons_invitation_is_not_found() {
     let app = TestApp::start().await;
-    let (owner, stranger) = (app.create_user().await, app.create_user().await);
+    let (owner, other_user) = (app.create_user().await, app.create_user().await);
     let invitation = owner.invite(GUEST_EMAIL).await.expect_status(201);
 
     for answer in ["accept", "decline"] {
-        answer_invitation(&stranger, &invitation, answer)
+        answer_invitation(&other_user, &invitation, answer)
             .await
             .expect_error(404, "not_found");
     }
@@ -252,10 +252,10 @@ async fn a_removed_member_loses_access() {
 #[tokio::test]
 async fn a_member_of_another_workspace_cannot_be_removed_through_ones_own() {
     let app = TestApp::start().await;
-    let (owner, stranger) = (app.create_user().await, app.create_user().await);
+    let (owner, other_user) = (app.create_user().await, app.create_user().await);
     app.create_member(&owner).await;
 
-    stranger
+    other_user
         .remove_member(&owner.list_members().await[1])
         .await
         .expect_error(404, "not_found");

@@ -149,17 +149,17 @@ async fn a_deleted_tags_invoices_sync_again_without_it() {
 async fn another_workspaces_tags_are_not_found() {
     let app = TestApp::start().await;
     let owner = app.create_user().await;
-    let stranger = TestUser {
+    let other_user = TestUser {
         workspace_id: owner.workspace_id,
         ..app.create_user().await
     };
     let path = build_tag_path(&create_tag(&owner, "Travel").await);
 
     let responses = [
-        list_tags(&stranger).await,
-        post_tag(&stranger, "Office", "#0B6259").await,
-        stranger.patch(&path, json!({ "name": "Mine" })).await,
-        stranger.delete(&path).await,
+        list_tags(&other_user).await,
+        post_tag(&other_user, "Office", "#0B6259").await,
+        other_user.patch(&path, json!({ "name": "Mine" })).await,
+        other_user.delete(&path).await,
     ];
 
     for response in responses {

@@ -157,7 +157,7 @@ async fn a_corrected_currency_applies_to_the_vendors_next_invoice() {
 #[tokio::test]
 async fn a_correction_teaches_no_other_workspace() {
     let app = TestApp::start().await;
-    let (user, stranger) = (app.create_user().await, app.create_user().await);
+    let (user, other_user) = (app.create_user().await, app.create_user().await);
     correct_name(
         &user,
         &create_vendor_invoice(&user, "AMZN Mktp", &[]).await,
@@ -165,7 +165,7 @@ async fn a_correction_teaches_no_other_workspace() {
     )
     .await;
 
-    let invoice = create_vendor_invoice(&stranger, "AMZN Mktp", &[]).await;
+    let invoice = create_vendor_invoice(&other_user, "AMZN Mktp", &[]).await;
 
     assert_eq!(invoice["vendorName"], "AMZN Mktp");
 }

@@ -122,15 +122,19 @@ async fn a_member_cannot_use_the_owners_routes() {
 async fn another_users_workspace_is_not_found() {
     let app = TestApp::start().await;
     let owner = app.create_user().await;
-    let stranger = TestUser {
+    let other_user = TestUser {
         workspace_id: owner.workspace_id,
         ..app.create_user().await
     };
 
-    let mut responses = send_owner_requests(&stranger, &owner).await;
-    responses.push(stranger.get(&owner.build_workspace_path("/members")).await);
+    let mut responses = send_owner_requests(&other_user, &owner).await;
     responses.push(
-        stranger
+        other_user
+            .get(&owner.build_workspace_path("/members"))
+            .await,
+    );
+    responses.push(
+        other_user
             .post(&owner.build_workspace_path("/leave"), json!({}))
             .await,
     );
