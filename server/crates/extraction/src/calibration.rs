@@ -4,6 +4,7 @@ use std::collections::BTreeMap;
 
 use serde::{Deserialize, Serialize};
 
+use crate::ExtractedInvoice;
 use crate::scoring::ScoredField;
 
 /// Keeps the log-odds of a certain prediction finite.
@@ -42,7 +43,7 @@ impl Calibration {
     }
 }
 
-impl crate::ExtractedInvoice {
+impl ExtractedInvoice {
     pub fn get_confidence_mut(&mut self, field: ScoredField) -> &mut f32 {
         match field {
             ScoredField::VendorName => &mut self.vendor_name.confidence,

@@ -6,7 +6,7 @@ use regex::Regex;
 
 use crate::candidates::Span;
 use crate::layout::{Layout, Segment, SegmentId, Token, collect_concepts};
-use crate::vocabulary::Concept;
+use crate::vocabulary::{Concept, ConceptSet};
 
 /// A heading labels at most this many lines below it.
 const MAX_PARTY_LINE_COUNT: usize = 7;
@@ -37,10 +37,14 @@ pub struct PartyLabel {
 /// Returns the party that a label before `span`, or a heading above it, names.
 pub fn find_party(layout: &Layout, span: &Span) -> Option<PartyLabel> {
     let preceding = &layout.get_segment(span.segment_id).tokens[..span.token_range.start];
-    let inline = read_party_label(preceding).map(|party| PartyLabel {
-        party,
-        is_direct: true,
-    });
+    // Without a colon, "For" precedes the issuer's signature.
+    let is_signature = matches!(preceding, [word] if word.concepts.contains(Concept::Addressee) && !word.text.ends_with(':'));
+    let inline = read_party_label(preceding)
+        .filter(|_| !is_signature)
+        .map(|party| PartyLabel {
+            party,
+            is_direct: true,
+        });
     // In a list of fields such as "Name:" and "Address:", the heading is above the labels.
     let above_labels = || {
         let label = find_left_segment(layout, span.segment_id)
@@ -115,16 +119,22 @@ fn read_party_label(tokens: &[Token]) -> Option<Party> {
     use Concept::*;
     let concepts = collect_concepts(tokens);
     let word_count = tokens.iter().filter(|token| token.is_word()).count();
+    // "Customer copy" and "Customer service" name no party.
+    let is_customer_label = [Customer, Name, Street, FunctionWord]
+        .into_iter()
+        .fold(concepts, ConceptSet::without)
+        .is_empty()
+        && concepts.contains(Customer);
+    let is_addressee_label = concepts.contains(Addressee)
+        && word_count == 1
+        && tokens.iter().any(|token| token.text.len() > 1);
     if word_count > MAX_HEADING_WORD_COUNT
         || concepts.contains_any(&[Number, Date, Phone, Reference])
     {
         None
     } else if concepts.contains(Seller) {
         Some(Party::Seller)
-    } else if concepts.contains_any(&[BillTo, ShipTo])
-        || (concepts.contains(Customer) && !concepts.contains(Description))
-        || (concepts.contains(Addressee) && word_count == 1)
-    {
+    } else if concepts.contains_any(&[BillTo, ShipTo]) || is_customer_label || is_addressee_label {
         Some(Party::Buyer)
     } else {
         None

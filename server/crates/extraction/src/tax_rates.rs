@@ -3,7 +3,7 @@
 use rust_decimal::Decimal;
 use rust_decimal::prelude::ToPrimitive;
 
-use crate::candidates::{Amount, Candidate, Cents};
+use crate::candidates::{Amount, Candidate, Cents, to_cents};
 use crate::layout::Layout;
 
 /// VAT and GST rates in percent, which a document does not always print.
@@ -49,14 +49,12 @@ pub fn find_row_rate(
     let is_rate_bare = row
         .iter_tokens()
         .all(|token| token.get_percentage().is_none());
-    // Without a percent sign, 2 × 50.00 = 100.00 would read as 2% of 100.00, which is 2.
+    // A rate without a percent sign must be a common one, and not the tax amount itself.
     let bare_rates = row
         .iter_tokens()
         .filter_map(|token| Some(token.get_number()?.value))
         .filter(|&rate| {
-            is_rate_bare
-                && COMMON_RATES.contains(&rate.as_f64())
-                && crate::candidates::to_cents(rate) != tax
+            is_rate_bare && COMMON_RATES.contains(&rate.as_f64()) && to_cents(rate) != tax
         });
     let rates = row
         .iter_tokens()

@@ -43,11 +43,8 @@ pub fn has_credit_note_title(layout: &Layout) -> bool {
 
 /// Iterates over the short segments of the first page, outside rows with amounts.
 fn iter_titles(layout: &Layout) -> impl Iterator<Item = &Segment> {
-    let first_page_rows = layout
-        .rows
-        .iter()
-        .take_while(|row| row.page_index == layout.rows[0].page_index);
-    first_page_rows
+    layout
+        .iter_first_page_rows()
         .filter(|row| {
             !row.iter_tokens()
                 .next_back()

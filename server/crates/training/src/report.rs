@@ -54,6 +54,7 @@ struct SubsetMetrics<'a> {
     rejection_rate: Ratio,
     candidate_recall: Ratio,
     field_accuracies: BTreeMap<&'static str, Ratio>,
+    review_reason_counts: BTreeMap<String, usize>,
 }
 
 impl<'a> SubsetMetrics<'a> {
@@ -72,6 +73,12 @@ impl<'a> SubsetMetrics<'a> {
         }
         self.line_item_f1.count += 2 * outcome.lines.match_count;
         self.line_item_f1.total_count += outcome.lines.expected_count + outcome.lines.actual_count;
+        for reason in &outcome.review_reasons {
+            *self
+                .review_reason_counts
+                .entry(format!("{reason:?}"))
+                .or_default() += 1;
+        }
         self.parsed_rate.record(outcome.is_parsed());
         if outcome.is_parsed() {
             self.undetected_error_rate.record(
@@ -149,7 +156,11 @@ pub fn print_report<'a>(
             .iter()
             .map(|(name, accuracy)| format!("{name} {accuracy}"))
             .collect();
-        println!("{subset}: {}", fields.join(", "));
+        println!(
+            "{subset}: {}; review reasons {:?}",
+            fields.join(", "),
+            metrics.review_reason_counts
+        );
     }
 }
 

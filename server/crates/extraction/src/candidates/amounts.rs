@@ -3,7 +3,7 @@
 use rust_decimal::prelude::ToPrimitive;
 use rust_decimal::{Decimal, RoundingStrategy};
 
-use super::{AmountRole, Candidate, build_candidates, iter_token_spans};
+use super::{AmountRole, Candidate, Labels, build_candidates, iter_token_spans};
 use crate::layout::{Layout, Row, Token};
 use crate::values::Number;
 use crate::vocabulary::Concept;
@@ -16,6 +16,7 @@ pub const TOLERANCE: Cents = 2;
 
 /// A document with fewer amounts in money notation may print its amounts as plain integers.
 const MIN_MONETARY_COUNT: usize = 3;
+const MAX_ROUNDING: Cents = 100;
 
 #[derive(Debug, Clone, PartialEq)]
 pub struct Amount {
@@ -87,16 +88,20 @@ pub fn find_amounts(layout: &Layout) -> Vec<Candidate<Amount>> {
     });
     let mut candidates = build_candidates(layout, amounts.collect());
     for candidate in &mut candidates {
-        let (primary, above) = (candidate.labels.get_primary(), &candidate.labels.above);
-        let has_column_role = primary.skipped_count > 0 && above.role != AmountRole::Unknown;
-        candidate.value.role =
-            if has_column_role && matches!(above.role, AmountRole::Tax | AmountRole::Net) {
-                above.role
-            } else {
-                primary.role
-            };
+        candidate.value.role = decide_role(&candidate.labels, candidate.value.cents);
     }
     candidates
+}
+
+fn decide_role(labels: &Labels, cents: Cents) -> AmountRole {
+    let primary = labels.get_primary();
+    match (primary.role, labels.above.role) {
+        // In a tax table, the column says more than the label of the row.
+        (_, role @ (AmountRole::Tax | AmountRole::Net)) if primary.skipped_count > 0 => role,
+        // "Rounded amount" labels the total, and "Rounding amount" the difference.
+        (AmountRole::Rounding, _) if cents > MAX_ROUNDING => AmountRole::GrossTotal,
+        (role, _) => role,
+    }
 }
 
 fn ends_summary_row(row: &Row, token: &Token) -> bool {

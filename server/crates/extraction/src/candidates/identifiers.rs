@@ -5,6 +5,8 @@ use std::ops::Range;
 use super::Span;
 use crate::layout::{Layout, Token, TokenKind, join_tokens};
 
+use crate::vocabulary::Concept;
+
 const MAX_LENGTH: usize = 40;
 /// An identifier with spaces, such as `RE 2026 / 14`, has at most this many groups.
 const MAX_GROUP_COUNT: usize = 5;
@@ -62,6 +64,7 @@ fn is_identifier_group(tokens: &[Token]) -> bool {
         return true;
     };
     match token.kind {
+        // Two decimal places mark an amount, except in a year and a counter such as 2026.01.
         TokenKind::Number(number) => {
             number.currency.is_none()
                 && (number.value.scale() != 2
@@ -73,7 +76,7 @@ fn is_identifier_group(tokens: &[Token]) -> bool {
                     .text
                     .chars()
                     .all(|character| character.is_ascii_uppercase() || "-/".contains(character))
-                && !token.concepts.contains(crate::vocabulary::Concept::Number);
+                && !token.concepts.contains(Concept::Number);
             (has_digit(&token.text) && !token.text.contains([':', '@'])) || is_prefix
         }
         TokenKind::Percentage(_) | TokenKind::Date(_) | TokenKind::Currency(_) => false,

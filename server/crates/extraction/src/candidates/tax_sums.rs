@@ -55,11 +55,18 @@ pub fn build_tax_sums(layout: &Layout, amounts: &[Candidate<Amount>]) -> Vec<Can
 }
 
 fn is_tax_part(layout: &Layout, amounts: &[Candidate<Amount>], index: usize) -> bool {
-    let Candidate { value, labels, .. } = &amounts[index];
+    let Candidate {
+        value,
+        labels,
+        span,
+    } = &amounts[index];
+    let row = &layout.rows[span.get_row_index()];
     let has_tax_label = matches!(value.role, AmountRole::Tax | AmountRole::Withholding)
         || labels.above.role == AmountRole::Tax
         || (labels.left.concepts.contains(Concept::Tax)
-            && labels.left.text.contains('%')
+            && row
+                .iter_tokens()
+                .any(|token| token.get_percentage().is_some())
             && labels.left.skipped_count == 0);
     let has_rate =
         || value.role != AmountRole::Discount && find_row_rate(layout, amounts, index).is_some();

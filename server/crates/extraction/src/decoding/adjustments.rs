@@ -5,7 +5,6 @@ use std::ops::Range;
 use crate::candidates::{Amount, AmountRole, Candidate, Cents, TOLERANCE};
 
 const MAX_ROW_COUNT: usize = 6;
-const MAX_ROUNDING: Cents = 100;
 
 #[derive(Debug, Clone, Copy)]
 pub struct Adjustment {
@@ -53,11 +52,8 @@ impl AdjustmentRows {
                     matches!(value.role, AmountRole::Unknown | AmountRole::Unrelated)
                         && is_in_summary
                         && labels.left.exists();
-                let is_excess_rounding =
-                    value.role == AmountRole::Rounding && value.cents > MAX_ROUNDING;
                 value.is_printed()
                     && value.cents > 0
-                    && !is_excess_rounding
                     && (has_role || (is_other_row && ends_row(index)))
             })
             .collect();
@@ -106,6 +102,10 @@ fn search_rows(rows: &[Vec<Adjustment>], difference: Cents) -> Option<Explanatio
             remainder: difference,
         });
     };
+    let reach: Cents = rows.iter().map(|row| row[0].cents.abs()).sum();
+    if difference.abs() > reach + TOLERANCE {
+        return None;
+    }
     let with_row = row.iter().filter_map(|&adjustment| {
         let mut explanation = search_rows(earlier_rows, difference - adjustment.cents)?;
         explanation.adjustments.push(adjustment);

@@ -11,7 +11,7 @@ use crate::table::Table;
 use crate::Analysis;
 
 const MAX_CHOICE_COUNT: usize = 4;
-/// Keeps a value that the model rejects available to strong arithmetic evidence.
+/// Keeps "absent" available to strong arithmetic evidence.
 const MIN_ABSENT_PROBABILITY: f32 = 0.002;
 const MIN_TOTAL_PROBABILITY: f32 = 0.05;
 

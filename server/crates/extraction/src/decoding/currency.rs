@@ -6,7 +6,7 @@ use super::doubts::DOUBTFUL_CONFIDENCE;
 use crate::layout::{Token, TokenKind};
 use crate::values::{CurrencyMark, DateOrder, is_ambiguous_code};
 use crate::vocabulary::{Concept, Language};
-use crate::{Analysis, ExtractedInvoice, ExtractionOptions, Field};
+use crate::{Analysis, ExtractedInvoice, ExtractionOptions, Field, Location};
 
 /// Each weight is the support that one piece of evidence gives to a currency.
 const TOTAL_MARK_WEIGHT: f32 = 30.0;
@@ -93,7 +93,7 @@ pub fn decode_currency(
     invoice.currency = Field {
         value: Some((*code).to_owned()),
         confidence: weight / total_weight,
-        location: printed.map(|(page_index, token)| crate::Location {
+        location: printed.map(|(page_index, token)| Location {
             page_index,
             bounds: token.image_bounds,
         }),

@@ -95,12 +95,7 @@ fn describe_document(layout: &Layout) -> [(&'static str, f32); 4] {
             .filter(|row| row.concepts.contains(concept))
             .count() as f32
     };
-    let first_page = || {
-        layout
-            .rows
-            .iter()
-            .take_while(|row| row.page_index == layout.rows[0].page_index)
-    };
+    let first_page = || layout.iter_first_page_rows();
     let prose_rows = first_page().filter(|row| {
         row.segments
             .iter()

@@ -12,6 +12,7 @@ mod table;
 
 use crate::candidates::Candidates;
 use crate::layout::Layout;
+use crate::values::DateOrder;
 
 pub use table::FeatureTable;
 
@@ -25,11 +26,7 @@ pub struct Features {
 }
 
 impl Features {
-    pub fn compute(
-        layout: &Layout,
-        candidates: &Candidates,
-        date_order: crate::values::DateOrder,
-    ) -> Self {
+    pub fn compute(layout: &Layout, candidates: &Candidates, date_order: DateOrder) -> Self {
         Self {
             amounts: amounts::describe_amounts(layout, &candidates.amounts),
             dates: dates::describe_dates(layout, &candidates.dates, date_order),

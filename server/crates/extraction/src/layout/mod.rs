@@ -107,6 +107,13 @@ impl Layout {
         &self.pages[self.rows[row_index].page_index]
     }
 
+    /// Iterates over the rows of the first page that has any.
+    pub fn iter_first_page_rows(&self) -> impl Iterator<Item = &Row> {
+        self.rows
+            .iter()
+            .take_while(|row| row.page_index == self.rows[0].page_index)
+    }
+
     /// Iterates over all segments in reading order.
     pub fn iter_segments(&self) -> impl Iterator<Item = (SegmentId, &Segment)> {
         self.rows.iter().enumerate().flat_map(|(row_index, row)| {

@@ -111,3 +111,9 @@ fn a_declared_currency_outweighs_the_address() {
     assert_eq!(format_value(&invoice.currency), "EUR");
     assert!(invoice.currency.confidence >= CONFIDENCE_THRESHOLD);
 }
+
+#[test]
+fn a_customer_copy_heading_does_not_label_the_buyer() {
+    let invoice = extract_page(&format!("Customer copy\n{HEADER}"), TOTALS);
+    assert_eq!(format_value(&invoice.vendor_name), "Fernbrook Joinery Ltd");
+}
