@@ -22,7 +22,11 @@ pub struct Explanation {
 }
 
 /// The rows that may be adjustments, each with its possible signed values.
-pub struct AdjustmentRows(Vec<Vec<Adjustment>>);
+pub struct AdjustmentRows {
+    rows: Vec<Vec<Adjustment>>,
+    /// The sum of each combination of rows, in ascending order.
+    reachable_sums: Vec<Cents>,
+}
 
 impl AdjustmentRows {
     /// Collects the labelled adjustments outside `item_rows`, and any labelled amount in
@@ -65,17 +69,25 @@ impl AdjustmentRows {
         });
         indices.truncate(MAX_ROW_COUNT);
         indices.sort_unstable();
-        Self(
-            indices
-                .into_iter()
-                .map(|index| list_signed_values(index, &amounts[index].value, &total.value))
-                .collect(),
-        )
+        let rows: Vec<Vec<Adjustment>> = indices
+            .into_iter()
+            .map(|index| list_signed_values(index, &amounts[index].value, &total.value))
+            .collect();
+        Self {
+            reachable_sums: list_reachable_sums(&rows),
+            rows,
+        }
     }
 
     /// Returns the most exact, and then the shortest, explanation of `difference`.
     pub fn explain(&self, difference: Cents) -> Option<Explanation> {
-        search_rows(&self.0, difference)
+        let index = self
+            .reachable_sums
+            .partition_point(|&sum| sum < difference - TOLERANCE);
+        self.reachable_sums
+            .get(index)
+            .filter(|&&sum| sum <= difference + TOLERANCE)?;
+        search_rows(&self.rows, difference)
     }
 }
 
@@ -95,6 +107,19 @@ fn list_signed_values(index: usize, amount: &Amount, total: &Amount) -> Vec<Adju
         .collect()
 }
 
+fn list_reachable_sums(rows: &[Vec<Adjustment>]) -> Vec<Cents> {
+    let mut sums = vec![0];
+    for row in rows {
+        let with_row: Vec<Cents> = row
+            .iter()
+            .flat_map(|adjustment| sums.iter().map(|sum| sum + adjustment.cents))
+            .collect();
+        sums.extend(with_row);
+    }
+    sums.sort_unstable();
+    sums
+}
+
 fn search_rows(rows: &[Vec<Adjustment>], difference: Cents) -> Option<Explanation> {
     let Some((row, earlier_rows)) = rows.split_last().filter(|_| difference != 0) else {
         return (difference.abs() <= TOLERANCE).then(|| Explanation {
@@ -102,10 +127,6 @@ fn search_rows(rows: &[Vec<Adjustment>], difference: Cents) -> Option<Explanatio
             remainder: difference,
         });
     };
-    let reach: Cents = rows.iter().map(|row| row[0].cents.abs()).sum();
-    if difference.abs() > reach + TOLERANCE {
-        return None;
-    }
     let with_row = row.iter().filter_map(|&adjustment| {
         let mut explanation = search_rows(earlier_rows, difference - adjustment.cents)?;
         explanation.adjustments.push(adjustment);

@@ -1,8 +1,9 @@
-//! The parts that an amount plays in the sums and tax rates of its document.
+//! Finds the sums and tax rates that relate the amounts of a document.
 
 use std::collections::{BTreeSet, HashMap};
 
 use super::FeatureTable;
+use super::relation::{RELATIONS, RIVAL_RELATIONS, Relation};
 use crate::candidates::{Amount, AmountRole, Candidate, Cents, TOLERANCE};
 use crate::layout::{Layout, Token};
 use crate::tax_rates::{COMMON_RATES, find_row_rate, is_plausible_rate, matches_rate};
@@ -11,93 +12,6 @@ const MAX_PRINTED_RATE_COUNT: usize = 8;
 const MAX_COLUMN_TERM_COUNT: usize = 60;
 /// A subtotal, its adjustments and its taxes are at most this many rows.
 const MAX_SUMMARY_TERM_COUNT: usize = 6;
-
-#[derive(Debug, Clone, Copy, PartialEq, Eq, Hash)]
-enum Relation {
-    /// Net, tax and gross are all printed, and their rate is too.
-    NetAtPrintedRate,
-    TaxAtPrintedRate,
-    GrossAtPrintedRate,
-    NetAtCommonRate,
-    TaxAtCommonRate,
-    GrossAtCommonRate,
-    /// The printed rate of a printed amount, which excludes or includes it.
-    TaxOfAmount,
-    TaxWithinAmount,
-    GrossOfTax,
-    /// An amount with a tax label is the difference between two others.
-    NetOfLabelledTax,
-    GrossOfLabelledTax,
-    /// The difference between a labelled total and a labelled subtotal.
-    SummaryDifference,
-    /// The sum of the amounts above it, of which none or some have a summary label.
-    ItemSum,
-    SummarySum,
-    FirstSummaryTerm,
-    LaterSummaryTerm,
-    PaymentMinusChange,
-    TaxRowSum,
-    TaxRowTerm,
-    /// The tax of rows whose gross amounts add up to a labelled total.
-    CompleteTax,
-    /// The amounts before and after a row with this label, which is their difference.
-    BeforePayment,
-    AfterPayment,
-    BeforeRounding,
-    AfterRounding,
-    BeforeDiscount,
-    AfterDiscount,
-    BeforeSurcharge,
-    AfterSurcharge,
-}
-
-const RELATIONS: [Relation; 28] = {
-    use Relation::*;
-    [
-        NetAtPrintedRate,
-        TaxAtPrintedRate,
-        GrossAtPrintedRate,
-        NetAtCommonRate,
-        TaxAtCommonRate,
-        GrossAtCommonRate,
-        TaxOfAmount,
-        TaxWithinAmount,
-        GrossOfTax,
-        NetOfLabelledTax,
-        GrossOfLabelledTax,
-        SummaryDifference,
-        ItemSum,
-        SummarySum,
-        FirstSummaryTerm,
-        LaterSummaryTerm,
-        PaymentMinusChange,
-        TaxRowSum,
-        TaxRowTerm,
-        CompleteTax,
-        BeforePayment,
-        AfterPayment,
-        BeforeRounding,
-        AfterRounding,
-        BeforeDiscount,
-        AfterDiscount,
-        BeforeSurcharge,
-        AfterSurcharge,
-    ]
-};
-
-/// The relations by which another value has a better claim.
-const RIVAL_RELATIONS: [Relation; 7] = {
-    use Relation::*;
-    [
-        CompleteTax,
-        GrossAtPrintedRate,
-        GrossOfLabelledTax,
-        SummarySum,
-        PaymentMinusChange,
-        BeforePayment,
-        AfterRounding,
-    ]
-};
 
 pub struct Arithmetic<'a> {
     layout: &'a Layout,

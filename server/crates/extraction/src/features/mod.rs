@@ -8,6 +8,7 @@ mod dates;
 mod identifiers;
 mod names;
 mod occurrences;
+mod relation;
 mod table;
 
 use crate::candidates::Candidates;

@@ -120,11 +120,11 @@ fn count_leading_digits(text: &str) -> usize {
 
 /// OCR reads `12.50` as `12. 50` or `12 .50`.
 fn is_split_decimal(previous: &str, next: &str) -> bool {
-    match (previous.as_bytes(), next.as_bytes()) {
-        ([.., b'0'..=b'9', b'.' | b','], [b'0'..=b'9', b'0'..=b'9']) => true,
-        ([.., b'0'..=b'9'], [b'.' | b',', b'0'..=b'9', b'0'..=b'9']) => true,
-        _ => false,
-    }
+    matches!(
+        (previous.as_bytes(), next.as_bytes()),
+        ([.., b'0'..=b'9', b'.' | b','], [b'0'..=b'9', b'0'..=b'9'])
+            | ([.., b'0'..=b'9'], [b'.' | b',', b'0'..=b'9', b'0'..=b'9'])
+    )
 }
 
 /// Whether `next` belongs to the number that the last of `preceding` words starts.

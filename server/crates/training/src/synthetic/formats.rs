@@ -75,7 +75,8 @@ impl Formats {
         let mut grouped = String::new();
         for (index, digit) in digits.chars().enumerate() {
             let remaining_count = digits.len() - index;
-            if index > 0 && remaining_count >= 3 && (remaining_count - 3) % group_size == 0 {
+            if index > 0 && remaining_count >= 3 && (remaining_count - 3).is_multiple_of(group_size)
+            {
                 grouped.extend(separator);
             }
             grouped.push(digit);
