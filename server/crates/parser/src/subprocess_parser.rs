@@ -21,7 +21,9 @@ const RENDER_PROCESS_COUNT: usize = 2;
 
 /// A file with more OCR pages is a long scan, which runs in its own pool at a lower priority.
 const MAX_SHORT_SCAN_PAGE_COUNT: usize = 2;
-const LONG_SCAN_NICENESS: i32 = 10;
+const LONG_SCAN_NICENESS: i32 = 19;
+/// OCR uses every core, so it yields to API requests and text PDFs.
+const SHORT_SCAN_NICENESS: i32 = 10;
 
 #[derive(Debug, Clone)]
 pub struct ParserSettings {
@@ -76,7 +78,11 @@ impl SubprocessParser {
         Ok(Self {
             text_pool: create_pool(None, 0, core_count.max(MIN_TEXT_PROCESS_COUNT)),
             render_pool: create_pool(None, 0, RENDER_PROCESS_COUNT),
-            short_scan_pool: create_pool(settings.ocr.as_ref(), 0, ocr_process_count),
+            short_scan_pool: create_pool(
+                settings.ocr.as_ref(),
+                SHORT_SCAN_NICENESS,
+                ocr_process_count,
+            ),
             long_scan_pool: create_pool(
                 settings.ocr.as_ref(),
                 LONG_SCAN_NICENESS,
