@@ -8,14 +8,39 @@ use uuid::Uuid;
 use super::InvoiceChange;
 use crate::error::ApiResult;
 
-/// Links the invoice, as it is stored, to its earliest match, or unlinks it if it has none.
-pub async fn link_to_original(change: &mut InvoiceChange, invoice_id: Uuid) -> ApiResult<()> {
-    sqlx::query!(
-        "UPDATE invoices SET duplicate_of_id = (
-             SELECT match_id FROM invoice_matches WHERE invoice_id = $1 ORDER BY match_created_at LIMIT 1
-         )
-         WHERE id = $1",
+/// Returns the invoice's matches other than its original, such as those of a pair that was kept.
+pub async fn list_unlinked_matches(
+    change: &mut InvoiceChange,
+    invoice_id: Uuid,
+) -> ApiResult<Vec<Uuid>> {
+    let match_ids = sqlx::query_scalar!(
+        r#"SELECT match_id AS "match_id!" FROM invoice_matches
+           WHERE invoice_id = $1 AND match_id IS DISTINCT FROM (SELECT duplicate_of_id FROM invoices WHERE id = $1)"#,
         invoice_id,
+    )
+    .fetch_all(&mut *change.transaction)
+    .await?;
+    Ok(match_ids)
+}
+
+/// Links the invoice, as it is stored, to its earliest match outside `excluded_ids`, or unlinks it
+/// if it has none.
+pub async fn link_to_original(
+    change: &mut InvoiceChange,
+    invoice_id: Uuid,
+    excluded_ids: &[Uuid],
+) -> ApiResult<()> {
+    // The reason of a replaced link is removed, so that `update_flags` sees the new one as gained.
+    sqlx::query!(
+        "UPDATE invoices
+         SET duplicate_of_id = original.id, review_reasons = array_remove(review_reasons, 'possible_duplicate')
+         FROM (SELECT (
+             SELECT match_id FROM invoice_matches WHERE invoice_id = $1 AND match_id <> ALL($2)
+             ORDER BY match_created_at LIMIT 1
+         ) AS id) AS original
+         WHERE invoices.id = $1 AND duplicate_of_id IS DISTINCT FROM original.id",
+        invoice_id,
+        excluded_ids,
     )
     .execute(&mut *change.transaction)
     .await?;
@@ -72,6 +97,8 @@ pub async fn link_to_later_uploads(
 }
 
 /// Updates the review reason and status of `invoice_ids` and their copies from their links.
+///
+/// An invoice that gains the reason goes to review, even if the user has edited it.
 pub async fn update_flags(change: &mut InvoiceChange, invoice_ids: &[Uuid]) -> ApiResult<()> {
     sqlx::query!(
         "WITH updated AS (
@@ -84,7 +111,9 @@ pub async fn update_flags(change: &mut InvoiceChange, invoice_ids: &[Uuid]) -> A
          )
          UPDATE invoices SET
              review_reasons = updated.review_reasons,
-             status = CASE WHEN edited_by_user OR updated.review_reasons = '{}' THEN 'parsed' ELSE 'needs_review' END,
+             status = CASE WHEN 'possible_duplicate' = ANY(updated.review_reasons) THEN 'needs_review'
+                           WHEN edited_by_user OR updated.review_reasons = '{}' THEN 'parsed'
+                           ELSE 'needs_review' END,
              change_version = $2, updated_at = now()
          FROM updated
          WHERE invoices.id = updated.id AND invoices.review_reasons <> updated.review_reasons",

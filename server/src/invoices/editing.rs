@@ -3,7 +3,7 @@
 use super::content::InvoiceContent;
 use super::patch::InvoicePatch;
 use super::repository::{self, ReviewOutcome};
-use super::{Invoice, InvoiceChange, InvoiceStatus, duplicates};
+use super::{Invoice, InvoiceChange, InvoiceStatus, ReviewReason, duplicates};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::vendors;
 
@@ -15,8 +15,8 @@ pub async fn save_review(
     require_editable(&invoice, patch.version)?;
     let invoice_id = invoice.id;
     let is_edited_by_user = invoice.edited_by_user || patch.has_field_edits();
-    let keeps_duplicate = invoice.duplicate_of_id.is_some() && patch.confirm == Some(true);
-    let original_vendor_id = invoice.vendor_id;
+    let was_flagged = invoice.duplicate_of_id.is_some();
+    let keeps_duplicate = was_flagged && patch.confirm == Some(true);
 
     let original = InvoiceContent::from(invoice);
     let mut content = patch.apply_to(&original)?;
@@ -25,29 +25,40 @@ pub async fn save_review(
         repository::replace_line_items(&mut change.transaction, invoice_id, &content.line_items)
             .await?;
     }
+    // Only a match that this edit creates is flagged, never a pair that the user chose to keep.
+    let needs_search = has_matched_field_changed(&original, &content);
+    let known_match_ids = if needs_search {
+        duplicates::list_unlinked_matches(change, invoice_id).await?
+    } else {
+        Vec::new()
+    };
     let vendor_id = vendors::learn_from_review(change, invoice_id, &original, &content).await?;
 
+    let mut review_reasons = content.list_review_reasons();
+    if was_flagged && !keeps_duplicate {
+        review_reasons.push(ReviewReason::PossibleDuplicate);
+    }
     let outcome = ReviewOutcome {
         status: InvoiceStatus::Parsed,
-        review_reasons: content.list_review_reasons(),
+        review_reasons,
         vendor_id,
         is_edited_by_user,
     };
     repository::save_content(change, invoice_id, &content, &outcome).await?;
 
-    // Other edits do not search again, which would flag a pair that the user chose to keep.
     if keeps_duplicate {
         duplicates::unlink_from_original(change, invoice_id).await
-    } else if vendor_id != original_vendor_id || has_matched_field_changed(&original, &content) {
-        duplicates::link_to_original(change, invoice_id).await
+    } else if needs_search {
+        duplicates::link_to_original(change, invoice_id, &known_match_ids).await
     } else {
         duplicates::update_flags(change, &[invoice_id]).await
     }
 }
 
-/// Compares the fields that, with the vendor, decide whether two invoices match.
+/// Compares the fields that decide whether two invoices match.
 fn has_matched_field_changed(original: &InvoiceContent, edited: &InvoiceContent) -> bool {
-    original.invoice_number != edited.invoice_number
+    original.vendor_name != edited.vendor_name
+        || original.invoice_number != edited.invoice_number
         || original.invoice_date != edited.invoice_date
         || original.currency != edited.currency
         || original.total != edited.total

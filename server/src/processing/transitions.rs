@@ -93,7 +93,7 @@ pub async fn complete_parse(
     repository::save_content(&mut change, invoice_id, &content, &outcome).await?;
     repository::replace_line_items(&mut change.transaction, invoice_id, &content.line_items)
         .await?;
-    duplicates::link_to_original(&mut change, invoice_id).await?;
+    duplicates::link_to_original(&mut change, invoice_id, &[]).await?;
     vendors::suggest_tags(&mut change.transaction, invoice_id).await?;
     change.commit().await
 }

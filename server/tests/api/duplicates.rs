@@ -204,18 +204,8 @@ async fn deleting_the_first_of_three_copies_leaves_the_other_two_flagged() {
 #[tokio::test]
 async fn a_correction_that_makes_two_invoices_match_flags_the_corrected_one() {
     let app = TestApp::start().await;
-    let user = app.create_user().await;
-    let original = user
-        .create_invoice(&FakeFile::new().with_number("42"))
-        .await;
-    let misread = user
-        .create_invoice(&FakeFile::new().with_number("47"))
-        .await;
 
-    let corrected = user
-        .edit_invoice(&misread, json!({ "invoiceNumber": "42" }))
-        .await
-        .expect_status(200);
+    let (original, corrected) = create_corrected_duplicate(&app.create_user().await).await;
 
     assert_eq!(corrected["duplicateOfId"], original["id"]);
 }
@@ -274,4 +264,116 @@ async fn entering_both_failed_uploads_of_one_file_flags_the_second() {
     let entered = user.edit_invoice(&second, values).await.expect_status(200);
 
     assert_eq!(entered["duplicateOfId"], first["id"]);
+}
+
+/// Returns an invoice and another one whose number was corrected to match it.
+async fn create_corrected_duplicate(user: &TestUser) -> (Value, Value) {
+    let original = user
+        .create_invoice(&FakeFile::new().with_number("42"))
+        .await;
+    let misread = user
+        .create_invoice(&FakeFile::new().with_number("47"))
+        .await;
+    let corrected = user
+        .edit_invoice(&misread, json!({ "invoiceNumber": "42" }))
+        .await
+        .expect_status(200);
+    (original, corrected)
+}
+
+#[tokio::test]
+async fn a_correction_that_makes_two_invoices_match_goes_to_review() {
+    let app = TestApp::start().await;
+
+    let (_, corrected) = create_corrected_duplicate(&app.create_user().await).await;
+
+    assert_eq!(
+        [&corrected["status"], &corrected["reviewReasons"]],
+        [&json!("needs_review"), &json!(["possible_duplicate"])]
+    );
+}
+
+#[tokio::test]
+async fn keeping_a_corrected_duplicate_ends_its_review() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    let (_, corrected) = create_corrected_duplicate(&user).await;
+
+    let kept = user
+        .post_action(&corrected, "keep-duplicate")
+        .await
+        .expect_status(200);
+
+    assert_eq!(kept["status"], "parsed");
+}
+
+#[tokio::test]
+async fn restoring_the_original_returns_a_corrected_duplicate_to_review() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    let (original, corrected) = create_corrected_duplicate(&user).await;
+    user.delete_invoice(&original).await;
+
+    user.post_action(&original, "restore")
+        .await
+        .expect_status(200);
+
+    assert_eq!(
+        user.reload_invoice(&corrected).await["status"],
+        "needs_review"
+    );
+}
+
+#[tokio::test]
+async fn a_correction_that_matches_another_original_goes_to_review() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    let (_, copy) = create_duplicates(&user).await;
+    let other = user
+        .create_invoice(&FakeFile::new().with_number("43"))
+        .await;
+
+    let corrected = user
+        .edit_invoice(&copy, json!({ "invoiceNumber": "43" }))
+        .await
+        .expect_status(200);
+
+    assert_eq!(
+        [&corrected["status"], &corrected["duplicateOfId"]],
+        [&json!("needs_review"), &other["id"]]
+    );
+}
+
+#[tokio::test]
+async fn saving_an_invoice_that_was_already_flagged_ends_its_review() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    let (_, copy) = create_duplicates(&user).await;
+
+    let edited = user
+        .edit_invoice(&copy, json!({ "invoiceDate": "2026-03-05" }))
+        .await
+        .expect_status(200);
+
+    assert_eq!(
+        [&edited["status"], &edited["reviewReasons"]],
+        [&json!("parsed"), &json!(["possible_duplicate"])]
+    );
+}
+
+#[tokio::test]
+async fn correcting_the_date_does_not_flag_a_kept_pair_again() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    let (_, copy) = create_duplicates(&user).await;
+    user.post_action(&copy, "keep-duplicate")
+        .await
+        .expect_status(200);
+
+    let edited = user
+        .edit_invoice(&copy, json!({ "invoiceDate": "2026-03-05" }))
+        .await
+        .expect_status(200);
+
+    assert_eq!(edited["duplicateOfId"], Value::Null);
 }

@@ -13,7 +13,7 @@ import {
   getChoiceChanges,
 } from '../utils/doubts';
 import type { FieldChoices, FieldDoubt } from '../utils/doubts';
-import { findEvidence } from '../utils/fields';
+import { findEvidence, isUndecidedDuplicate } from '../utils/fields';
 import { useDeleteWithUndo } from './useInvoiceDeletion';
 import { useReviewNavigation } from './useReviewNavigation';
 
@@ -63,7 +63,11 @@ export function useInvoiceDetails(
       version: invoice.version,
       confirm: true,
     };
-    update.mutateAsync({ invoiceId, patch }).then(() => {
+    update.mutateAsync({ invoiceId, patch }).then(savedInvoice => {
+      if (isUndecidedDuplicate(savedInvoice)) {
+        review.continueWithComparison();
+        return;
+      }
       showToast({ message: t('invoices.details.confirmed') });
       if (isInReviewQueue) {
         review.advanceQueue();

@@ -14,8 +14,10 @@ import {
 } from '../../../services/data';
 import { useToast } from '../../../shared/components/ui';
 import { useDiscardGuard } from '../../../shared/hooks';
+import type { RootNavigation } from '../../../shared/navigation';
 import { applyChoices } from '../utils/doubts';
 import type { FieldChoices } from '../utils/doubts';
+import { isUndecidedDuplicate } from '../utils/fields';
 import { invoiceFormSchema } from '../utils/formSchema';
 import type { FormOutput, FormValues } from '../utils/formSchema';
 import {
@@ -45,7 +47,7 @@ export function useInvoiceForm(
   choices: FieldChoices,
 ): InvoiceFormState {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useNavigation<RootNavigation>();
   const showToast = useToast();
   const { defaultCurrency } = usePreferences();
   const update = useUpdateInvoice();
@@ -64,12 +66,18 @@ export function useInvoiceForm(
   });
 
   useDiscardGuard(form.formState.isDirty && !update.isSuccess);
+  const savedInvoice = update.data;
   useEffect(() => {
-    if (update.isSuccess) {
-      showToast({ message: t('invoices.form.saved') });
+    if (!savedInvoice) {
+      return;
+    }
+    showToast({ message: t('invoices.form.saved') });
+    if (isUndecidedDuplicate(savedInvoice)) {
+      navigation.replace('DuplicateReview', { invoiceId: savedInvoice.id });
+    } else {
       navigation.goBack();
     }
-  }, [update.isSuccess, navigation, showToast, t]);
+  }, [savedInvoice, navigation, showToast, t]);
 
   /** Moves the user's edits on top of the server's latest version. */
   async function rebaseEdits(): Promise<void> {

@@ -15,6 +15,8 @@ interface ReviewNavigation {
   hasNextInvoice: boolean;
   /** Replaces the screen with the queue's next invoice, or goes back if there is none. */
   advanceQueue: (deletedInvoiceId?: string) => void;
+  /** Opens the comparison as the next step of this invoice's review. */
+  continueWithComparison: () => void;
 }
 
 export function useReviewNavigation(
@@ -46,6 +48,16 @@ export function useReviewNavigation(
         });
       } else {
         navigation.goBack();
+      }
+    },
+    continueWithComparison: () => {
+      if (!navigation.isFocused()) {
+        return;
+      }
+      if (isInReviewQueue) {
+        navigation.replace('DuplicateReview', { invoiceId, isInReviewQueue });
+      } else {
+        navigation.navigate('DuplicateReview', { invoiceId });
       }
     },
   };

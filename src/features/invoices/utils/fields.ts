@@ -49,3 +49,8 @@ export function getInvoiceTitle(invoice: Invoice): string {
 export function getFailureMessage(invoice: Invoice): string {
   return i18n.t(`errors.failures.${invoice.failureCode ?? 'internal'}`);
 }
+
+/** After a save, true only if the saved values made the invoice match another one. */
+export function isUndecidedDuplicate(invoice: Invoice): boolean {
+  return invoice.status === 'needs_review' && invoice.duplicateOfId !== null;
+}

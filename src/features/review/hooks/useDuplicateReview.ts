@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useIsMutating } from '@tanstack/react-query';
+import { isBefore } from 'date-fns/isBefore';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Invoice } from '../../../services/api';
@@ -31,6 +32,21 @@ interface DuplicateReview {
   continueReview: () => void;
 }
 
+/** A correction can make the earlier upload the copy of a later one. */
+function sortByUpload(original: Invoice, copy: Invoice): InvoicePair {
+  return isBefore(copy.createdAt, original.createdAt)
+    ? { earlier: copy, newer: original }
+    : { earlier: original, newer: copy };
+}
+
+/** A mismatch that the user has saved is only a notice. */
+function hasOtherReviewReasons(invoice: Invoice): boolean {
+  return (
+    !invoice.editedByUser &&
+    invoice.reviewReasons.some(reason => reason !== 'possible_duplicate')
+  );
+}
+
 export function useDuplicateReview(
   invoiceId: string,
   isInReviewQueue: boolean,
@@ -42,16 +58,16 @@ export function useDuplicateReview(
   const deleteWithUndo = useDeleteWithUndo();
   const keepMutation = useKeepDuplicate();
   const { advanceQueue } = useReviewNavigation(invoiceId, isInReviewQueue);
-  const newer = useInvoice(invoiceId);
-  const earlier = useInvoice(newer.data?.duplicateOfId ?? null);
+  const copy = useInvoice(invoiceId);
+  const original = useInvoice(copy.data?.duplicateOfId ?? null);
 
-  useInvoiceWorkspace(newer.data);
+  useInvoiceWorkspace(copy.data);
   const pair = useMemo(
     () =>
-      newer.data && earlier.data
-        ? { earlier: earlier.data, newer: newer.data }
+      copy.data && original.data
+        ? sortByUpload(original.data, copy.data)
         : undefined,
-    [earlier.data, newer.data],
+    [original.data, copy.data],
   );
   // The pair stays on screen until the request that resolves it has ended.
   const lastPair = useLastPresentValue(pair);
@@ -74,10 +90,7 @@ export function useDuplicateReview(
       return;
     }
     if (id !== invoiceId) {
-      const hasOtherReasons = newer.data?.reviewReasons.some(
-        reason => reason !== 'possible_duplicate',
-      );
-      leaveComparison(hasOtherReasons ?? false, id);
+      leaveComparison(copy.data ? hasOtherReviewReasons(copy.data) : false, id);
     } else if (isInReviewQueue) {
       advanceQueue();
     } else {
@@ -88,9 +101,9 @@ export function useDuplicateReview(
 
   return {
     pair: isMutating ? lastPair : pair,
-    isLoading: newer.isLoading || earlier.isLoading,
-    isError: newer.isError || earlier.isError,
-    reload: () => (newer.isError ? newer.refetch() : earlier.refetch()),
+    isLoading: copy.isLoading || original.isLoading,
+    isError: copy.isError || original.isError,
+    reload: () => (copy.isError ? copy.refetch() : original.refetch()),
     isKeeping: keepMutation.isPending,
     keepBoth: () =>
       keepMutation.mutate(invoiceId, {
@@ -101,7 +114,6 @@ export function useDuplicateReview(
         onError: showError,
       }),
     deleteInvoice,
-    continueReview: () =>
-      leaveComparison(newer.data?.status === 'needs_review'),
+    continueReview: () => leaveComparison(copy.data?.status === 'needs_review'),
   };
 }

@@ -45,6 +45,14 @@ async function openReviewTab(invoices: Invoice[]) {
   return environment;
 }
 
+async function deleteFromComparison(label: string) {
+  await pressButton(label);
+  fireEvent.press(
+    (await screen.findAllByRole('button', { name: 'Delete' })).at(-1)!,
+  );
+  await screen.findByText('Invoice deleted');
+}
+
 test('an empty queue says so', async () => {
   await openReviewTab([original]);
 
@@ -114,14 +122,69 @@ describe('a possible duplicate', () => {
     const { server } = await openReviewTab([original, copy]);
     await pressButton('Start reviewing');
 
-    await pressButton(label);
-    fireEvent.press(
-      (await screen.findAllByRole('button', { name: 'Delete' })).at(-1)!,
-    );
+    await deleteFromComparison(label);
 
-    await screen.findByText('Invoice deleted');
     expect(
       server.getRequests('POST /invoices/bulk-delete')[0].body.invoiceIds,
     ).toEqual([expectedId]);
+  });
+});
+
+describe('a correction that creates a duplicate', () => {
+  const laterUpload = createInvoice({
+    fileName: 'later.pdf',
+    createdAt: '2030-01-01T00:00:00Z',
+  });
+
+  async function startReview() {
+    const { server } = await openReviewTab([railnet, laterUpload]);
+    server.on('PATCH /invoices/:id', ({ path }) =>
+      server.changeInvoice(path.id, {
+        editedByUser: true,
+        reviewReasons: ['total_mismatch', 'possible_duplicate'],
+        duplicateOfId: laterUpload.id,
+      }),
+    );
+    await pressButton('Start reviewing');
+    return server;
+  }
+
+  test('opens the comparison after Save', async () => {
+    await startReview();
+    await pressButton('Edit');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('later.pdf')).toBeOnTheScreen();
+  });
+
+  test('opens the comparison after "Looks right"', async () => {
+    await startReview();
+
+    await pressButton('Looks right');
+
+    expect(await screen.findByText('later.pdf')).toBeOnTheScreen();
+  });
+
+  test('is the earlier invoice if it was uploaded first', async () => {
+    const server = await startReview();
+    await pressButton('Looks right');
+
+    await deleteFromComparison('Delete the earlier invoice');
+
+    expect(
+      server.getRequests('POST /invoices/bulk-delete')[0].body.invoiceIds,
+    ).toEqual([railnet.id]);
+  });
+
+  test('needs no second review once the other invoice is deleted', async () => {
+    await startReview();
+    await pressButton('Looks right');
+
+    await deleteFromComparison('Delete the new invoice');
+
+    expect(
+      await screen.findByRole('button', { name: 'Start reviewing' }),
+    ).toBeOnTheScreen();
   });
 });
