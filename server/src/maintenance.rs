@@ -4,7 +4,7 @@ use std::time::Duration;
 
 use crate::auth::{codes, sessions};
 use crate::error::ApiResult;
-use crate::invoices::purge;
+use crate::invoices::{purge, upload_cancellation};
 use crate::state::AppState;
 use crate::storage::deletions;
 use crate::{billing, identity, jobs, rate_limit};
@@ -26,6 +26,7 @@ pub async fn run_once(state: &AppState) -> ApiResult<()> {
     let results = [
         purge::purge_deleted_invoices(database).await,
         purge::prune_tombstones(database).await,
+        upload_cancellation::delete_expired_cancellations(database).await,
         codes::delete_expired_codes(database).await,
         sessions::delete_expired_sessions(database).await,
         rate_limit::delete_expired_windows(database).await,

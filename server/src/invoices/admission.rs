@@ -9,6 +9,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::repository::load_invoice;
+use super::upload_cancellation::require_not_cancelled;
 use super::{Invoice, InvoiceChange, MimeType};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::state::AppState;
@@ -84,7 +85,8 @@ async fn compute_sha256(content: Bytes) -> anyhow::Result<Vec<u8>> {
     task.await.context("cannot hash the file")
 }
 
-/// Returns the earlier invoice if this upload repeats one, and fails for a duplicate or over quota.
+/// Returns the earlier invoice if this upload repeats one, and fails for a duplicate, after a
+/// cancellation or over quota.
 async fn check_admission(
     connection: &mut PgConnection,
     upload: &Upload,
@@ -120,6 +122,7 @@ async fn check_admission(
             Err(error.with_duplicate_of_id(earlier.id))
         }
         _ => {
+            require_not_cancelled(connection, upload).await?;
             quota::load_usage(connection, upload.workspace_id)
                 .await?
                 .require_capacity(1)?;

@@ -17,7 +17,7 @@ mod sync;
 mod sync_cursor;
 mod tagging;
 mod upload;
-mod upload_cancellation;
+pub mod upload_cancellation;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 

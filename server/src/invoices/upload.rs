@@ -62,7 +62,7 @@ struct UploadForm {
         (status = CREATED, description = "Queued", body = Invoice),
         (status = OK, description = "The invoice of an earlier upload with the same key", body = Invoice),
         (status = PAYMENT_REQUIRED, description = "`quota_exceeded`", body = ErrorBody),
-        (status = CONFLICT, description = "`duplicate_file`, `idempotency_key_reused`", body = ErrorBody),
+        (status = CONFLICT, description = "`duplicate_file`, `idempotency_key_reused`, `upload_cancelled`", body = ErrorBody),
         (status = PAYLOAD_TOO_LARGE, description = "`file_too_large`", body = ErrorBody),
         (status = UNSUPPORTED_MEDIA_TYPE, description = "`unsupported_type`", body = ErrorBody),
     ),
