@@ -14,12 +14,30 @@ pub struct ParsedFile {
     pub invoice: ExtractedInvoice,
 }
 
+pub enum Reading {
+    Complete(ParsedFile),
+    /// Only the letterhead could not be read, so the result may lack its vendor.
+    WithoutLetterhead(ParsedFile, ReadError),
+}
+
 /// Without an `engine`, a file that needs OCR fails with `ReadError::OcrRequired`.
 pub fn parse_file(
     file: &[u8],
     options: &ExtractionOptions,
-    mut engine: Option<&mut OcrEngine>,
+    engine: Option<&mut OcrEngine>,
 ) -> Result<ParsedFile, ReadError> {
+    match read_file(file, options, engine)? {
+        Reading::Complete(parsed) => Ok(parsed),
+        Reading::WithoutLetterhead(_, error) => Err(error),
+    }
+}
+
+/// Like `parse_file`, but an error in the letterhead does not discard the text layer's result.
+pub fn read_file(
+    file: &[u8],
+    options: &ExtractionOptions,
+    mut engine: Option<&mut OcrEngine>,
+) -> Result<Reading, ReadError> {
     let source = Source::open(file)?;
     let mut document = source.read_document(engine.as_deref_mut())?;
     let mut invoice = extract_invoice(&document, options);
@@ -30,13 +48,19 @@ pub fn parse_file(
             (document, invoice) = (recognized, candidate);
         }
     } else if needs_letterhead(&invoice) {
-        let words = source.read_letterhead(engine)?;
+        let words = match source.read_letterhead(engine) {
+            Ok(words) => words,
+            Err(error) => {
+                let parsed = ParsedFile { document, invoice };
+                return Ok(Reading::WithoutLetterhead(parsed, error));
+            }
+        };
         if !words.is_empty() {
             document.pages[0].words.extend(words);
             adopt_vendor(&mut invoice, extract_invoice(&document, options));
         }
     }
-    Ok(ParsedFile { document, invoice })
+    Ok(Reading::Complete(ParsedFile { document, invoice }))
 }
 
 /// A text layer without a total can have a wrong Unicode map, or surround a picture of the invoice.

@@ -37,6 +37,8 @@ pub enum Response {
     Parsed(Box<ParsedDocument>),
     OcrRequired {
         page_count: usize,
+        /// The text layer's result, if only the letterhead needs OCR.
+        fallback: Option<Box<ParsedDocument>>,
     },
     Failed(ParseFailure),
     /// A fault of the server, with its technical cause.

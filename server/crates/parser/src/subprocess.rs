@@ -7,8 +7,9 @@ use std::{process, thread};
 use tallyfold_document::{Document, OcrEngine, ReadError, Source};
 use tallyfold_extraction::{ExtractionOptions, extract_invoice};
 
+use crate::pipeline::{ParsedFile, Reading, read_file};
 use crate::protocol::{Request, Response, Task, encode_message, read_request};
-use crate::{ParseFailure, ParsedDocument, limits, parse_file};
+use crate::{ParseFailure, ParsedDocument, limits};
 
 /// The hidden subcommand under which `ParserSettings::program` must call `run_subprocess`.
 pub const SUBPROCESS_COMMAND: &str = "parser-subprocess";
@@ -63,17 +64,29 @@ fn run_task(
             Ok((Response::Done, Vec::new()))
         }
         Task::Parse(options) => {
-            let parsed = parse_file(file, &options, engine.as_mut())?;
-            let document = ParsedDocument {
-                page_count: parsed.document.pages.len(),
-                invoice: parsed.invoice,
+            let response = match read_file(file, &options, engine.as_mut())? {
+                Reading::Complete(parsed) => Response::Parsed(convert_parsed_file(parsed)),
+                Reading::WithoutLetterhead(parsed, ReadError::OcrRequired { page_count }) => {
+                    Response::OcrRequired {
+                        page_count,
+                        fallback: Some(convert_parsed_file(parsed)),
+                    }
+                }
+                Reading::WithoutLetterhead(_, error) => convert_error(error),
             };
-            Ok((Response::Parsed(Box::new(document)), Vec::new()))
+            Ok((response, Vec::new()))
         }
         Task::RenderPage(page_index) => {
             Ok((Response::Done, Source::open(file)?.render_page(page_index)?))
         }
     }
+}
+
+fn convert_parsed_file(parsed: ParsedFile) -> Box<ParsedDocument> {
+    Box::new(ParsedDocument {
+        page_count: parsed.document.pages.len(),
+        invoice: parsed.invoice,
+    })
 }
 
 fn convert_error(error: ReadError) -> Response {
@@ -83,7 +96,10 @@ fn convert_error(error: ReadError) -> Response {
         ReadError::Damaged => Response::Failed(ParseFailure::Damaged),
         ReadError::TooManyPages => Response::Failed(ParseFailure::TooManyPages),
         ReadError::TooComplex => Response::Failed(ParseFailure::TooComplex),
-        ReadError::OcrRequired { page_count } => Response::OcrRequired { page_count },
+        ReadError::OcrRequired { page_count } => Response::OcrRequired {
+            page_count,
+            fallback: None,
+        },
         ReadError::PageOutOfRange(_) | ReadError::Ocr(_) => Response::Error(error.to_string()),
     }
 }

@@ -119,8 +119,15 @@ impl Parser for SubprocessParser {
         options: ExtractionOptions,
     ) -> Result<ParsedDocument, ParseFailure> {
         let mut response = self.send_parse_request(&file, &options, 0).await?;
-        if let Response::OcrRequired { page_count } = response {
-            response = self.send_parse_request(&file, &options, page_count).await?;
+        if let Response::OcrRequired {
+            page_count,
+            fallback,
+        } = response
+        {
+            response = self
+                .send_parse_request(&file, &options, page_count)
+                .await
+                .or_else(|failure| fallback.map(Response::Parsed).ok_or(failure))?;
         }
         match response {
             Response::Parsed(document) => Ok(*document),
@@ -137,6 +144,7 @@ impl Parser for SubprocessParser {
             Response::Parsed(document) => Ok(TextLayerOutcome::Parsed(document)),
             Response::OcrRequired {
                 page_count: ..=MAX_SHORT_SCAN_PAGE_COUNT,
+                ..
             } => Ok(TextLayerOutcome::OcrRequired(ScanLength::Short)),
             Response::OcrRequired { .. } => Ok(TextLayerOutcome::OcrRequired(ScanLength::Long)),
             _ => Err(ParseFailure::Internal),

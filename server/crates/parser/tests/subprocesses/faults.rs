@@ -5,7 +5,13 @@ use rustix::process::{Pid, Signal, kill_process};
 use tallyfold_parser::{OcrSettings, ParseFailure, ParserSettings, SubprocessParser};
 use tempfile::TempDir;
 
-use crate::support::{PROGRAM, build_invoice_pdf, get_settings, parse_bytes};
+use crate::support::{
+    PROGRAM, assert_has_invoice_total, build_invoice_pdf, build_pdf_with_logo, get_settings,
+    parse_bytes, scan_first_page,
+};
+
+/// The third argument is the niceness, which only the OCR subprocesses raise.
+const KILL_OCR_SUBPROCESS: &str = r#"[ "$3" = 0 ] || kill -KILL $$"#;
 
 /// Returns a parser whose subprocesses run `script` in a temporary directory before they start.
 fn create_scripted_parser(script: &str) -> (SubprocessParser, TempDir) {
@@ -107,4 +113,23 @@ async fn a_file_gets_a_new_subprocess_when_a_used_one_aborts() {
     let (result, _) = tokio::join!(biased; parse_bytes(&parser, &file), abort);
 
     assert!(result.is_ok(), "{result:?}");
+}
+
+#[tokio::test]
+async fn a_pdf_keeps_its_text_result_when_the_ocr_of_its_logo_fails() {
+    let (parser, _directory) = create_scripted_parser(KILL_OCR_SUBPROCESS);
+    let file = build_pdf_with_logo(&parser).await;
+
+    assert_has_invoice_total(&parse_bytes(&parser, &file).await.unwrap());
+}
+
+#[tokio::test]
+async fn a_scan_fails_when_its_ocr_fails() {
+    let (parser, _directory) = create_scripted_parser(KILL_OCR_SUBPROCESS);
+    let scan = scan_first_page(&parser, &build_invoice_pdf(), 1).await;
+
+    assert_eq!(
+        parse_bytes(&parser, &scan).await,
+        Err(ParseFailure::Internal)
+    );
 }

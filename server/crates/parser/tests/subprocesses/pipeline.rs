@@ -1,27 +1,11 @@
-use rust_decimal::Decimal;
 use tallyfold_extraction::ExtractionOptions;
-use tallyfold_parser::{
-    ParsedDocument, Parser, ParserSettings, ScanLength, SubprocessParser, TextLayerOutcome,
-};
+use tallyfold_parser::{Parser, ParserSettings, ScanLength, SubprocessParser, TextLayerOutcome};
 
-use crate::support::pdf::{PdfBuilder, build_pdf, draw_text};
+use crate::support::pdf::draw_text;
 use crate::support::{
-    build_invoice_pdf, create_parser, draw_invoice_body, get_settings, parse_bytes, scan_first_page,
+    assert_has_invoice_total, build_invoice_pdf, build_pdf_with_logo, create_builder_with_picture,
+    create_parser, get_settings, parse_bytes, scan_first_page,
 };
-
-#[track_caller]
-fn assert_has_invoice_total(document: &ParsedDocument) {
-    assert_eq!(document.invoice.total.value, Some(Decimal::new(4210, 2)));
-}
-
-async fn create_builder_with_picture(
-    parser: &SubprocessParser,
-    picture_pdf: Vec<u8>,
-) -> PdfBuilder {
-    let mut builder = PdfBuilder::default();
-    builder.add_picture(&parser.render_page(picture_pdf.into(), 0).await.unwrap());
-    builder
-}
 
 #[tokio::test]
 async fn a_text_pdf_is_parsed_without_ocr() {
@@ -62,11 +46,9 @@ async fn a_photo_is_parsed() {
 #[tokio::test]
 async fn a_vendor_that_only_the_logo_names_is_read() {
     let parser = create_parser();
-    let logo = build_pdf("BT /Bold 36 Tf 20 85 Td (Larkspur Ltd) Tj ET");
-    let mut builder = create_builder_with_picture(&parser, logo).await;
-    builder.add_page(&("q 108 0 0 72 20 140 cm /Picture Do Q\n".to_owned() + &draw_invoice_body()));
+    let file = build_pdf_with_logo(&parser).await;
 
-    let document = parse_bytes(&parser, &builder.build()).await.unwrap();
+    let document = parse_bytes(&parser, &file).await.unwrap();
 
     assert_eq!(
         document.invoice.vendor_name.value.as_deref(),

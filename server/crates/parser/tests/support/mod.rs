@@ -7,6 +7,7 @@ pub mod pdf;
 use std::num::NonZeroUsize;
 use std::path::Path;
 
+use rust_decimal::Decimal;
 use tallyfold_extraction::ExtractionOptions;
 use tallyfold_parser::{
     OcrSettings, ParseFailure, ParsedDocument, Parser, ParserSettings, SubprocessParser,
@@ -83,5 +84,27 @@ pub async fn scan_first_page(parser: &SubprocessParser, file: &[u8], page_count:
     for _ in 0..page_count {
         builder.add_page(&format!("{width} 0 0 {height} 0 0 cm /Picture Do"));
     }
+    builder.build()
+}
+
+#[track_caller]
+pub fn assert_has_invoice_total(document: &ParsedDocument) {
+    assert_eq!(document.invoice.total.value, Some(Decimal::new(4210, 2)));
+}
+
+pub async fn create_builder_with_picture(
+    parser: &SubprocessParser,
+    picture_pdf: Vec<u8>,
+) -> PdfBuilder {
+    let mut builder = PdfBuilder::default();
+    builder.add_picture(&parser.render_page(picture_pdf.into(), 0).await.unwrap());
+    builder
+}
+
+/// Returns a text PDF whose vendor, Larkspur Ltd, appears only in a picture.
+pub async fn build_pdf_with_logo(parser: &SubprocessParser) -> Vec<u8> {
+    let logo = build_pdf("BT /Bold 36 Tf 20 85 Td (Larkspur Ltd) Tj ET");
+    let mut builder = create_builder_with_picture(parser, logo).await;
+    builder.add_page(&("q 108 0 0 72 20 140 cm /Picture Do Q\n".to_owned() + &draw_invoice_body()));
     builder.build()
 }
