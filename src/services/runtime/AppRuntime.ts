@@ -35,15 +35,17 @@ export class AppRuntime {
 
   constructor(private readonly device: DeviceServices, config: AppConfig) {
     this.services = createRuntimeServices(device, config, () =>
-      this.endSession({ hasSessionExpired: true }),
+      this.handleUnauthorized(),
     );
   }
 
   /** Opens the database and restores the stored session, also offline. */
   async start(): Promise<void> {
-    const { database, preferences, sessionStore } = this.services;
+    const { accountDeletion, database, preferences, sessionStore } =
+      this.services;
     const [session] = await Promise.all([
       sessionStore.loadSession(),
+      accountDeletion.loadRecord(),
       preferences.loadPreferences(),
       prepareDatabase(database),
     ]);
@@ -81,10 +83,27 @@ export class AppRuntime {
   }
 
   async deleteAccount(): Promise<void> {
+    await this.services.accountDeletion.requestDeletion();
+    await this.eraseAccount();
+  }
+
+  private async handleUnauthorized(): Promise<void> {
+    if (await this.services.accountDeletion.mayHaveSucceeded()) {
+      await this.eraseAccount();
+    } else {
+      await this.endSession({ hasSessionExpired: true });
+    }
+  }
+
+  /** The queue goes first: once the session is gone, no later launch would erase it. */
+  private async eraseAccount(): Promise<void> {
     const { account } = this.store.getState();
-    await this.services.api.account.deleteAccount();
-    await this.endSession({ hasSessionExpired: false });
-    await account?.uploadQueue.eraseQueue();
+    account?.stop();
+    try {
+      await account?.uploadQueue.eraseQueue();
+    } finally {
+      await this.endSession({ hasSessionExpired: false });
+    }
   }
 
   private async startAccount(
@@ -110,6 +129,7 @@ export class AppRuntime {
 
   private async clearAccountData(): Promise<void> {
     await this.services.sessionStore.clearSession();
+    await this.services.accountDeletion.clearRecord();
     await clearAccountCache(this.services);
   }
 

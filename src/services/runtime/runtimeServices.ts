@@ -7,7 +7,7 @@ import { createQueryClient } from '../database';
 import type { Database, DeviceServices, FileSystem } from '../device';
 import { FileCache } from '../files';
 import { PreferenceStore } from '../preferences';
-import { SessionStore } from '../session';
+import { AccountDeletion, SessionStore } from '../session';
 
 export interface ActivityState {
   isOnline: boolean;
@@ -23,6 +23,7 @@ export interface RuntimeServices {
   fileCache: FileCache;
   queryClient: QueryClient;
   sessionStore: SessionStore;
+  accountDeletion: AccountDeletion;
   preferences: PreferenceStore;
   activityStore: StoreApi<ActivityState>;
 }
@@ -48,6 +49,7 @@ export function createRuntimeServices(
     fileCache: new FileCache(fileSystem, api),
     queryClient: createQueryClient(),
     sessionStore,
+    accountDeletion: new AccountDeletion(api, device.preferences),
     preferences: new PreferenceStore(device.preferences),
     activityStore: createStore<ActivityState>(() => ({
       isOnline: true,

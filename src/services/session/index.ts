@@ -1,1 +1,2 @@
+export { AccountDeletion } from './AccountDeletion';
 export { SessionStore } from './SessionStore';

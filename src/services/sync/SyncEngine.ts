@@ -9,11 +9,13 @@ import {
 import { getSyncPosition } from '../database';
 import type { Database } from '../device';
 import type { PreferenceStore } from '../preferences';
+import type { AccountDeletion } from '../session';
 import type { AccountCache } from './AccountCache';
 import { TaskCoalescer } from './TaskCoalescer';
 
 interface SyncEngineDependencies {
   api: Api;
+  accountDeletion: AccountDeletion;
   database: Database;
   cache: AccountCache;
   preferences: PreferenceStore;
@@ -51,11 +53,13 @@ export class SyncEngine {
   }
 
   private async pullAccount(): Promise<void> {
-    const { api, cache, preferences, sendCancellations } = this.dependencies;
+    const { accountDeletion, api, cache, preferences, sendCancellations } =
+      this.dependencies;
     const workspaces = await api.workspaces.listWorkspaces();
     await cache.saveWorkspaces(workspaces);
     await sendCancellations();
     await Promise.all([
+      accountDeletion.verifyRecord(),
       preferences.syncPreferences(api),
       api.invitations
         .listInvitations()
