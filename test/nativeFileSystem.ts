@@ -8,6 +8,7 @@ const rootPath = `${tmpdir()}/tallyfold-test-${randomUUID()}`;
 
 export const CachesDirectoryPath = `${rootPath}/Caches`;
 export const DocumentDirectoryPath = `${rootPath}/Documents`;
+export const LibraryDirectoryPath = `${rootPath}/Library`;
 export const TemporaryDirectoryPath = `${rootPath}/tmp`;
 
 export function createDirectories() {
@@ -21,12 +22,20 @@ export function deleteDirectories() {
 }
 
 export const exists = async path => fs.existsSync(path);
-export const mkdir = async path => fs.mkdirSync(path, { recursive: true });
 export const stat = async path => fs.statSync(path);
 export const readFile = async (path, encoding = 'utf8') =>
   fs.readFileSync(path, encoding);
 export const writeFile = async (path, content, encoding) =>
   fs.writeFileSync(path, content, encoding);
+
+export const pathsExcludedFromBackup = new Set<string>();
+
+export async function mkdir(path, options?) {
+  fs.mkdirSync(path, { recursive: true });
+  if (options?.NSURLIsExcludedFromBackupKey) {
+    pathsExcludedFromBackup.add(path);
+  }
+}
 
 /** Rejects a missing path. */
 export const unlink = async path => fs.rmSync(path, { recursive: true });

@@ -1,4 +1,5 @@
 import type { DeviceServices } from '../deviceServices';
+import { excludeDataFromBackups } from './backups';
 import { createBilling } from './billing';
 import { camera } from './camera';
 import { openDatabase } from './database';
@@ -23,6 +24,7 @@ export interface NativeServicesConfig extends GoogleClientIds {
 export function createNativeServices(
   config: NativeServicesConfig,
 ): DeviceServices {
+  excludeDataFromBackups();
   return {
     camera,
     pickers,
