@@ -1,3 +1,5 @@
+// Hermes lacks `Intl.PluralRules`, without which i18next applies the English rule.
+import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { deviceLocale } from '../shared/utils/locale';
