@@ -16,7 +16,10 @@ export type PurchaseResult =
   | { status: 'pending' }
   | { status: 'cancelled' };
 
-/** The store's monthly subscription. Methods reject when the store fails or is unavailable. */
+/**
+ * The store's monthly subscription. Methods reject when the store fails or is unavailable. The
+ * error's `code` is `transient_store_error` if an immediate retry can succeed.
+ */
 export interface Billing {
   /** The store's page for changing or cancelling subscriptions. */
   manageSubscriptionsUrl: string;

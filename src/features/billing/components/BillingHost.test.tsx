@@ -20,6 +20,10 @@ const purchase = {
   workspaceId: WORKSPACE_ID,
 };
 
+const TRANSIENT_ERROR = Object.assign(new Error('Service unavailable'), {
+  code: 'transient_store_error',
+});
+
 let environment;
 let billing;
 let server;
@@ -98,9 +102,29 @@ describe('the upgrade sheet', () => {
     await pressButton('Try again');
     expect(await screen.findByText(UPGRADE_LABEL)).toBeOnTheScreen();
   });
+
+  test('the price loads without a tap after a transient store error', async () => {
+    billing.getLocalizedPrice.mockRejectedValueOnce(TRANSIENT_ERROR);
+    await openSheet();
+    expect(await screen.findByText(UPGRADE_LABEL)).toBeOnTheScreen();
+  });
+
+  test('a transient store error that persists is shown after three attempts', async () => {
+    billing.getLocalizedPrice.mockRejectedValue(TRANSIENT_ERROR);
+    await openSheet();
+    await screen.findByRole('button', { name: 'Try again' });
+    expect(billing.getLocalizedPrice).toHaveBeenCalledTimes(3);
+  });
 });
 
 describe('buying', () => {
+  test('a transient store error needs no second tap', async () => {
+    billing.purchase.mockRejectedValueOnce(TRANSIENT_ERROR);
+    await openSheet();
+    await pressButton(UPGRADE_LABEL);
+    expect(await screen.findByText('Paid plan')).toBeOnTheScreen();
+  });
+
   test('an accepted purchase activates the plan and is finished', async () => {
     await openSheet();
     await pressButton(UPGRADE_LABEL);

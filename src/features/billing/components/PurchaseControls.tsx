@@ -9,6 +9,7 @@ import { useDeviceServices } from '../../../services/device';
 import { Button, Notice, Text, useToast } from '../../../shared/components/ui';
 import { usePlanPurchase } from '../hooks/usePlanPurchase';
 import type { PurchaseFeedback } from '../hooks/usePlanPurchase';
+import { STORE_RETRY_OPTIONS } from '../storeRetry';
 import { LegalLinks } from './LegalLinks';
 
 interface PurchaseControlsProps {
@@ -26,6 +27,7 @@ export function PurchaseControls({
   const showToast = useToast();
   const [feedback, setFeedback] = useState<PurchaseFeedback>();
   const price = useQuery({
+    ...STORE_RETRY_OPTIONS,
     queryKey: ['billing', 'price'],
     queryFn: () => billing.getLocalizedPrice('paid'),
     enabled: isOnline,

@@ -5,6 +5,7 @@ import { ApiError } from '../../../services/api';
 import type { Workspace } from '../../../services/api';
 import { useDeviceServices } from '../../../services/device';
 import type { StorePurchase } from '../../../services/device';
+import { STORE_RETRY_OPTIONS } from '../storeRetry';
 import { useRedeemPurchase } from './useRedeemPurchase';
 
 export interface PurchaseFeedback {
@@ -89,6 +90,7 @@ export function usePlanPurchase(
   }
 
   const { mutate, isPending, variables } = useMutation({
+    ...STORE_RETRY_OPTIONS,
     mutationFn: (action: PurchaseAction) =>
       action === 'buy' ? buyPlan() : restorePlan(),
     onSuccess: feedback => feedback && onFeedback(feedback),
