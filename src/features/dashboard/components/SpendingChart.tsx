@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,8 +7,10 @@ import type { CurrencyTotal } from '../../../services/data';
 import { Card, Text, Touchable } from '../../../shared/components/ui';
 import { type DateRange, formatMoney } from '../../../shared/utils';
 import { createStyles, sizes, spacing } from '../../../theme';
+import { getBarHitSlop } from '../utils/barHitSlop';
 import type { ChartBar, DashboardUnit } from '../utils/chartBars';
 import { getProportion } from '../utils/proportion';
+import { BarStepper } from './BarStepper';
 
 const PLOT_HEIGHT = 112;
 const MIN_BAR_HEIGHT = 3;
@@ -21,7 +23,7 @@ interface SpendingChartProps {
   onBarPress(range: DateRange): void;
 }
 
-/** The tallest bar is emphasized, and the line at its top carries its amount. */
+/** The selected bar, at first the tallest, is emphasized. The top line carries the tallest amount. */
 export function SpendingChart({
   unit,
   bars,
@@ -30,25 +32,32 @@ export function SpendingChart({
 }: SpendingChartProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const [selectedName, setSelectedName] = useState<string>();
+  const filledBars = bars.filter(bar => bar.hasInvoices);
   const tallestBar = bars.reduce((tallest, bar) =>
     new Big(bar.total).gt(tallest.total) ? bar : tallest,
   );
+  // With only credit notes, the tallest bar is an empty one.
+  const selectedBar: ChartBar | undefined =
+    filledBars.find(bar => bar.name === selectedName) ??
+    (tallestBar.hasInvoices ? tallestBar : filledBars[0]);
 
-  function renderBar(bar: ChartBar): ReactElement {
+  function renderBar(bar: ChartBar, index: number): ReactElement {
     const proportion = getProportion(bar.total, tallestBar.total);
     return (
       <Touchable
         key={bar.range.from}
         aria-label={`${bar.name}, ${formatMoney(bar.total, currency)}`}
         onPress={() => onBarPress(bar.range)}
-        style={styles.column}
+        hitSlop={bar.hasInvoices ? getBarHitSlop(bars, index) : undefined}
+        style={[styles.column, bar.hasInvoices && styles.filledColumn]}
       >
         <View style={styles.plot}>
           <View
             style={[
               styles.bar,
-              bar === tallestBar && styles.tallestBar,
               proportion === 0 && styles.emptyBar,
+              bar === selectedBar && styles.selectedBar,
               { height: Math.max(MIN_BAR_HEIGHT, proportion * PLOT_HEIGHT) },
             ]}
           />
@@ -87,6 +96,16 @@ export function SpendingChart({
         </View>
         <View style={styles.columns}>{bars.map(renderBar)}</View>
       </View>
+      {selectedBar && (
+        <BarStepper
+          unit={unit}
+          bars={filledBars}
+          selectedBar={selectedBar}
+          currency={currency}
+          onSelect={bar => setSelectedName(bar.name)}
+          onOpen={bar => onBarPress(bar.range)}
+        />
+      )}
     </Card>
   );
 }
@@ -106,9 +125,11 @@ const useStyles = createStyles(({ colors }) => ({
   },
   columns: { flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center', gap: spacing.sm },
+  // Above the empty columns, which its hit slop overlaps.
+  filledColumn: { zIndex: 1 },
   plot: { width: '68%', height: PLOT_HEIGHT, justifyContent: 'flex-end' },
   bar: { borderRadius: 5, backgroundColor: colors.chartBar },
-  tallestBar: { backgroundColor: colors.accent },
+  selectedBar: { backgroundColor: colors.accent },
   emptyBar: { backgroundColor: colors.border },
   axisLabel: {
     width: AXIS_LABEL_WIDTH,

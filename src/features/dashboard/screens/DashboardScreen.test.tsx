@@ -111,8 +111,43 @@ test('the month view has a bar for every day', async () => {
   fireEvent.press(await screen.findByRole('radio', { name: 'Month' }));
   await screen.findByRole('button', { name: 'February 10, 2024, €120.00' });
   expect(
-    screen.getAllByRole('button', { name: /^February \d+, 2024/ }),
+    screen.getAllByRole('button', { name: /^February \d+, 2024, / }),
   ).toHaveLength(29);
+});
+
+describe('a narrow bar', () => {
+  async function openMonthView() {
+    const navigationActions = await renderDashboard({
+      invoices: [
+        createInvoice({ invoiceDate: '2024-02-10', total: '120.00' }),
+        createInvoice({ invoiceDate: '2024-02-11', total: '-5.00' }),
+        createInvoice({ invoiceDate: '2024-02-20', total: '30.00' }),
+      ],
+    });
+    fireEvent.press(await screen.findByRole('radio', { name: 'Month' }));
+    return navigationActions;
+  }
+
+  test('can be opened with the full-size buttons under the chart', async () => {
+    const navigationActions = await openMonthView();
+    await pressButton('Next day with invoices');
+    await pressButton('Next day with invoices');
+    await pressButton('See invoices: February 20, 2024, €30.00');
+    expect(navigationActions).toMatchObject([
+      {
+        payload: {
+          params: { range: { from: '2024-02-20', to: '2024-02-20' } },
+        },
+      },
+    ]);
+  });
+
+  test('takes the touches on the empty days beside it, but not on its neighbor', async () => {
+    await openMonthView();
+    expect(
+      await screen.findByRole('button', { name: 'February 10, 2024, €120.00' }),
+    ).toHaveProp('hitSlop', { left: 18, right: 0 });
+  });
 });
 
 test('without an invoice this year, the latest year with one opens', async () => {

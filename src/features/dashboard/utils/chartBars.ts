@@ -15,13 +15,14 @@ export type DashboardUnit = 'month' | 'year';
 export interface ChartBar {
   range: DateRange;
   total: string;
+  hasInvoices: boolean;
   /** The full name of the month or day. */
   name: string;
   /** Empty for a bar without an axis label. */
   axisLabel: string;
 }
 
-type BarPosition = Omit<ChartBar, 'total'> & { key: string };
+type BarPosition = Omit<ChartBar, 'total' | 'hasInvoices'> & { key: string };
 
 const DAYS_PER_AXIS_LABEL = 7;
 
@@ -60,10 +61,12 @@ export function createChartBars(
     unit === 'year'
       ? eachMonthOfInterval(interval).map(describeMonth)
       : eachDayOfInterval(interval).map(describeDay);
-  return positions.map(({ key, ...position }) => ({
-    ...position,
-    total:
-      intervals[key]?.find(total => total.currency === currency)?.total ??
-      '0.00',
-  }));
+  return positions.map(({ key, ...position }) => {
+    const sum = intervals[key]?.find(total => total.currency === currency);
+    return {
+      ...position,
+      total: sum?.total ?? '0.00',
+      hasInvoices: sum !== undefined,
+    };
+  });
 }

@@ -17,6 +17,15 @@ export const dashboard = {
     month: 'By day',
     year: 'By month',
   },
+  previousBar: {
+    month: 'Previous day with invoices',
+    year: 'Previous month with invoices',
+  },
+  nextBar: {
+    month: 'Next day with invoices',
+    year: 'Next month with invoices',
+  },
+  openBar: 'See invoices: {{name}}, {{amount}}',
   taxPaid: 'Tax paid',
   topVendors: 'Top vendors',
   parsesUsed: '{{used}} of {{limit}} parses used',

@@ -19,6 +19,15 @@ export const dashboard: typeof english = {
     month: 'Por día',
     year: 'Por mes',
   },
+  previousBar: {
+    month: 'Día anterior con facturas',
+    year: 'Mes anterior con facturas',
+  },
+  nextBar: {
+    month: 'Día siguiente con facturas',
+    year: 'Mes siguiente con facturas',
+  },
+  openBar: 'Ver facturas: {{name}}, {{amount}}',
   taxPaid: 'Impuestos',
   topVendors: 'Principales proveedores',
   parsesUsed: '{{used}} de {{limit}} lecturas usadas',

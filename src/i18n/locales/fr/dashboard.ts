@@ -19,6 +19,15 @@ export const dashboard: typeof english = {
     month: 'Par jour',
     year: 'Par mois',
   },
+  previousBar: {
+    month: 'Jour précédent avec des factures',
+    year: 'Mois précédent avec des factures',
+  },
+  nextBar: {
+    month: 'Jour suivant avec des factures',
+    year: 'Mois suivant avec des factures',
+  },
+  openBar: 'Voir les factures : {{name}}, {{amount}}',
   taxPaid: 'Taxes payées',
   topVendors: 'Principaux fournisseurs',
   parsesUsed: '{{used}} analyses sur {{limit}}',
