@@ -12,6 +12,15 @@ export function foldText(text: string): string {
   return text.toLowerCase().normalize('NFD').replace(COMBINING_MARKS, '');
 }
 
+/** As `foldText`, and also equates typographic and plain punctuation: iOS types `'` as `’`. */
+export function foldSearchText(text: string): string {
+  return foldText(text)
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/[–—]/g, '-')
+    .replace(/[\u00a0\u202f]/g, ' ');
+}
+
 /** Returns `?, ?, ?` with one placeholder for each of `values`. */
 export function createPlaceholders(values: readonly unknown[]): string {
   return values.map(() => '?').join(', ');

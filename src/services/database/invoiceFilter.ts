@@ -1,7 +1,7 @@
 import type { DateRange } from '../../shared/utils/periods';
 import type { InvoiceStatus } from '../api';
 import type { SqlValue } from '../device';
-import { createPlaceholders, foldText } from './columnValues';
+import { createPlaceholders, foldSearchText } from './columnValues';
 
 /** The criteria combine with AND; the values of `tagIds` and of `statuses` with OR. */
 export interface InvoiceFilter {
@@ -30,7 +30,7 @@ export function buildFilterCondition(
   const conditions: SqlCondition[] = [
     { sql: 'workspace_id = ?', parameters: [workspaceId] },
   ];
-  const searchText = foldText(search.trim());
+  const searchText = foldSearchText(search.trim());
   if (searchText) {
     // Unlike LIKE, instr() gives `%` and `_` no meaning.
     conditions.push({ sql: 'instr(search_text, ?)', parameters: [searchText] });

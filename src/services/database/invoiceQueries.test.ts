@@ -54,6 +54,7 @@ describe('search', () => {
     { id: 'number', invoiceNumber: 'RE_2026/77' },
     { id: 'line', lineItems: [createLineItem({ description: '100% cotton' })] },
     { id: 'cyrillic', vendorName: "О'КЕЙ" },
+    { id: 'typographic', vendorName: 'L’Atelier\u00a0Nord – Sud' },
   ];
 
   test.each([
@@ -64,6 +65,9 @@ describe('search', () => {
     ['_', 'number'],
     ['%', 'line'],
     ["о'кей", 'cyrillic'],
+    ['о’кей', 'cyrillic'],
+    ['café\u00a0mü', 'vendor'],
+    ["l'atelier nord - sud", 'typographic'],
   ])('%p finds only the %s invoice', async (search, expectedId) => {
     expect(await listIds(invoices, { filter: { search } })).toEqual([
       expectedId,
@@ -325,4 +329,20 @@ test('migrating a current database keeps its rows', async () => {
   const database = await createDatabase([{ id: 'a' }]);
   await prepareDatabase(database);
   expect(await findInvoice(database, 'a')).not.toBeNull();
+});
+
+test('an invoice stored by schema version 1 is found with plain punctuation', async () => {
+  const database = await createDatabase([{ id: 'stored' }]);
+  await database.execute('UPDATE invoices SET search_text = ?', [
+    'l’atelier\u00a0“nord” – sud',
+  ]);
+  await database.execute('PRAGMA user_version = 1');
+
+  await prepareDatabase(database);
+
+  const items = await listInvoices(database, WORKSPACE_ID, {
+    filter: { search: `l'atelier "nord" - sud` },
+    sort: NEWEST_FIRST,
+  });
+  expect(items.map(item => item.id)).toEqual(['stored']);
 });

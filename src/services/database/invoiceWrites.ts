@@ -6,6 +6,7 @@ import type { SqlExecutor, SqlValue } from '../device';
 import {
   convertToHundredths,
   createPlaceholders,
+  foldSearchText,
   foldText,
 } from './columnValues';
 
@@ -14,7 +15,7 @@ const ROWS_PER_STATEMENT = 200;
 
 function getSearchText(invoice: Invoice): string {
   const descriptions = invoice.lineItems.map(lineItem => lineItem.description);
-  return foldText(
+  return foldSearchText(
     [invoice.vendorName, invoice.invoiceNumber, ...descriptions].join('\n'),
   );
 }

@@ -60,6 +60,13 @@ const MIGRATIONS: string[][] = [
       workspace_id TEXT NOT NULL
     )`,
   ],
+  // Applies the punctuation rules of `foldSearchText` to the stored rows.
+  [
+    `UPDATE invoices SET search_text = replace(replace(search_text, '‘', ''''), '’', '''')`,
+    `UPDATE invoices SET search_text = replace(replace(search_text, '“', '"'), '”', '"')`,
+    `UPDATE invoices SET search_text = replace(replace(search_text, '–', '-'), '—', '-')`,
+    `UPDATE invoices SET search_text = replace(replace(search_text, char(0xA0), ' '), char(0x202F), ' ')`,
+  ],
 ];
 
 /** Holds the searched table of about 20,000 invoices; SQLite's default is 2,000 KiB. */

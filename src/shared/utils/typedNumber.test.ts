@@ -12,6 +12,13 @@ describe.each(['point', 'comma'] as const)('with a decimal %s', separator => {
     ['12.', '12'],
     ['1.234.567', '1234567'],
     ['−24.50', '-24.5'],
+    ['24.50-', '-24.5'],
+    ['(24.50)', '-24.5'],
+    ['-$24.50', '-24.5'],
+    ['$ -24.50', '-24.5'],
+    ['1\u202f234\u202f567,80', '1234567.8'],
+    ['2 36 000', '236000'],
+    ['１２３４．５０', '1234.5'],
   ])('reads the amount %s', (text, expected) => {
     expect(parseTypedNumber(text, 2, separator)).toBe(expected);
   });
@@ -26,6 +33,10 @@ describe.each(['point', 'comma'] as const)('with a decimal %s', separator => {
     '0.125',
     '12.3456',
     '1e3',
+    '12€50',
+    '12 50',
+    '-24.50-',
+    '(24.50',
   ])('rejects the amount "%s"', text => {
     expect(parseTypedNumber(text, 2, separator)).toBeNull();
   });

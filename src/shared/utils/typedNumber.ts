@@ -3,6 +3,10 @@ import { getDecimalSeparator } from './locale';
 
 const SEPARATOR_CHARACTERS = { point: '.', comma: ',' } as const;
 const IGNORED_CHARACTERS = /[\s'’$€£¥₹]/g;
+/** `12€50` and `12 50` end in cents, and must not be read as 1250. */
+const DETACHED_CENTS = /\d[\s'’$€£¥₹]+\d{1,2}\D*$/;
+/** `-12`, `12-` and `(12)`. One group holds the digits. */
+const NEGATIVE_NUMBER = /^(?:[-−–](.*)|(.*)[-−–]|\((.*)\))$/;
 /** Digits with optional Western (1,234,567) or Indian (12,34,567) grouping, then the fraction. */
 const NUMBER_PATTERNS = {
   point: /^(\d*|[1-9]\d{0,2}(?:,\d{2,3})*,\d{3})(?:\.(\d*))?$/,
@@ -19,8 +23,16 @@ export function parseTypedNumber(
   maxPlaces: number,
   preferredSeparator = getDecimalSeparator(),
 ): string | null {
-  const signedText = text.replace(IGNORED_CHARACTERS, '');
-  const unsignedText = signedText.replace(/^[-−–+]/, '');
+  // NFKC converts full-width digits.
+  const normalizedText = text.normalize('NFKC');
+  if (DETACHED_CENTS.test(normalizedText)) {
+    return null;
+  }
+  const signedText = normalizedText.replace(IGNORED_CHARACTERS, '');
+  const isNegative = NEGATIVE_NUMBER.test(signedText);
+  const unsignedText = isNegative
+    ? signedText.replace(NEGATIVE_NUMBER, '$1$2$3')
+    : signedText.replace(/^\+/, '');
   const otherSeparator = preferredSeparator === 'point' ? 'comma' : 'point';
   const match =
     NUMBER_PATTERNS[preferredSeparator].exec(unsignedText) ??
@@ -35,7 +47,7 @@ export function parseTypedNumber(
   const value = new Big(
     `0${integerDigits.replace(/\D/g, '')}.${fractionDigits}0`,
   );
-  return (/^[-−–]/.test(signedText) ? value.neg() : value).toFixed();
+  return (isNegative ? value.neg() : value).toFixed();
 }
 
 /** Writes a decimal string without grouping, as an input field or a CSV cell holds it. */
