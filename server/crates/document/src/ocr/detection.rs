@@ -8,6 +8,7 @@ use ort::value::Tensor;
 use super::OcrError;
 use super::region::{ProbabilityMap, Region};
 use super::runtime::Runtime;
+use super::subnormals::flush_negligible_weights;
 use crate::raster::{get_image_size, resize_area};
 
 /// The model's input area. Less loses amounts on full pages, and more gains nothing.
@@ -31,8 +32,9 @@ pub struct Detector {
 
 impl Detector {
     pub fn load(runtime: &Runtime) -> Result<Self, OcrError> {
+        let model = flush_negligible_weights(&runtime.read_detection_model()?)?;
         Ok(Self {
-            session: runtime.create_detection_session()?,
+            session: runtime.create_detection_session(&model)?,
         })
     }
 

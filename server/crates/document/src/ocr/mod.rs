@@ -17,6 +17,7 @@ mod rectification;
 mod region;
 mod runtime;
 mod slope_field;
+mod subnormals;
 mod text_box;
 
 use std::sync::mpsc;

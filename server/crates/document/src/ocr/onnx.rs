@@ -1,9 +1,12 @@
-//! The fields of the ONNX file format (`onnx.proto`) that the recognition model needs.
+//! The fields of the ONNX file format (`onnx.proto`) that the models need.
 //!
 //! Messages that stay unchanged are kept as bytes. Decoding drops the declared shapes of the
 //! outputs and of the intermediate values, which ONNX Runtime then infers.
 
 use prost::Message;
+
+/// The `Tensor::data_type` of little-endian 32-bit floats.
+pub const FLOAT_DATA_TYPE: i32 = 1;
 
 #[derive(Message)]
 pub struct Model {
@@ -43,7 +46,7 @@ pub struct Tensor {
     #[prost(uint64, repeated, tag = "1")]
     pub dimensions: Vec<u64>,
     #[prost(int32, tag = "2")]
-    data_type: i32,
+    pub data_type: i32,
     #[prost(string, tag = "8")]
     name: String,
     /// The values in row-major order.

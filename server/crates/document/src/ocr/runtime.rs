@@ -25,9 +25,9 @@ pub enum OcrError {
     MissingFile(PathBuf),
     #[error("ONNX Runtime failed to load: {0}")]
     Library(#[from] ort::LoadDynamicError),
-    #[error("reading the recognition model failed: {0}")]
+    #[error("reading an OCR model failed: {0}")]
     UnreadableModel(#[from] std::io::Error),
-    #[error("the recognition model is not an ONNX file: {0}")]
+    #[error("an OCR model is not an ONNX file: {0}")]
     MalformedModel(#[from] prost::DecodeError),
     #[error("the recognition model has no `character` metadata")]
     MissingAlphabet,
@@ -109,11 +109,15 @@ impl<'a> Runtime<'a> {
         })
     }
 
-    /// Detection is one large inference, which uses all threads.
-    pub fn create_detection_session(&self) -> Result<Session, OcrError> {
+    pub fn read_detection_model(&self) -> Result<Vec<u8>, OcrError> {
         let path = self.settings.find_model(DETECTION_MODEL_FILE_NAME)?;
-        let mut builder = self.configure_session(self.settings.thread_count.get())?;
-        Ok(builder.commit_from_file(path)?)
+        Ok(std::fs::read(path)?)
+    }
+
+    /// Detection is one large inference, which uses all threads.
+    pub fn create_detection_session(&self, model: &[u8]) -> ort::Result<Session> {
+        self.configure_session(self.settings.thread_count.get())?
+            .commit_from_memory(model)
     }
 
     pub fn read_recognition_model(&self) -> Result<Vec<u8>, OcrError> {
