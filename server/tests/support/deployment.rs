@@ -54,9 +54,25 @@ impl Deployment {
     }
 
     pub fn spawn_process(&self, role: &str) -> ServerProcess {
+        self.spawn_command(Command::new(SERVER_PROGRAM), role)
+    }
+
+    /// Spawns a process and waits until it serves its role.
+    pub async fn start_process(&self, role: &str) -> ServerProcess {
+        self.start_command(Command::new(SERVER_PROGRAM), role).await
+    }
+
+    /// Starts a worker that can use only the CPU core `core_index`. Needs Linux's `taskset`.
+    pub async fn start_pinned_worker(&self, core_index: usize) -> ServerProcess {
+        let mut command = Command::new("taskset");
+        command.args(["--cpu-list", &core_index.to_string(), SERVER_PROGRAM]);
+        self.start_command(command, "worker").await
+    }
+
+    fn spawn_command(&self, mut command: Command, role: &str) -> ServerProcess {
         let log_file = NamedTempFile::new().unwrap();
         let open_log = || File::options().append(true).open(log_file.path()).unwrap();
-        let child = Command::new(SERVER_PROGRAM)
+        let child = command
             .args(["serve", "--role", role])
             .env_clear()
             .envs(self.variables.clone())
@@ -67,9 +83,8 @@ impl Deployment {
         ServerProcess { child, log_file }
     }
 
-    /// Spawns a process and waits until it serves its role.
-    pub async fn start_process(&self, role: &str) -> ServerProcess {
-        let mut process = self.spawn_process(role);
+    async fn start_command(&self, command: Command, role: &str) -> ServerProcess {
+        let mut process = self.spawn_command(command, role);
         let expected_message = if role == "worker" {
             "worker started"
         } else {
