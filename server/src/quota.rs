@@ -1,5 +1,5 @@
-//! The monthly parse quota. Call the functions that write after `changes::begin_change`, whose
-//! row lock keeps parallel uploads from passing the limit.
+//! The monthly parse quota. Call the functions that write in an `InvoiceChange`, whose lock on the
+//! workspace keeps parallel uploads from passing the limit.
 
 use actix_web::get;
 use actix_web::web::{Data, Json};

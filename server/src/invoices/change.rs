@@ -4,7 +4,7 @@ use sqlx::{PgPool, PgTransaction};
 use uuid::Uuid;
 
 use super::{Invoice, repository};
-use crate::changes::begin_change;
+use crate::changes::{advance_change_version, commit_and_notify};
 use crate::error::ApiResult;
 
 /// Holds the workspace's lock, so what it reads stays true until the commit.
@@ -17,8 +17,15 @@ pub struct InvoiceChange {
 
 impl InvoiceChange {
     pub async fn begin(database: &PgPool, workspace_id: Uuid) -> ApiResult<Self> {
-        let mut transaction = database.begin().await?;
-        let change_version = begin_change(&mut transaction, workspace_id).await?;
+        Self::begin_in(database.begin().await?, workspace_id).await
+    }
+
+    /// Continues `transaction`, which must not have written or locked anything.
+    pub async fn begin_in(
+        mut transaction: PgTransaction<'static>,
+        workspace_id: Uuid,
+    ) -> ApiResult<Self> {
+        let change_version = advance_change_version(&mut transaction, workspace_id).await?;
         Ok(Self {
             transaction,
             workspace_id,
@@ -38,8 +45,9 @@ impl InvoiceChange {
         Ok(())
     }
 
+    /// Commits, and then notifies the members' sockets.
     pub async fn commit(self) -> ApiResult<()> {
-        Ok(self.transaction.commit().await?)
+        commit_and_notify(self.transaction, self.workspace_id).await
     }
 
     /// Commits, and returns the invoice as this transaction left it.

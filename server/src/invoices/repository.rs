@@ -81,6 +81,7 @@ pub async fn load_invoices(
     executor: impl PgExecutor<'_>,
     invoice_ids: &[Uuid],
 ) -> ApiResult<Vec<Invoice>> {
+    // The subquery hides the length of `$1`, so that PostgreSQL reuses one plan for every length.
     let invoices = sqlx::query_as!(
         Invoice,
         r#"SELECT invoices.id, workspace_id, uploaded_by, version, file_name, mime_type AS "mime_type: _",
@@ -99,7 +100,7 @@ pub async fn load_invoices(
                   ARRAY(SELECT tag_id FROM invoice_tags WHERE invoice_id = invoices.id ORDER BY tag_id) AS "tag_ids!",
                   ARRAY(SELECT id FROM tags WHERE id = ANY(suggested_tag_ids)
                         EXCEPT SELECT tag_id FROM invoice_tags WHERE invoice_id = invoices.id) AS "suggested_tag_ids!"
-           FROM unnest($1::uuid[]) WITH ORDINALITY AS requested (id, ordinal)
+           FROM unnest((SELECT $1::uuid[])) WITH ORDINALITY AS requested (id, ordinal)
            JOIN invoices ON invoices.id = requested.id
            ORDER BY ordinal"#,
         invoice_ids,

@@ -9,6 +9,7 @@ use super::patch::InvoicePatch;
 use super::repository::{load_invoice, require_live_access};
 use super::{Invoice, InvoiceChange, InvoiceStatus, admission, duplicates, editing, tagging};
 use crate::auth::CurrentUser;
+use crate::database::begin_with_cached_plans;
 use crate::error::{ApiError, ApiResult, ErrorBody, ErrorCode};
 use crate::http::JsonBody;
 use crate::state::AppState;
@@ -133,8 +134,9 @@ async fn lock_invoice(
     user: CurrentUser,
     invoice_id: Uuid,
 ) -> ApiResult<(InvoiceChange, Invoice)> {
-    let access = require_live_access(&state.database, user.user_id, invoice_id).await?;
-    let mut change = InvoiceChange::begin(&state.database, access.workspace_id).await?;
+    let mut transaction = begin_with_cached_plans(&state.database).await?;
+    let access = require_live_access(&mut *transaction, user.user_id, invoice_id).await?;
+    let mut change = InvoiceChange::begin_in(transaction, access.workspace_id).await?;
     let invoice = load_invoice(&mut *change.transaction, invoice_id).await?;
     match invoice.deleted_at {
         Some(_) => Err(ApiError::not_found("invoice")),

@@ -11,6 +11,7 @@ use uuid::Uuid;
 use super::sync_cursor::SyncCursor;
 use super::{Invoice, repository};
 use crate::auth::CurrentUser;
+use crate::database::begin_snapshot;
 use crate::error::{ApiError, ApiResult, ErrorBody, ErrorCode};
 use crate::http::QueryParams;
 use crate::state::AppState;
@@ -82,10 +83,7 @@ async fn list_invoice_changes(
         ));
     }
 
-    let mut snapshot = state
-        .database
-        .begin_with("BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY")
-        .await?;
+    let mut snapshot = begin_snapshot(&state.database).await?;
     let workspace = sqlx::query!(
         "SELECT change_version, pruned_change_version
          FROM workspaces JOIN memberships ON workspace_id = workspaces.id

@@ -7,6 +7,7 @@ use tallyfold_parser::{ParseFailure, ParsedDocument};
 use uuid::Uuid;
 
 use super::conversion::{convert_extraction, convert_failure};
+use crate::database::begin_with_cached_plans;
 use crate::error::ApiResult;
 use crate::invoices::repository::{self, ReviewOutcome};
 use crate::invoices::{InvoiceChange, InvoiceStatus, duplicates};
@@ -130,14 +131,17 @@ pub async fn fail_parse(
 
 /// Returns `None` if the invoice has been purged.
 async fn begin_change(database: &PgPool, invoice_id: Uuid) -> ApiResult<Option<InvoiceChange>> {
+    let mut transaction = begin_with_cached_plans(database).await?;
     let workspace_id = sqlx::query_scalar!(
         "SELECT workspace_id FROM invoices WHERE id = $1",
         invoice_id
     )
-    .fetch_optional(database)
+    .fetch_optional(&mut *transaction)
     .await?;
     match workspace_id {
-        Some(workspace_id) => InvoiceChange::begin(database, workspace_id).await.map(Some),
+        Some(workspace_id) => InvoiceChange::begin_in(transaction, workspace_id)
+            .await
+            .map(Some),
         None => Ok(None),
     }
 }

@@ -49,6 +49,36 @@ async fn another_workspaces_change_is_not_announced() {
 }
 
 #[tokio::test]
+async fn an_announced_change_is_already_visible_to_sync() {
+    let app = TestApp::start_without_worker().await;
+    let user = app.create_user().await;
+    let mut socket = EventSocket::subscribe(&user).await;
+    let file = FakeFile::new();
+
+    let (upload, page) = tokio::join!(user.upload(&file), async {
+        socket.wait_for_event("workspace_changed").await;
+        user.sync("").await.expect_status(200)
+    });
+
+    assert_eq!(page["invoices"][0]["id"], upload.expect_status(201)["id"]);
+}
+
+#[tokio::test]
+async fn a_new_tag_is_announced() {
+    let app = TestApp::start_without_worker().await;
+    let user = app.create_user().await;
+    let mut socket = EventSocket::subscribe(&user).await;
+
+    let tag = json!({ "workspaceId": user.workspace_id, "name": "Travel", "color": "#336699" });
+    user.post("/tags", tag).await.expect_status(201);
+
+    assert_eq!(
+        socket.wait_for_event("workspace_changed").await["workspaceId"],
+        user.workspace_id.to_string()
+    );
+}
+
+#[tokio::test]
 async fn an_invalid_token_closes_the_socket() {
     let app = TestApp::start().await;
 
