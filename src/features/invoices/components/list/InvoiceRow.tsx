@@ -97,7 +97,14 @@ function UnmemoizedInvoiceRow({
     </View>
   );
   return (
-    <View style={[styles.card, isFirst && styles.first, isLast && styles.last]}>
+    <View
+      style={[
+        styles.card,
+        isFirst && styles.first,
+        isLast && styles.last,
+        isSelected && styles.selected,
+      ]}
+    >
       {!isFirst && <Divider />}
       <AmountRow
         role={isSelecting ? 'checkbox' : 'button'}
@@ -116,7 +123,6 @@ function UnmemoizedInvoiceRow({
         chipTone={STATUS_TONES[invoice.status]}
         onPress={() => onPress(invoice)}
         onLongPress={onLongPress && (() => onLongPress(invoice))}
-        style={isSelected && styles.selected}
       />
     </View>
   );
