@@ -42,3 +42,22 @@ test('review queue', async ({ page, account }) => {
     await getButton(page, 'Back').click();
   }
 });
+
+test('duplicate after a correction', async ({ page, account }) => {
+  await account.uploadInvoice(
+    await createInvoicePdf({ invoiceNumber: 'HP-1047' }),
+  );
+  await account.uploadInvoice(
+    await createInvoicePdf({ invoiceNumber: 'HP-1042' }),
+  );
+  await signIn(page, account.email);
+  await openTab(page, 'Invoices');
+  await getButton(page, /^Harbor/)
+    .last()
+    .click();
+  await getButton(page, 'Edit').click();
+  await page.getByRole('textbox', { name: /number/i }).fill('HP-1042');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Keep both').waitFor();
+  await captureScreen(page, 'review-corrected-duplicate');
+});
