@@ -6,9 +6,8 @@ use std::sync::LazyLock;
 use regex::Regex;
 use serde::Deserialize;
 
-use crate::candidates::Span;
 use crate::layout::{Layout, Segment};
-use crate::parties::{Party, find_party, list_domains};
+use crate::parties::{Party, find_segment_party, list_domains};
 use crate::vocabulary::split_words;
 
 /// The weight of evidence in the buyer's address, relative to evidence elsewhere.
@@ -82,14 +81,7 @@ pub fn weigh_countries(layout: &Layout) -> Vec<(&'static Country, f32)> {
                 .map(|code| (code, 1.0)),
         );
         for (code, weight) in codes {
-            let is_buyer = find_party(
-                layout,
-                &Span {
-                    segment_id,
-                    token_range: 0..0,
-                },
-            )
-            .is_some_and(|label| label.party == Party::Buyer);
+            let is_buyer = find_segment_party(layout, segment_id) == Some(Party::Buyer);
             *weights.entry(code).or_default() += if is_buyer {
                 BUYER_WEIGHT * weight
             } else {

@@ -12,6 +12,8 @@ const LANGUAGE_WEIGHT: f32 = 4.0;
 const DOTTED_DATE_WEIGHT: f32 = 2.0;
 const CURRENCY_WEIGHT: f32 = 2.5;
 const DOLLAR_WEIGHT: f32 = 0.7;
+/// Other countries that use dollars name their tax GST or IVA.
+const TAXED_DOLLAR_WEIGHT: f32 = 2.0;
 const AGREEMENT_WEIGHT: f32 = 4.0;
 const PROXIMITY_WEIGHT: f32 = 1.5;
 const MIN_COUNTRY_PROBABILITY: f32 = 0.02;
@@ -92,12 +94,19 @@ fn weigh_locale(
         let month_first = month_first.max(MIN_COUNTRY_PROBABILITY);
         return notation_weight + ((1.0 - month_first) / month_first).ln();
     }
+    let has_sales_tax = || {
+        layout
+            .rows
+            .iter()
+            .any(|row| row.concepts.contains(Concept::SalesTax))
+    };
     let mut marks = layout.iter_tokens().filter_map(|token| match token.kind {
         TokenKind::Number(number) => number.currency,
         _ => None,
     });
     notation_weight
         + match marks.next() {
+            Some(mark) if mark[0] == "USD" && has_sales_tax() => -TAXED_DOLLAR_WEIGHT,
             Some(mark) if mark[0] == "USD" => -DOLLAR_WEIGHT,
             Some(_) => CURRENCY_WEIGHT,
             None => 0.0,

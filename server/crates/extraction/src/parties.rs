@@ -10,7 +10,7 @@ use crate::vocabulary::{Concept, ConceptSet};
 
 /// A heading labels at most this many lines below it.
 const MAX_PARTY_LINE_COUNT: usize = 7;
-const MAX_HEADING_WORD_COUNT: usize = 4;
+const MAX_HEADING_WORD_COUNT: usize = 5;
 const MAX_DOMAIN_COUNT: usize = 20;
 /// Distances are in text heights.
 const MAX_LINE_GAP: f32 = 2.2;
@@ -48,12 +48,21 @@ pub fn find_party(layout: &Layout, span: &Span) -> Option<PartyLabel> {
     // In a list of fields such as "Name:" and "Address:", the heading is above the labels.
     let above_labels = || {
         let label = find_left_segment(layout, span.segment_id)
-            .filter(|&id| layout.get_segment(id).text.ends_with(':'))?;
+            .filter(|&id| is_field_label(layout.get_segment(id)))?;
         find_heading(layout, label)
     };
     inline
         .or_else(|| find_heading(layout, span.segment_id))
         .or_else(above_labels)
+}
+
+/// Returns the party that a heading above the segment names.
+pub fn find_segment_party(layout: &Layout, segment_id: SegmentId) -> Option<Party> {
+    let span = Span {
+        segment_id,
+        token_range: 0..0,
+    };
+    find_party(layout, &span).map(|label| label.party)
 }
 
 fn find_heading(layout: &Layout, start: SegmentId) -> Option<PartyLabel> {
@@ -96,6 +105,10 @@ fn find_heading(layout: &Layout, start: SegmentId) -> Option<PartyLabel> {
     })
 }
 
+fn is_field_label(segment: &Segment) -> bool {
+    segment.text.ends_with(':') || segment.concepts == Concept::Name.into()
+}
+
 fn find_left_segment(layout: &Layout, id: SegmentId) -> Option<SegmentId> {
     let left_id = SegmentId {
         segment_index: id.segment_index.checked_sub(1)?,
@@ -128,7 +141,15 @@ fn read_party_label(tokens: &[Token]) -> Option<Party> {
     let is_addressee_label = concepts.contains(Addressee)
         && word_count == 1
         && tokens.iter().any(|token| token.text.len() > 1);
-    if word_count > MAX_HEADING_WORD_COUNT
+    let content_word_count = (tokens.iter())
+        .filter(|token| token.is_word() && !token.concepts.contains(FunctionWord))
+        .count();
+    let is_sentence = word_count > MAX_HEADING_WORD_COUNT
+        && tokens
+            .iter()
+            .any(|token| token.text.starts_with(char::is_lowercase));
+    if is_sentence
+        || content_word_count > MAX_HEADING_WORD_COUNT
         || concepts.contains_any(&[Number, Date, Phone, Reference])
     {
         None

@@ -15,7 +15,7 @@ const MIN_TAX_ID_DIGIT_COUNT: usize = 7;
 const FOOTER_TOP: f32 = 0.85;
 /// A direct debit notice prints the buyer's account within this many rows.
 const DEBIT_NOTICE_ROW_COUNT: usize = 2;
-/// A till prints its telephone number within this many rows below its name.
+/// A till prints its telephone number and its tax id within this many rows.
 const RECEIPT_HEADER_ROW_COUNT: usize = 8;
 const PHONE_DIGIT_COUNTS: RangeInclusive<usize> = 8..=13;
 
@@ -36,7 +36,8 @@ pub fn collect_vendor_identifiers(
     found.into_iter().flatten().collect()
 }
 
-/// Returns a tax id under the seller's heading, in the vendor's block or in the footer.
+/// Returns a tax id under the seller's heading, in the vendor's block, in the footer or in the
+/// header of a till receipt.
 fn find_tax_id(
     layout: &Layout,
     identifiers: &[Candidate<String>],
@@ -47,9 +48,14 @@ fn find_tax_id(
         let segment = layout.get_segment(candidate.span.segment_id);
         let area = layout.get_page(candidate.span.get_row_index()).text_bounds;
         let is_in_footer = segment.bounds.top > area.top + FOOTER_TOP * area.height();
+        let row_index = candidate.span.get_row_index();
+        let is_in_receipt_header =
+            layout.get_page(row_index).is_till_roll() && row_index <= RECEIPT_HEADER_ROW_COUNT;
         match find_party(layout, &candidate.span) {
             Some(label) => label.party == Party::Seller,
-            None => is_in_footer || segment.block_index == vendor_block_index,
+            None => {
+                is_in_footer || is_in_receipt_header || segment.block_index == vendor_block_index
+            }
         }
     };
     let tax_ids = identifiers

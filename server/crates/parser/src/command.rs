@@ -22,6 +22,12 @@ pub struct ParseArguments {
     /// The ISO 4217 code that is assumed when a document names no currency.
     #[arg(long)]
     default_currency: Option<String>,
+    #[command(flatten)]
+    ocr: OcrArguments,
+}
+
+#[derive(Debug, clap::Args)]
+pub struct OcrArguments {
     /// The directory of the OCR weights.
     #[arg(
         long,
@@ -36,6 +42,15 @@ pub struct ParseArguments {
         default_value = "ocr/onnxruntime/capi"
     )]
     ocr_runtime_directory: PathBuf,
+}
+
+impl OcrArguments {
+    pub fn to_settings(&self) -> OcrSettings {
+        OcrSettings::new(
+            self.ocr_model_directory.clone(),
+            self.ocr_runtime_directory.clone(),
+        )
+    }
 }
 
 #[derive(Default, Serialize)]
@@ -72,10 +87,7 @@ struct FileResult {
 pub async fn run_parse_command(arguments: ParseArguments) -> io::Result<()> {
     let settings = ParserSettings {
         program: std::env::current_exe()?,
-        ocr: Some(OcrSettings::new(
-            arguments.ocr_model_directory,
-            arguments.ocr_runtime_directory,
-        )),
+        ocr: Some(arguments.ocr.to_settings()),
         ocr_process_count: NonZeroUsize::MIN,
     };
     let parser = SubprocessParser::new(&settings).map_err(io::Error::other)?;

@@ -10,7 +10,7 @@ mod protocol;
 mod subprocess;
 mod subprocess_parser;
 
-pub use command::{ParseArguments, run_parse_command};
+pub use command::{OcrArguments, ParseArguments, run_parse_command};
 pub use interface::{ParseFailure, ParsedDocument, Parser, ScanLength, TextLayerOutcome};
 pub use pipeline::{ParsedFile, parse_file};
 pub use subprocess::{SUBPROCESS_COMMAND, SubprocessArguments, run_subprocess};

@@ -11,6 +11,7 @@ use tallyfold_parser::parse_file;
 
 use crate::expected::Expected;
 use crate::synthetic::{Sample, generate_sample};
+use crate::written::WrittenDocument;
 
 /// One layout in this many is held out.
 const HOLDOUT_DIVISOR: u64 = 3;
@@ -26,6 +27,9 @@ pub struct Entry {
     /// The issuer or template. Documents of one layout are never on both sides of a split.
     pub layout: String,
     source: Option<Source>,
+    /// An invented document is never held out, since it estimates nothing about real ones.
+    #[serde(skip)]
+    pub is_invented: bool,
     pub expected: Expected,
 }
 
@@ -37,7 +41,7 @@ struct Source {
 impl Entry {
     /// A holdout layout is never trained on, and its errors are never printed.
     pub fn is_holdout(&self) -> bool {
-        self.hash_layout().is_multiple_of(HOLDOUT_DIVISOR)
+        !self.is_invented && self.hash_layout().is_multiple_of(HOLDOUT_DIVISOR)
     }
 
     pub fn get_fold_index(&self, fold_count: usize) -> usize {
@@ -71,22 +75,33 @@ pub struct LabelledDocument {
 }
 
 impl LabelledDocument {
-    /// Returns the synthetic sample of `seed`. All samples have one layout, outside the holdout.
+    /// Returns the synthetic sample of `seed`.
     pub fn generate(seed: u64) -> Self {
-        let Sample {
-            document, expected, ..
-        } = generate_sample(seed);
-        let entry = Entry {
-            file: format!("seed {seed}"),
-            subset: "synthetic".to_owned(),
-            layout: "generator".to_owned(),
-            source: None,
-            expected,
+        Self::from_sample(generate_sample(seed), "synthetic", format!("seed {seed}"))
+    }
+
+    /// `sample` is a typesetting of `written`.
+    pub fn from_written(written: &WrittenDocument, sample: Sample) -> Self {
+        let subset = if written.is_receipt() {
+            "written_receipts"
+        } else {
+            "written_invoices"
         };
+        Self::from_sample(sample, subset, written.name.clone())
+    }
+
+    fn from_sample(sample: Sample, subset: &str, layout: String) -> Self {
         Self {
-            analysis: Analysis::from_document(&document),
-            entry,
-            document,
+            analysis: Analysis::from_document(&sample.document),
+            document: sample.document,
+            entry: Entry {
+                file: layout.clone(),
+                subset: subset.to_owned(),
+                layout,
+                source: None,
+                is_invented: true,
+                expected: sample.expected,
+            },
         }
     }
 }
@@ -163,6 +178,7 @@ mod tests {
             source: repository.map(|name| Source {
                 repository: name.to_owned(),
             }),
+            is_invented: false,
             expected: Expected::default(),
         }
     }

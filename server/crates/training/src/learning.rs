@@ -2,7 +2,6 @@
 
 use std::collections::{HashMap, HashSet};
 
-use serde::Serialize;
 use tallyfold_extraction::candidates::build_name_key;
 use tallyfold_extraction::learning::{Correction, VendorProfile};
 use tallyfold_extraction::scoring::Models;
@@ -13,19 +12,18 @@ use crate::expected::{Expected, Label};
 use crate::metrics::Outcome;
 
 /// The counts are over the documents that were not corrected.
-#[derive(Debug, Default, PartialEq, Serialize)]
-#[serde(rename_all = "camelCase")]
-pub struct LearningReport {
-    pub corrected_documents: usize,
-    pub other_documents: usize,
-    pub recognized_documents: usize,
-    pub field_errors_before: usize,
-    pub field_errors_after: usize,
-    pub right_fields_made_wrong: usize,
-    pub parsed_before: usize,
-    pub parsed_after: usize,
-    pub undetected_errors_before: usize,
-    pub undetected_errors_after: usize,
+#[derive(Debug, Default)]
+struct LearningReport {
+    corrected_documents: usize,
+    other_documents: usize,
+    recognized_documents: usize,
+    field_errors_before: usize,
+    field_errors_after: usize,
+    right_fields_made_wrong: usize,
+    parsed_before: usize,
+    parsed_after: usize,
+    undetected_errors_before: usize,
+    undetected_errors_after: usize,
 }
 
 /// The vendors of one workspace, each recognized by any of its identifiers.
@@ -62,20 +60,47 @@ impl Workspace {
     }
 }
 
-/// All layouts share one workspace, so that a profile can also harm another vendor.
-pub fn measure_learning<'a>(
+pub fn print_learning_report<'a>(
+    title: &str,
     documents: impl Iterator<Item = &'a LabelledDocument>,
-    models: &Models,
+    select_models: impl Fn(&LabelledDocument) -> &'a Models,
+    prints_errors: bool,
+) {
+    println!("\n{title}, after correcting the first document of each layout\n");
+    let report = measure_learning(documents, select_models, prints_errors);
+    println!(
+        "| Corrected | Other documents | Recognized | Wrong fields | Right fields made wrong | Parsed | Undetected errors |"
+    );
+    println!("{}|", "| --- ".repeat(7));
+    println!(
+        "| {} | {} | {} | {} → {} | {} | {} → {} | {} → {} |",
+        report.corrected_documents,
+        report.other_documents,
+        report.recognized_documents,
+        report.field_errors_before,
+        report.field_errors_after,
+        report.right_fields_made_wrong,
+        report.parsed_before,
+        report.parsed_after,
+        report.undetected_errors_before,
+        report.undetected_errors_after,
+    );
+}
+
+/// All layouts share one workspace, so that a profile can also harm another vendor.
+fn measure_learning<'a>(
+    documents: impl Iterator<Item = &'a LabelledDocument>,
+    select_models: impl Fn(&LabelledDocument) -> &'a Models,
     prints_errors: bool,
 ) -> LearningReport {
     let extract = |document: &LabelledDocument| {
         document
             .analysis
-            .extract_invoice(models, &ExtractionOptions::default())
+            .extract_invoice(select_models(document), &ExtractionOptions::default())
     };
     let mut layouts = HashSet::new();
     let (first_documents, other_documents): (Vec<&LabelledDocument>, Vec<_>) = documents
-        .filter(|document| document.entry.expected.is_invoice)
+        .filter(|document| document.entry.expected.is_invoice && !document.entry.is_invented)
         .partition(|document| layouts.insert(&document.entry.layout));
     let mut workspace = Workspace::default();
     for document in &first_documents {
@@ -92,7 +117,8 @@ pub fn measure_learning<'a>(
     for document in other_documents {
         let mut invoice = extract(document);
         let before = Outcome::compare(&document.entry.expected, &invoice);
-        if let Some(index) = workspace.find_profile_index(&invoice) {
+        let profile_index = workspace.find_profile_index(&invoice);
+        if let Some(index) = profile_index {
             workspace.profiles[index].apply(&mut invoice);
             report.recognized_documents += 1;
         }
@@ -104,8 +130,9 @@ pub fn measure_learning<'a>(
             .filter(|field| prints_errors && !field.is_correct)
         {
             println!(
-                "{} {}: {}",
+                "{} recognized={} {}: {}",
                 document.entry.file,
+                profile_index.is_some(),
                 field.get_name(),
                 field.comparison
             );

@@ -14,3 +14,4 @@ pub mod synthetic;
 pub mod table;
 pub mod targets;
 pub mod trainer;
+pub mod written;

@@ -1,25 +1,27 @@
 //! The commands that train, evaluate and inspect the models.
 
 use std::fs;
-use std::path::PathBuf;
+use std::path::{Path, PathBuf};
 
-use anyhow::Result;
+use anyhow::{Context, Result};
 use clap::{Args, Parser};
-use tallyfold_document::OcrSettings;
 use tallyfold_extraction::scoring::Models;
+use tallyfold_parser::OcrArguments;
 use tallyfold_training::corpus::{LabelledDocument, WordCache};
 use tallyfold_training::inspection::print_inspection;
-use tallyfold_training::learning::measure_learning;
+use tallyfold_training::learning::print_learning_report;
 use tallyfold_training::report::print_report;
-use tallyfold_training::synthetic::generate_sample;
+use tallyfold_training::synthetic::{generate_sample, typeset_original};
 use tallyfold_training::trainer::{Scope, Trainer, save_models};
+use tallyfold_training::written::load_written_documents;
 
+const WRITTEN_DIRECTORY: &str = "crates/training/documents";
 const FIRST_EVALUATION_SEED: u64 = 1_000_000;
 
 #[derive(Parser)]
 #[command(about)]
 enum Command {
-    /// Trains the models. With labelled directories, also cross-validates and calibrates them.
+    /// Trains, cross-validates and calibrates the models.
     Train(TrainArguments),
     /// Measures the committed models on labelled directories.
     Evaluate(EvaluateArguments),
@@ -37,10 +39,10 @@ struct TrainArguments {
     #[arg(long, value_enum, default_value_t = Scope::All)]
     scope: Scope,
     /// The count of synthetic documents.
-    #[arg(long, default_value_t = 12_000)]
+    #[arg(long, default_value_t = 5_000)]
     sample_count: u64,
     /// The count of cross-validation folds; 0 skips cross-validation and calibration.
-    #[arg(long, default_value_t = 3)]
+    #[arg(long, default_value_t = 2)]
     fold_count: usize,
     #[arg(long, default_value = "crates/extraction/models")]
     output_directory: PathBuf,
@@ -63,6 +65,9 @@ struct InspectArguments {
     /// The seed of a synthetic document.
     #[arg(long)]
     seed: Option<u64>,
+    /// The name of a written document, such as `trades/joinery`.
+    #[arg(long)]
+    written: Option<String>,
 }
 
 #[derive(Args)]
@@ -72,34 +77,28 @@ struct CorpusArguments {
     /// Holds each file's words. Delete it after a change to reading.
     #[arg(long, default_value = "target/words")]
     word_cache_directory: PathBuf,
+    /// Holds the invented documents that are written out as text.
+    #[arg(long, default_value = WRITTEN_DIRECTORY)]
+    written_directory: PathBuf,
     /// Prints each error outside the holdout.
     #[arg(long = "errors")]
     prints_errors: bool,
-    #[arg(
-        long,
-        env = "OCR_MODEL_DIRECTORY",
-        default_value = "ocr/rapidocr/models"
-    )]
-    ocr_model_directory: PathBuf,
-    #[arg(
-        long,
-        env = "OCR_RUNTIME_DIRECTORY",
-        default_value = "ocr/onnxruntime/capi"
-    )]
-    ocr_runtime_directory: PathBuf,
+    #[command(flatten)]
+    ocr: OcrArguments,
 }
 
 impl CorpusArguments {
     fn load_documents(&self) -> Result<Vec<LabelledDocument>> {
-        let ocr_settings = OcrSettings::new(
-            self.ocr_model_directory.clone(),
-            self.ocr_runtime_directory.clone(),
-        );
-        let mut cache = WordCache::new(self.word_cache_directory.clone(), ocr_settings);
+        let mut cache = WordCache::new(self.word_cache_directory.clone(), self.ocr.to_settings());
         let mut documents = Vec::new();
         for directory in &self.labelled_directories {
             documents.extend(cache.load_directory(directory)?);
         }
+        let written_documents = load_written_documents(&self.written_directory)?;
+        documents.extend(
+            (written_documents.iter())
+                .map(|written| LabelledDocument::from_written(written, typeset_original(written))),
+        );
         Ok(documents)
     }
 }
@@ -114,17 +113,29 @@ fn main() -> Result<()> {
 }
 
 fn run_inspect_command(arguments: InspectArguments) -> Result<()> {
-    print_inspection(&match arguments.words_path {
-        Some(path) => serde_json::from_slice(&fs::read(path)?)?,
-        None => generate_sample(arguments.seed.unwrap_or_default()).document,
-    })
+    let document = if let Some(path) = arguments.words_path {
+        serde_json::from_slice(&fs::read(path)?)?
+    } else if let Some(name) = arguments.written {
+        let documents = load_written_documents(Path::new(WRITTEN_DIRECTORY))?;
+        let written = documents.iter().find(|written| written.name == name);
+        typeset_original(written.with_context(|| format!("no document is named {name}"))?).document
+    } else {
+        generate_sample(arguments.seed.unwrap_or_default()).document
+    };
+    print_inspection(&document)
 }
 
 fn run_train_command(arguments: &TrainArguments) -> Result<()> {
     let documents = arguments.corpus.load_documents()?;
-    let trainer = Trainer::new(arguments.sample_count, &documents, arguments.scope)?;
+    let written_documents = load_written_documents(&arguments.corpus.written_directory)?;
+    let trainer = Trainer::new(
+        arguments.sample_count,
+        &documents,
+        &written_documents,
+        arguments.scope,
+    );
     let mut models = trainer.train_models(|_| true)?;
-    if !documents.is_empty() && arguments.fold_count > 0 {
+    if arguments.fold_count > 0 {
         let folds = trainer.train_folds(arguments.fold_count)?;
         models.calibration = folds[0].calibration.clone();
         let select_fold =
@@ -135,12 +146,18 @@ fn run_train_command(arguments: &TrainArguments) -> Result<()> {
             select_fold,
             arguments.corpus.prints_errors,
         );
+        print_learning_report(
+            "Cross-validation",
+            select_split(&documents, false),
+            select_fold,
+            arguments.corpus.prints_errors,
+        );
     }
     if arguments.scope == Scope::LineItems {
         // The committed scorers have seen every fold, so the folds cannot calibrate them.
         models.calibration = Models::get_embedded().calibration.clone();
     }
-    if !documents.is_empty() {
+    if !arguments.corpus.labelled_directories.is_empty() {
         print_report(
             "Holdout",
             select_split(&documents, true),
@@ -177,12 +194,12 @@ fn run_evaluate_command(arguments: &EvaluateArguments) -> Result<()> {
 fn run_learning_command(arguments: &CorpusArguments) -> Result<()> {
     let documents = arguments.load_documents()?;
     for (title, is_holdout) in [("Outside the holdout", false), ("Holdout", true)] {
-        let report = measure_learning(
+        print_learning_report(
+            title,
             select_split(&documents, is_holdout),
-            Models::get_embedded(),
+            |_| Models::get_embedded(),
             arguments.prints_errors && !is_holdout,
         );
-        println!("{title}\n{}", serde_json::to_string(&report)?);
     }
     Ok(())
 }

@@ -146,7 +146,15 @@ pub fn print_report<'a>(
             "| {subset} | {layout_count} | {header_accuracy} | {line_item_f1} | {parsed_rate} | {undetected_error_rate} | {rejection_rate} | {candidate_recall} |"
         );
     }
-    println!();
+    let count_failures = |select: fn(&SubsetMetrics) -> Ratio| -> usize {
+        let ratios = subsets.values().map(select);
+        ratios.map(|ratio| ratio.total_count - ratio.count).sum()
+    };
+    println!(
+        "\n{} wrong header fields, {} missing or surplus line items\n",
+        count_failures(|metrics| metrics.header_accuracy),
+        count_failures(|metrics| metrics.line_item_f1)
+    );
     for (subset, metrics) in subsets
         .iter()
         .filter(|(_, metrics)| !metrics.field_accuracies.is_empty())

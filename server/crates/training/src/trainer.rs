@@ -1,5 +1,6 @@
 //! Trains all models from synthetic samples and labelled documents.
 
+use std::collections::HashMap;
 use std::fs;
 use std::path::Path;
 
@@ -16,14 +17,17 @@ use crate::corpus::LabelledDocument;
 use crate::expected::{Expected, Label};
 use crate::report::evaluate_document;
 use crate::scorer::{Group, train_scorer};
-use crate::synthetic::{Sample, count_written_documents, generate_sample, vary_written_document};
+use crate::synthetic::{generate_sample, typeset_variation};
 use crate::table::TableTrainer;
 use crate::targets::match_candidates;
+use crate::written::WrittenDocument;
 
-/// The weight of a real layout relative to a synthetic sample. Its documents share it.
-const LAYOUT_WEIGHT: f32 = 5.0;
-/// For this many generated samples there is one variation of a written document.
-const WRITTEN_DIVISOR: u64 = 4;
+/// The weight of a labelled layout relative to a synthetic sample. Its documents share it.
+const LAYOUT_WEIGHT: f32 = 12.0;
+/// The line-item models take this many times as many synthetic samples.
+const TABLE_SAMPLE_FACTOR: u64 = 2;
+/// The count of variations of each written document.
+const VARIATION_COUNT: usize = 7;
 
 /// One document's features, with the right candidates of each field in `ScoredField::ALL`.
 struct Example {
@@ -67,40 +71,50 @@ pub struct Trainer<'a> {
     synthetic_examples: Vec<Example>,
     table_trainer: Option<TableTrainer>,
     documents: &'a [LabelledDocument],
+    /// Trained on like `documents`, but not calibrated on.
+    variations: Vec<LabelledDocument>,
 }
 
 impl<'a> Trainer<'a> {
-    pub fn new(sample_count: u64, documents: &'a [LabelledDocument], scope: Scope) -> Result<Self> {
+    pub fn new(
+        sample_count: u64,
+        documents: &'a [LabelledDocument],
+        written_documents: &[WrittenDocument],
+        scope: Scope,
+    ) -> Self {
         let example_count = if scope == Scope::LineItems {
             0
         } else {
             sample_count
         };
-        let generated = (0..example_count).into_par_iter().map(generate_sample);
-        let written = (0..example_count / WRITTEN_DIVISOR)
-            .into_par_iter()
-            .map(|seed| vary_written_document(seed as usize % count_written_documents(), seed));
-        let build_example = |sample: Sample| {
-            Example::new(
-                &Analysis::from_document(&sample.document),
-                &sample.expected,
-                1.0,
-            )
+        let build_example = |seed| {
+            let sample = generate_sample(seed);
+            let analysis = Analysis::from_document(&sample.document);
+            Example::new(&analysis, &sample.expected, 1.0)
         };
-        Ok(Self {
+        let build_variation = |seed: usize| {
+            let written = &written_documents[seed / VARIATION_COUNT];
+            LabelledDocument::from_written(written, typeset_variation(written, seed as u64))
+        };
+        Self {
             table_trainer: (scope != Scope::HeaderFields)
-                .then(|| TableTrainer::new(sample_count))
-                .transpose()?,
-            synthetic_examples: generated.chain(written).map(build_example).collect(),
+                .then(|| TableTrainer::new(TABLE_SAMPLE_FACTOR * sample_count)),
+            synthetic_examples: (0..example_count)
+                .into_par_iter()
+                .map(build_example)
+                .collect(),
             documents,
-        })
+            variations: (0..written_documents.len() * VARIATION_COUNT)
+                .into_par_iter()
+                .map(build_variation)
+                .collect(),
+        }
     }
 
     /// Trains uncalibrated models on the trainable documents that satisfy `is_included`.
     pub fn train_models(&self, is_included: impl Fn(&LabelledDocument) -> bool) -> Result<Models> {
-        let documents: Vec<&LabelledDocument> = self
-            .documents
-            .iter()
+        let documents: Vec<&LabelledDocument> = (self.documents.iter())
+            .chain(&self.variations)
             .filter(|document| document.entry.is_trainable() && is_included(document))
             .collect();
         let committed = Models::get_embedded;
@@ -119,23 +133,24 @@ impl<'a> Trainer<'a> {
     }
 
     fn train_scorers(&self, documents: &[&LabelledDocument]) -> Result<Vec<BoostedModel>> {
+        let mut layout_sizes: HashMap<&str, usize> = HashMap::new();
+        for document in documents {
+            *layout_sizes.entry(&document.entry.layout).or_default() += 1;
+        }
         let build_example = |document: &&LabelledDocument| {
-            let layout_size = documents
-                .iter()
-                .filter(|other| other.entry.layout == document.entry.layout)
-                .count();
+            let layout_size = layout_sizes[document.entry.layout.as_str()];
             Example::new(
                 &document.analysis,
                 &document.entry.expected,
                 LAYOUT_WEIGHT / layout_size as f32,
             )
         };
-        let real_examples: Vec<Example> = documents.iter().map(build_example).collect();
+        let labelled_examples: Vec<Example> = documents.iter().map(build_example).collect();
         let train_field = |field: ScoredField| {
             let groups = self
                 .synthetic_examples
                 .iter()
-                .chain(&real_examples)
+                .chain(&labelled_examples)
                 .filter_map(|example| {
                     let matches = example.matches[field as usize].as_deref()?;
                     Some(Group {
@@ -200,8 +215,7 @@ mod tests {
 
     #[test]
     fn a_short_training_reads_most_fields_of_unseen_samples() {
-        let models = Trainer::new(120, &[], Scope::HeaderFields)
-            .unwrap()
+        let models = Trainer::new(150, &[], &[], Scope::HeaderFields)
             .train_models(|_| true)
             .unwrap();
         let outcomes = (1_000..1_040)

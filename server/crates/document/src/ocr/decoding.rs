@@ -1,5 +1,6 @@
 //! Decodes the recognition model's output (greedy CTC) into words with positions.
 
+use super::lookalikes::{Glyph, Guess, resolve_lookalikes};
 use crate::geometry::compute_median;
 
 const BLANK_CLASS: usize = 0;
@@ -34,9 +35,8 @@ pub struct DecodedLine {
 }
 
 struct Emission {
-    character: char,
+    glyph: Glyph,
     frame_index: usize,
-    probability: f32,
     follows_space: bool,
 }
 
@@ -62,17 +62,24 @@ impl Alphabet {
         };
         let words = emissions
             .chunk_by(|_, next| !next.follows_space)
-            .map(|word| DecodedWord {
-                text: word.iter().map(|emission| emission.character).collect(),
-                start: locate_edge(&word[0], -pitch / 2.0),
-                end: locate_edge(&word[word.len() - 1], pitch / 2.0),
-                confidence: word
-                    .iter()
-                    .map(|emission| emission.probability)
-                    .fold(1.0, f32::min),
+            .map(|word| {
+                let glyphs: Vec<Glyph> = word.iter().map(|emission| emission.glyph).collect();
+                let guesses = resolve_lookalikes(&glyphs);
+                DecodedWord {
+                    text: guesses.iter().map(|guess| guess.character).collect(),
+                    start: locate_edge(&word[0], -pitch / 2.0),
+                    end: locate_edge(&word[word.len() - 1], pitch / 2.0),
+                    confidence: guesses
+                        .iter()
+                        .map(|guess| guess.probability)
+                        .fold(1.0, f32::min),
+                }
             })
             .collect();
-        let probability_sum: f32 = emissions.iter().map(|emission| emission.probability).sum();
+        let probability_sum: f32 = emissions
+            .iter()
+            .map(|emission| emission.glyph.best.probability)
+            .sum();
         DecodedLine {
             words,
             confidence: probability_sum / emissions.len().max(1) as f32,
@@ -84,35 +91,47 @@ impl Alphabet {
         let mut previous_character = None;
         let mut follows_space = false;
         for (frame_index, frame) in frames.enumerate() {
-            let best = self.find_best_character(frame);
-            match (best, emissions.last_mut()) {
+            let glyph = self.find_glyph(frame);
+            match (glyph, emissions.last_mut()) {
                 (None, _) => follows_space |= frame[self.space_class] > MIN_SPACE_PROBABILITY,
-                (Some((character, probability)), Some(last))
-                    if previous_character == Some(character) =>
-                {
-                    last.probability = last.probability.max(probability);
+                (Some(glyph), Some(last)) if previous_character == Some(glyph.best.character) => {
+                    if glyph.best.probability > last.glyph.best.probability {
+                        last.glyph = glyph;
+                    }
                 }
-                (Some((character, probability)), _) => emissions.push(Emission {
-                    character,
+                (Some(glyph), _) => emissions.push(Emission {
+                    glyph,
                     frame_index,
-                    probability,
                     follows_space: std::mem::take(&mut follows_space),
                 }),
             }
-            previous_character = best.map(|(character, _)| character);
+            previous_character = glyph.map(|glyph| glyph.best.character);
         }
         emissions
     }
 
     /// Returns `None` if the blank or the space is more probable than every character.
-    fn find_best_character(&self, frame: &[f32]) -> Option<(char, f32)> {
+    fn find_glyph(&self, frame: &[f32]) -> Option<Glyph> {
+        let best = self
+            .find_best_guess(frame, |_| true)
+            .filter(|best| best.probability > frame[BLANK_CLASS].max(frame[self.space_class]))?;
+        let rival = match best.character {
+            '0'..='9' => self.find_best_guess(frame, char::is_ascii_alphabetic),
+            'A'..='Z' | 'a'..='z' => self.find_best_guess(frame, char::is_ascii_digit),
+            _ => None,
+        };
+        Some(Glyph { best, rival })
+    }
+
+    fn find_best_guess(&self, frame: &[f32], is_allowed: fn(&char) -> bool) -> Option<Guess> {
         self.characters
             .iter()
             .zip(&frame[BLANK_CLASS + 1..])
-            .map(|(&character, &probability)| (character, probability))
-            .max_by(|first, second| first.1.total_cmp(&second.1))
-            .filter(|&(_, probability)| {
-                probability > frame[BLANK_CLASS].max(frame[self.space_class])
+            .filter(|(character, _)| is_allowed(character))
+            .map(|(&character, &probability)| Guess {
+                character,
+                probability,
             })
+            .max_by(|first, second| first.probability.total_cmp(&second.probability))
     }
 }

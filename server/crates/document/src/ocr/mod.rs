@@ -8,6 +8,7 @@ mod alignment;
 mod crop;
 mod decoding;
 mod detection;
+mod lookalikes;
 mod onnx;
 mod orientation;
 mod perspective;

@@ -57,6 +57,13 @@ impl Amount {
     }
 }
 
+impl Candidate<Amount> {
+    /// Whether the label names a total and a tax rate, as "Total at 0%" does.
+    pub fn is_group_total(&self) -> bool {
+        self.value.role.is_total() && self.labels.left.has_percentage
+    }
+}
+
 pub fn to_cents(value: Decimal) -> Cents {
     let rounded = value.round_dp_with_strategy(2, RoundingStrategy::MidpointAwayFromZero);
     rounded
@@ -96,12 +103,28 @@ pub fn find_amounts(layout: &Layout) -> Vec<Candidate<Amount>> {
 fn decide_role(labels: &Labels, cents: Cents) -> AmountRole {
     let primary = labels.get_primary();
     match (primary.role, labels.above.role) {
+        // A column "VAT %" holds rates.
+        (AmountRole::Tax, AmountRole::Tax) if is_rate_column(labels) => AmountRole::Unrelated,
+        (_, AmountRole::Tax) if primary.skipped_count > 0 && is_rate_column(labels) => {
+            AmountRole::Unrelated
+        }
         // In a tax table, the column says more than the label of the row.
         (_, role @ (AmountRole::Tax | AmountRole::Net)) if primary.skipped_count > 0 => role,
         // "Rounded amount" labels the total, and "Rounding amount" the difference.
         (AmountRole::Rounding, _) if cents > MAX_ROUNDING => AmountRole::GrossTotal,
         (role, _) => role,
     }
+}
+
+fn is_rate_column(labels: &Labels) -> bool {
+    let has_own_label = labels.left.role == AmountRole::Tax && labels.left.skipped_count == 0;
+    let names_rate = labels.above.concepts.contains(Concept::Rate)
+        || labels
+            .above
+            .text
+            .split(' ')
+            .any(|word| word.contains('%') && !word.contains(char::is_numeric));
+    !has_own_label && labels.above.word_count <= 2 && names_rate
 }
 
 fn ends_summary_row(row: &Row, token: &Token) -> bool {

@@ -10,6 +10,7 @@ use crate::vocabulary::Concept;
 const MAX_LENGTH: usize = 40;
 /// An identifier with spaces, such as `RE 2026 / 14`, has at most this many groups.
 const MAX_GROUP_COUNT: usize = 5;
+const MIN_COMPLETE_LENGTH: usize = 6;
 const MAX_PREFIX_LENGTH: usize = 4;
 
 pub fn find_identifiers(layout: &Layout) -> Vec<(String, Span)> {
@@ -19,6 +20,7 @@ pub fn find_identifiers(layout: &Layout) -> Vec<(String, Span)> {
         for run in groups.split(|group| !is_identifier_group(&segment.tokens[group.clone()])) {
             let joined_runs = (0..run.len().saturating_sub(1))
                 .filter(|&start| start < 2 && run.len() - start <= MAX_GROUP_COUNT)
+                .filter(|&start| !has_unrelated_tail(&segment.tokens, &run[start..]))
                 .map(|start| run[start].start..run[run.len() - 1].end);
             for token_range in joined_runs.chain(run.iter().cloned()) {
                 let text = join_tokens(&segment.tokens[token_range.clone()]);
@@ -38,6 +40,14 @@ pub fn find_identifiers(layout: &Layout) -> Vec<(String, Span)> {
     identifiers
 }
 
+/// In `00231877 J 00`, a complete number is followed by the codes of the till and the cashier.
+fn has_unrelated_tail(tokens: &[Token], groups: &[Range<usize>]) -> bool {
+    groups.windows(2).any(|pair| {
+        let [first, second] = [0, 1].map(|index| join_tokens(&tokens[pair[index].clone()]));
+        first.len() >= MIN_COMPLETE_LENGTH && second.contains(char::is_alphabetic)
+    })
+}
+
 fn has_digit(text: &str) -> bool {
     text.contains(|character: char| character.is_ascii_digit())
 }
@@ -49,7 +59,9 @@ fn split_groups(tokens: &[Token]) -> Vec<Range<usize>> {
         match groups.last_mut() {
             Some(group)
                 if token.is_attached
-                    && !tokens[index - 1].text.ends_with([':', '#', '.', '°', 'º']) =>
+                    && !tokens[index - 1]
+                        .text
+                        .ends_with([':', '#', '.', ',', '°', 'º']) =>
             {
                 group.end += 1
             }
@@ -70,15 +82,16 @@ fn is_identifier_group(tokens: &[Token]) -> bool {
                 && (number.value.scale() != 2
                     || token.text.starts_with("20") && token.text.len() == 7)
         }
-        TokenKind::Text => {
+        TokenKind::Text | TokenKind::Currency(_) => {
             let is_prefix = token.text.len() <= MAX_PREFIX_LENGTH
                 && token
                     .text
                     .chars()
                     .all(|character| character.is_ascii_uppercase() || "-/".contains(character))
-                && !token.concepts.contains(Concept::Number);
+                && !token.concepts.contains(Concept::Number)
+                && (token.text.len() < MAX_PREFIX_LENGTH || token.concepts.is_empty());
             (has_digit(&token.text) && !token.text.contains([':', '@'])) || is_prefix
         }
-        TokenKind::Percentage(_) | TokenKind::Date(_) | TokenKind::Currency(_) => false,
+        TokenKind::Percentage(_) | TokenKind::Date(_) => false,
     }
 }

@@ -11,6 +11,7 @@ use crate::vocabulary::{Concept, ConceptSet};
 const MAX_LABEL_TOKEN_COUNT: usize = 8;
 const MAX_SUFFIX_TOKEN_COUNT: usize = 3;
 const MAX_COLUMN_LENGTH: usize = 12;
+const MAX_ABBREVIATION_LENGTH: usize = 6;
 const MAX_UNKNOWN_WORD_COUNT: usize = 2;
 /// In text heights.
 const MAX_ABOVE_DISTANCE: f32 = 4.0;
@@ -25,6 +26,8 @@ pub struct Label {
     pub word_count: usize,
     /// The count of words that the vocabulary lacks.
     pub unknown_word_count: usize,
+    /// Whether a percentage stands in the label or between it and the value.
+    pub has_percentage: bool,
     /// The gap to the value, in text heights.
     pub distance: f32,
     /// The count of other values between the label and this value.
@@ -46,6 +49,7 @@ impl Label {
             role: AmountRole::classify(tokens),
             word_count: words().count(),
             unknown_word_count: words().filter(|token| token.concepts.is_empty()).count(),
+            has_percentage: tokens.iter().any(is_percentage),
             distance,
             skipped_count,
         }
@@ -107,6 +111,10 @@ fn is_label_word(token: &Token) -> bool {
     token.text.ends_with(['#', '°', 'º']) || (token.is_word() && token.text.len() > 1)
 }
 
+fn is_percentage(token: &Token) -> bool {
+    token.get_percentage().is_some()
+}
+
 fn is_value(token: &Token) -> bool {
     token.get_date().is_some()
         || token
@@ -136,7 +144,10 @@ fn find_left_label(layout: &Layout, span: &Span, bounds: &Rect) -> Option<Label>
             .iter()
             .filter(|token| is_value(token))
             .count();
-        (label_end > 0).then(|| build_left_label(&tokens[..label_end], bounds, skipped_count))
+        (label_end > 0).then(|| Label {
+            has_percentage: tokens.iter().any(is_percentage),
+            ..build_left_label(&tokens[..label_end], bounds, skipped_count)
+        })
     });
     in_row.or_else(|| {
         let segment = find_offset_segment(layout, row_index, bounds)?;
@@ -146,6 +157,9 @@ fn find_left_label(layout: &Layout, span: &Span, bounds: &Rect) -> Option<Label>
 
 fn build_left_label(tokens: &[Token], bounds: &Rect, skipped_count: usize) -> Label {
     let tokens = &tokens[tokens.len().saturating_sub(MAX_LABEL_TOKEN_COUNT)..];
+    let sentence_start =
+        (1..tokens.len()).rfind(|&index| starts_sentence(&tokens[index - 1], &tokens[index]));
+    let tokens = &tokens[sentence_start.unwrap_or_default()..];
     // In "Tax on 100.00 at 19%", the words after the inner value do not make a label on their own.
     let last_value_end = tokens
         .iter()
@@ -164,6 +178,15 @@ fn build_left_label(tokens: &[Token], bounds: &Rect, skipped_count: usize) -> La
         distance,
         skipped_count,
     )
+}
+
+/// A short word with a period is an abbreviation.
+fn starts_sentence(previous: &Token, next: &Token) -> bool {
+    let ends_sentence = previous.text == "."
+        || (previous.text.ends_with('.')
+            && previous.text.starts_with(char::is_lowercase)
+            && previous.text.len() > MAX_ABBREVIATION_LENGTH);
+    ends_sentence && next.text.starts_with(char::is_uppercase)
 }
 
 /// Returns text to the left in an adjacent row that has no value of its own. A curled receipt or a

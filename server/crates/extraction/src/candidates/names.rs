@@ -2,6 +2,8 @@
 
 use std::ops::Range;
 
+use strum::VariantArray;
+
 use super::Span;
 use crate::layout::{Layout, Segment, SegmentId, Token, TokenKind, join_tokens};
 use crate::vocabulary::{Concept, fold_text, match_phrases, split_words};
@@ -13,7 +15,9 @@ const MAX_BRAND_ROW_INDEX: usize = 3;
 const MIN_BRAND_LENGTH: usize = 4;
 const SEPARATORS: [char; 10] = ['|', '·', '•', '-', '–', '—', '/', '*', '∙', '©'];
 /// The concepts that words of a name often have.
-const NAME_CONCEPTS: [Concept; 6] = [
+const NAME_CONCEPTS: [Concept; 8] = [
+    Concept::Deadline,
+    Concept::PaymentRequest,
     Concept::BusinessType,
     Concept::FunctionWord,
     Concept::Name,
@@ -21,7 +25,9 @@ const NAME_CONCEPTS: [Concept; 6] = [
     Concept::Bank,
     Concept::Addressee,
 ];
-const PARTY_LABELS: [Concept; 9] = [
+const PARTY_LABELS: [Concept; 11] = [
+    Concept::Salutation,
+    Concept::Attention,
     Concept::Seller,
     Concept::BillTo,
     Concept::ShipTo,
@@ -33,13 +39,15 @@ const PARTY_LABELS: [Concept; 9] = [
     Concept::Receipt,
 ];
 
-#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+#[derive(Debug, Clone, Copy, PartialEq, Eq, VariantArray)]
 pub enum NameOrigin {
     WholeSegment,
     /// Text between separators, or after a label.
     SegmentPart,
     /// The capitalized words that end with a legal form, within other text.
     LegalName,
+    /// The capitalized words after a phrase such as "payable to", within a sentence.
+    AfterPhrase,
     /// A segment and the one below it.
     TwoLines,
 }
@@ -66,6 +74,7 @@ impl Name {
 }
 
 /// Returns the folded letters of `name` without its legal form, which identify it in any spelling.
+/// Workspaces store these keys, so a new legal form in the vocabulary needs a migration.
 pub fn build_name_key(name: &str) -> String {
     let words = split_words(name);
     let meanings = match_phrases(&words);
@@ -163,6 +172,7 @@ fn list_name_ranges(tokens: &[Token]) -> Vec<(Range<usize>, NameOrigin)> {
             ranges.push((end - length..end, NameOrigin::LegalName));
         }
     }
+    ranges.extend(list_ranges_after_phrases(tokens).map(|range| (range, NameOrigin::AfterPhrase)));
     let mut distinct_ranges: Vec<(Range<usize>, NameOrigin)> = Vec::new();
     for (range, origin) in ranges {
         if is_name(&tokens[range.clone()])
@@ -172,6 +182,30 @@ fn list_name_ranges(tokens: &[Token]) -> Vec<(Range<usize>, NameOrigin)> {
         }
     }
     distinct_ranges
+}
+
+fn list_ranges_after_phrases(tokens: &[Token]) -> impl Iterator<Item = Range<usize>> {
+    let introduces_vendor = |token: &Token| {
+        token
+            .concepts
+            .contains_any(&[Concept::Seller, Concept::Thanks])
+    };
+    (1..tokens.len())
+        .filter(move |&start| {
+            introduces_vendor(&tokens[start - 1])
+                && !tokens[start].concepts.contains(Concept::FunctionWord)
+        })
+        .map(|start| {
+            let length = tokens[start..]
+                .iter()
+                .take_while(|token| continues_name(token))
+                .count();
+            start..start + length
+        })
+}
+
+fn is_title(token: &Token) -> bool {
+    token.concepts == Concept::Invoice.into() || token.concepts == Concept::Receipt.into()
 }
 
 fn is_legal_form(token: &Token) -> bool {
@@ -187,7 +221,7 @@ fn is_separator(token: &Token) -> bool {
 
 fn is_party_label(token: &Token) -> bool {
     let is_filler =
-        token.concepts == Concept::FunctionWord.into() && !token.text.contains(char::is_uppercase);
+        token.concepts.contains(Concept::FunctionWord) && !token.text.contains(char::is_uppercase);
     token.concepts.contains_any(&PARTY_LABELS)
         || is_filler
         || is_separator(token)
@@ -196,17 +230,20 @@ fn is_party_label(token: &Token) -> bool {
 
 fn is_boundary(previous: &Token, next: &Token) -> bool {
     let starts_details = (next.text.starts_with('(') && next.text.len() > MAX_QUALIFIER_LENGTH)
-        || next.concepts.contains(Concept::Registration)
-        || next
-            .concepts
-            .contains_any(&[Concept::Phone, Concept::TaxId, Concept::Web])
+        || next.text.starts_with('#')
+        || next.concepts.contains_any(&[
+            Concept::Registration,
+            Concept::Phone,
+            Concept::TaxId,
+            Concept::Web,
+        ])
         || (previous.is_word()
             && next
                 .text
                 .starts_with(|character: char| character.is_ascii_digit()));
     let ends_part = previous.text.ends_with([':', '|', ';'])
         || (previous.text.ends_with(',') && !is_legal_form(next));
-    is_separator(previous) || is_separator(next) || starts_details || ends_part
+    is_separator(previous) || is_separator(next) || starts_details || is_title(next) || ends_part
 }
 
 fn continues_name(token: &Token) -> bool {
@@ -245,10 +282,18 @@ fn is_name(tokens: &[Token]) -> bool {
         token.is_word() && 2 * letter_count >= token.text.len() && !is_label
     };
     let is_legal_name = tokens.len() > 1 && tokens.last().is_some_and(is_legal_form);
+    let is_sentence = tokens.iter().any(|token| {
+        token.concepts.contains(Concept::Seller) && token.text.starts_with(char::is_lowercase)
+    });
     tokens.len() <= MAX_TOKEN_COUNT
-        && tokens
-            .first()
-            .is_some_and(|first| first.text.contains(char::is_alphanumeric))
+        && !is_sentence
+        && tokens.first().is_some_and(|first| {
+            first.text.starts_with(|character| character != '(')
+                && first.text.contains(char::is_alphanumeric)
+                && !first
+                    .concepts
+                    .contains_any(&[Concept::Attention, Concept::Thanks])
+        })
         && !tokens
             .iter()
             .any(|token| is_value(token) || token.text.ends_with(':'))
@@ -263,10 +308,16 @@ fn find_second_line(layout: &Layout, id: SegmentId) -> Option<&Segment> {
         || below
             .concepts
             .contains_any(&[Concept::LegalForm, Concept::BusinessType]);
+    let is_incomplete = segment.text.ends_with('&')
+        || (segment.tokens.iter()).all(|token| {
+            token
+                .concepts
+                .contains_any(&[Concept::BusinessType, Concept::FunctionWord])
+        });
     let is_logo = segment.bounds.height().min(below.bounds.height())
         > 1.3 * layout.get_page(id.row_index).text_height;
     let is_wrapped = below.block_index == segment.block_index
-        && (is_company_suffix || is_logo)
+        && (is_company_suffix || is_incomplete || is_logo)
         && is_name(&segment.tokens)
         && (!segment.concepts.contains(Concept::LegalForm)
             || below.tokens.iter().all(is_legal_form))

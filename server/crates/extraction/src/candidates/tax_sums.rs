@@ -6,6 +6,8 @@ use crate::tax_rates::find_row_rate;
 use crate::vocabulary::Concept;
 
 const MAX_ROW_DISTANCE: usize = 3;
+/// A tax base can stand between two taxes of one row.
+const MAX_ROW_PART_DISTANCE: usize = 2;
 const MAX_PART_COUNT: usize = 6;
 const MAX_SUM_COUNT: usize = 40;
 
@@ -26,9 +28,9 @@ pub fn build_tax_sums(layout: &Layout, amounts: &[Candidate<Amount>]) -> Vec<Can
             }
         }
         let row_index = amounts[last_index].span.get_row_index();
-        if let [.., index] = part_indices[..position]
-            && amounts[index].span.get_row_index() == row_index
-        {
+        let earlier_in_row = (part_indices[..position].iter().rev())
+            .take_while(|&&index| amounts[index].span.get_row_index() == row_index);
+        for &index in earlier_in_row.take(MAX_ROW_PART_DISTANCE) {
             sums.push(build_sum(amounts, vec![index, last_index]));
         }
         if amounts[last_index].value.role == AmountRole::Withholding {

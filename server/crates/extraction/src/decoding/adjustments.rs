@@ -56,9 +56,10 @@ impl AdjustmentRows {
                     matches!(value.role, AmountRole::Unknown | AmountRole::Unrelated)
                         && is_in_summary
                         && labels.left.exists();
+                let is_group_total = is_in_summary && amounts[index].is_group_total();
                 value.is_printed()
                     && value.cents > 0
-                    && (has_role || (is_other_row && ends_row(index)))
+                    && (has_role || is_group_total || (is_other_row && ends_row(index)))
             })
             .collect();
         indices.sort_by_key(|&index| {

@@ -23,6 +23,7 @@ const ADJUSTMENT_WEIGHT: f32 = 0.8;
 const INEXACT_WEIGHT: f32 = 0.4;
 const ITEM_SUM_WEIGHT: f32 = 3.0;
 const EXCESS_TAX_WEIGHT: f32 = 0.01;
+const PARTIAL_TOTAL_WEIGHT: f32 = 0.05;
 
 /// The rankings after arithmetic. Their best choices belong to one hypothesis.
 pub struct Summary {
@@ -64,6 +65,14 @@ pub fn decode_summary(
 
     let mut hypotheses = Vec::new();
     for total in &totals {
+        let is_partial = total
+            .index
+            .is_some_and(|index| is_partial_total(amounts, index));
+        let total_weight = if is_partial {
+            PARTIAL_TOTAL_WEIGHT
+        } else {
+            1.0
+        };
         for subtotal in &subtotals {
             let rows = total
                 .index
@@ -80,7 +89,11 @@ pub fn decode_summary(
                             };
                             weigh_arithmetic(sums, rows, &item_sums)
                         });
-                let weight = evidence * subtotal.probability * tax.probability * total.probability;
+                let weight = total_weight
+                    * evidence
+                    * subtotal.probability
+                    * tax.probability
+                    * total.probability;
                 hypotheses.push(Hypothesis {
                     indices: [subtotal.index, tax.index, total.index],
                     weight,
@@ -103,6 +116,20 @@ pub fn decode_summary(
         summary.subtotal.replace_best(index);
     }
     summary
+}
+
+/// Whether a later total is the sum of the amount at `index` and of the total of another tax group.
+fn is_partial_total(amounts: &[Candidate<Amount>], index: usize) -> bool {
+    let mut later_totals = amounts[index + 1..]
+        .iter()
+        .filter(|later| later.value.role.is_total());
+    later_totals.any(|later| {
+        let remainder = later.value.cents - amounts[index].value.cents;
+        remainder > 0
+            && amounts
+                .iter()
+                .any(|other| other.is_group_total() && other.value.cents == remainder)
+    })
 }
 
 /// Finds the sum of the items above a chosen subtotal that already includes adjustments.
@@ -212,6 +239,11 @@ fn weigh_arithmetic(sums: Sums, rows: &AdjustmentRows, item_sums: &[(Cents, f32)
     let (item_probability, item_balance) = item_balances
         .max_by(|first, second| first.0.total_cmp(&second.0))
         .unwrap_or((0.0, 1.0));
+    // Items that sum to the subtotal also support a total that is misprinted.
+    let subtotal_probability = item_sums
+        .iter()
+        .find(|&&(sum, _)| Some(sum) == sums.subtotal)
+        .map_or(0.0, |&(_, probability)| probability);
     let balance = match sums.subtotal {
         Some(subtotal) => weigh_balance(subtotal).unwrap_or(IMBALANCE_WEIGHT),
         None => item_balance.sqrt(),
@@ -221,7 +253,7 @@ fn weigh_arithmetic(sums: Sums, rows: &AdjustmentRows, item_sums: &[(Cents, f32)
     } else {
         1.0
     };
-    balance * plausibility * (1.0 + ITEM_SUM_WEIGHT * item_probability)
+    balance * plausibility * (1.0 + ITEM_SUM_WEIGHT * item_probability.max(subtotal_probability))
 }
 
 /// Returns each field's ranking over all `hypotheses`, led by its value in the best hypothesis.

@@ -1,6 +1,7 @@
 //! Lowers confidences for the doubts that the models cannot see.
 
 use chrono::NaiveDate;
+use rust_decimal::Decimal;
 
 use super::amounts::Summary;
 use crate::candidates::{Amount, AmountRole, Candidate, TOLERANCE, to_cents};
@@ -25,12 +26,13 @@ pub fn apply_doubts(invoice: &mut ExtractedInvoice, analysis: &Analysis, summary
     apply_order_doubt(&mut invoice.due_date, analysis);
     apply_reading_doubts(invoice, analysis);
     let amounts = &analysis.candidates.amounts;
-    if summary
+    let is_negative = invoice
         .total
-        .get_best()
-        .index
-        .is_some_and(|index| is_total_doubtful(amounts, index))
-    {
+        .value
+        .is_some_and(|total| total.is_sign_negative());
+    if summary.total.get_best().index.is_some_and(|index| {
+        is_total_doubtful(amounts, index) || (is_negative && has_doubtful_sign(amounts, index))
+    }) {
         invoice.total.confidence = invoice.total.confidence.min(DOUBTFUL_CONFIDENCE);
     }
 }
@@ -38,22 +40,24 @@ pub fn apply_doubts(invoice: &mut ExtractedInvoice, analysis: &Analysis, summary
 fn is_total_doubtful(amounts: &[Candidate<Amount>], index: usize) -> bool {
     let total = &amounts[index].value;
     let is_rounded = total.number.value.normalize().scale() > 2;
-    let has_positive_copy = amounts
-        .iter()
-        .any(|other| other.value.cents == total.cents && !other.value.is_negative());
-    let is_only_negative = amounts.len() > 1
-        && amounts
-            .iter()
-            .filter(|other| other.value.is_negative())
-            .count()
-            == 1;
-    let has_doubtful_sign = total.is_negative()
+    is_rounded || has_larger_amount_due(amounts, index) || contradicts_change(amounts, total)
+}
+
+/// A dash before a total can be a dot leader or a smudge, unless another sum is negative too.
+fn has_doubtful_sign(amounts: &[Candidate<Amount>], index: usize) -> bool {
+    let total = &amounts[index].value;
+    let confirms_sign = |(other_index, other): (usize, &Candidate<Amount>)| {
+        let Amount { cents, role, .. } = other.value;
+        let is_sum = matches!(
+            role,
+            AmountRole::Subtotal | AmountRole::Net | AmountRole::Tax
+        ) || (cents == total.cents && role != AmountRole::Payment);
+        other_index != index && is_sum && other.value.is_negative()
+    };
+    total.is_negative()
         && total.role != AmountRole::Payment
-        && (has_positive_copy || is_only_negative);
-    is_rounded
-        || has_doubtful_sign
-        || has_larger_amount_due(amounts, index)
-        || contradicts_change(amounts, total)
+        && amounts.len() > 1
+        && !amounts.iter().enumerate().any(confirms_sign)
 }
 
 /// Whether more is payable than the total at `index`, without an earlier balance to explain it.
@@ -70,6 +74,7 @@ fn has_larger_amount_due(amounts: &[Candidate<Amount>], index: usize) -> bool {
             .concepts
             .contains(Concept::Including);
         other.value.role == AmountRole::AmountDue
+            && other.value.number.is_monetary()
             && excess > 0
             && other.value.number.currency == total.number.currency
             && !is_explained
@@ -149,11 +154,7 @@ fn apply_reading_doubts(invoice: &mut ExtractedInvoice, analysis: &Analysis) {
     number.confidence *= compute_legibility(layout, &candidates.identifiers, |text| {
         Some(text) == number.value.as_ref()
     });
-    let sum = invoice
-        .subtotal
-        .value
-        .map(|subtotal| subtotal + invoice.tax.value.unwrap_or_default());
-    if sum != invoice.total.value {
+    if !is_total_confirmed(invoice) {
         for field in [&mut invoice.tax, &mut invoice.total] {
             let cents = field.value.map(|value| to_cents(value.abs()));
             field.confidence *= compute_legibility(layout, &candidates.amounts, |amount| {
@@ -161,6 +162,17 @@ fn apply_reading_doubts(invoice: &mut ExtractedInvoice, analysis: &Analysis) {
             });
         }
     }
+}
+
+fn is_total_confirmed(invoice: &ExtractedInvoice) -> bool {
+    let tax = invoice.tax.value.unwrap_or_default();
+    let line_sum: Decimal = invoice.line_items.iter().map(|line| line.amount).sum();
+    let sums = [
+        invoice.subtotal.value.map(|subtotal| subtotal + tax),
+        Some(line_sum),
+        Some(line_sum + tax),
+    ];
+    sums.contains(&invoice.total.value)
 }
 
 /// Returns the probability that at least one occurrence of a value, if it has any, is read right.

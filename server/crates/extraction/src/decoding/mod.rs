@@ -14,8 +14,8 @@ mod tax_lines;
 mod tests;
 mod vendor;
 
+use crate::candidates::AmountRole;
 use crate::layout::{Layout, Row, Token};
-
 use crate::scoring::{Models, ScoredField};
 use crate::table::Table;
 use crate::titles::{has_invoice_title, has_other_title};
@@ -46,7 +46,7 @@ pub fn decode_invoice(
     let numbers = Ranking::from_probabilities(&score(ScoredField::InvoiceNumber), |index| {
         candidates.identifiers[index].value.as_str()
     });
-    if !is_invoice(layout, summary.total_probability, &numbers) {
+    if !is_invoice(analysis, summary.total_probability, &numbers) {
         return ExtractedInvoice::default();
     }
 
@@ -66,7 +66,8 @@ pub fn decode_invoice(
     invoice
 }
 
-fn is_invoice(layout: &Layout, total_probability: f32, numbers: &Ranking) -> bool {
+fn is_invoice(analysis: &Analysis, total_probability: f32, numbers: &Ranking) -> bool {
+    let layout = &analysis.layout;
     let number = numbers.get_best();
     let has_number = number.index.is_some() && number.probability >= MIN_NUMBER_PROBABILITY;
     match (has_invoice_title(layout), has_other_title(layout)) {
@@ -75,9 +76,19 @@ fn is_invoice(layout: &Layout, total_probability: f32, numbers: &Ranking) -> boo
         (true, true) => {
             has_amount_on_first_page(layout) && total_probability >= MIN_UNTITLED_TOTAL_PROBABILITY
         }
-        (false, false) => total_probability >= MIN_UNTITLED_TOTAL_PROBABILITY,
+        (false, false) => {
+            total_probability >= MIN_UNTITLED_TOTAL_PROBABILITY || has_change(analysis)
+        }
         (false, true) => false,
     }
+}
+
+/// Only a till prints a payment with its change.
+fn has_change(analysis: &Analysis) -> bool {
+    let mut pairs = analysis.candidates.amounts.windows(2);
+    pairs.any(|pair| {
+        (pair[0].value.role, pair[1].value.role) == (AmountRole::Payment, AmountRole::Change)
+    })
 }
 
 fn has_amount_on_first_page(layout: &Layout) -> bool {

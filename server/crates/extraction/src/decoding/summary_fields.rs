@@ -4,7 +4,7 @@ use super::amounts::{Summary, Sums, collect_adjustment_rows};
 use super::line_items::reconcile_lines;
 use super::ranking::build_field;
 use super::tax_lines::build_tax_lines;
-use crate::candidates::{Amount, AmountRole, from_cents};
+use crate::candidates::{Amount, AmountRole, Candidate, from_cents};
 use crate::table::Table;
 use crate::titles::has_credit_note_title;
 use crate::{Analysis, ExtractedInvoice, Field};
@@ -19,14 +19,12 @@ pub fn write_summary(
     let (layout, amounts) = (&analysis.layout, &analysis.candidates.amounts);
     let [subtotal, tax, total] =
         [&summary.subtotal, &summary.tax, &summary.total].map(|ranking| ranking.get_best().index);
-    let is_total_negative = total.is_some_and(|index| {
-        amounts[index].value.is_negative() && amounts[index].value.role != AmountRole::Payment
-    });
-    let sign = if is_total_negative || has_credit_note_title(layout) {
-        -1
-    } else {
-        1
-    };
+    let sign =
+        if total.is_some_and(|index| is_refund(amounts, index)) || has_credit_note_title(layout) {
+            -1
+        } else {
+            1
+        };
     let read_value = |amount: &Amount| from_cents(sign * amount.cents);
     invoice.subtotal = build_field(layout, amounts, &summary.subtotal, read_value);
     invoice.tax = build_field(layout, amounts, &summary.tax, read_value);
@@ -55,4 +53,20 @@ pub fn write_summary(
         };
     }
     invoice.line_items = lines.build_line_items(amounts, sign);
+}
+
+/// A bill also shows its total as a negative payment or debit, and a refund as a positive one. So a
+/// refund has a negative copy that is no payment, and no positive copy that is labelled a total.
+fn is_refund(amounts: &[Candidate<Amount>], total_index: usize) -> bool {
+    let copies = || {
+        let values = amounts.iter().map(|other| &other.value);
+        values.filter(|other| {
+            other.cents == amounts[total_index].value.cents && other.role != AmountRole::Payment
+        })
+    };
+    let is_sum = |copy: &&Amount| copy.role.is_total() || copy.role == AmountRole::Subtotal;
+    let total = &amounts[total_index].value;
+    let is_negative = copies().filter(is_sum).any(Amount::is_negative)
+        || (total.is_negative() && total.role != AmountRole::Payment);
+    is_negative && copies().filter(is_sum).all(Amount::is_negative)
 }

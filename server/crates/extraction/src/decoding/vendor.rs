@@ -35,7 +35,7 @@ pub fn decode_vendor(invoice: &mut ExtractedInvoice, analysis: &Analysis, probab
     }
 }
 
-/// Promotes the whole name with its legal form over a logo or a fragment that it contains.
+/// Promotes the whole name with its legal form over a logo, a fragment or a branch's name.
 fn prefer_legal_name(ranking: &mut Ranking, analysis: &Analysis) {
     let (best, names) = (ranking.get_best(), &analysis.candidates.names);
     let Some(best_name) = best.index.map(|index| &names[index].value) else {
@@ -43,7 +43,7 @@ fn prefer_legal_name(ranking: &mut Ranking, analysis: &Analysis) {
     };
     let is_legal_name = |name: &Candidate<Name>| {
         let tokens = name.span.get_tokens(&analysis.layout);
-        name.value.key.contains(&best_name.key)
+        name.value.matches(best_name)
             && tokens
                 .last()
                 .is_some_and(|token| token.concepts.contains(Concept::LegalForm))

@@ -3,13 +3,15 @@
 use super::FeatureTable;
 use super::arithmetic::Arithmetic;
 use super::context::add_context;
+use super::document_kind::DocumentKind;
 use crate::candidates::{Amount, AmountRole, Candidate};
 use crate::layout::Layout;
-use crate::titles::has_invoice_title;
 use crate::vocabulary::Concept::{self, *};
 use crate::vocabulary::ConceptSet;
 
-const LABEL_CONCEPTS: [Concept; 19] = [
+const LABEL_CONCEPTS: [Concept; 21] = [
+    Account,
+    Previous,
     Total,
     GrandTotal,
     Balance,
@@ -55,17 +57,14 @@ const SUMMARY_ROLES: [AmountRole; 9] = [
     AmountRole::AmountDue,
 ];
 const NEARBY_ROW_COUNT: usize = 3;
-const MIN_PROSE_TOKEN_COUNT: usize = 10;
 
 pub fn describe_amounts(layout: &Layout, candidates: &[Candidate<Amount>]) -> FeatureTable {
     let printed =
         &candidates[..candidates.partition_point(|candidate| candidate.value.is_printed())];
     let arithmetic = Arithmetic::analyze(layout, candidates, printed.len());
-    let document = describe_document(layout);
+    let document = DocumentKind::describe(layout);
     FeatureTable::build(candidates.len(), |table, index| {
-        for (name, value) in document {
-            table.add(name, value);
-        }
+        document.add_features(table);
         let candidate = &candidates[index];
         add_context(table, layout, candidate);
         add_labels(table, layout, candidate);
@@ -84,39 +83,6 @@ pub fn describe_amounts(layout: &Layout, candidates: &[Candidate<Amount>]) -> Fe
         add_parts(table, printed, &candidate.value);
         arithmetic.add_features(table, index);
     })
-}
-
-/// The features that tell an invoice from another document with amounts.
-fn describe_document(layout: &Layout) -> [(&'static str, f32); 4] {
-    let count_rows = |concept| {
-        layout
-            .rows
-            .iter()
-            .filter(|row| row.concepts.contains(concept))
-            .count() as f32
-    };
-    let first_page = || layout.iter_first_page_rows();
-    let prose_rows = first_page().filter(|row| {
-        row.segments
-            .iter()
-            .any(|segment| segment.tokens.len() >= MIN_PROSE_TOKEN_COUNT)
-    });
-    let cent_amounts = layout
-        .iter_tokens()
-        .filter_map(|token| token.get_number())
-        .filter(|number| number.value.scale() == 2);
-    [
-        (
-            "document.has_invoice_title",
-            has_invoice_title(layout).into(),
-        ),
-        ("document.other_kind_row_count", count_rows(OtherDocument)),
-        (
-            "document.prose_share",
-            prose_rows.count() as f32 / first_page().count() as f32,
-        ),
-        ("document.has_cents", (cent_amounts.count() > 0).into()),
-    ]
 }
 
 fn add_labels(table: &mut FeatureTable, layout: &Layout, candidate: &Candidate<Amount>) {
@@ -251,7 +217,28 @@ fn add_other_amounts(
 
 fn add_parts(table: &mut FeatureTable, printed: &[Candidate<Amount>], amount: &Amount) {
     let parts = || amount.part_indices.iter().map(|&index| &printed[index]);
+    let tax_row_count = (printed.iter())
+        .filter(|other| {
+            other.labels.left.role == AmountRole::Tax
+                && other.labels.left.skipped_count == 0
+                && other.value.cents != 0
+        })
+        .count();
     table.add_count("part_count", amount.part_indices.len());
+    table.add(
+        "tax_row_share",
+        amount.part_indices.len().max(1) as f32 / tax_row_count as f32,
+    );
+    table.add_flag(
+        "omits_repeated_row",
+        amount.part_indices.first().is_some_and(|&first| {
+            let is_copy = |other: &&Candidate<Amount>| {
+                other.labels.left.text == printed[first].labels.left.text
+            };
+            let is_part = |other: &&Candidate<Amount>| parts().any(|part| part.span == other.span);
+            printed.iter().filter(is_copy).any(|other| !is_part(&other))
+        }),
+    );
     table.add_flag(
         "has_withholding_part",
         parts().any(|part| part.value.role == AmountRole::Withholding),

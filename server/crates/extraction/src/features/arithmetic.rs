@@ -2,11 +2,14 @@
 
 use std::collections::{BTreeSet, HashMap};
 
+use strum::VariantArray;
+
 use super::FeatureTable;
-use super::relation::{RELATIONS, RIVAL_RELATIONS, Relation};
+use super::relation::{RIVAL_RELATIONS, Relation};
 use crate::candidates::{Amount, AmountRole, Candidate, Cents, TOLERANCE};
 use crate::layout::{Layout, Token};
 use crate::tax_rates::{COMMON_RATES, find_row_rate, is_plausible_rate, matches_rate};
+use crate::vocabulary::Concept;
 
 const MAX_PRINTED_RATE_COUNT: usize = 8;
 const MAX_COLUMN_TERM_COUNT: usize = 60;
@@ -39,6 +42,7 @@ impl<'a> Arithmetic<'a> {
         arithmetic.relate_by_column();
         arithmetic.relate_by_difference();
         arithmetic.relate_by_breakdown();
+        arithmetic.relate_totals();
         arithmetic
     }
 
@@ -49,7 +53,7 @@ impl<'a> Arithmetic<'a> {
             .get(&amount.cents)
             .copied()
             .unwrap_or_default();
-        table.add_flags("relation", &RELATIONS, |relation| {
+        table.add_flags("relation", Relation::VARIANTS, |relation| {
             bits & 1 << relation as u32 != 0
         });
         let other_bits = self
@@ -169,6 +173,41 @@ impl<'a> Arithmetic<'a> {
                 pair[0].value.cents - pair[1].value.cents,
                 Relation::PaymentMinusChange,
             );
+        }
+    }
+
+    fn relate_totals(&mut self) {
+        let values = self.collect_values(|role| role != AmountRole::Unrelated);
+        let totals = self.collect_values(AmountRole::is_total);
+        let balances: BTreeSet<Cents> = (self.printed.iter())
+            .filter(|other| {
+                other
+                    .labels
+                    .get_primary()
+                    .concepts
+                    .contains_any(&[Concept::Previous, Concept::CarriedForward])
+            })
+            .map(|other| other.value.cents)
+            .filter(|&cents| cents > 0)
+            .collect();
+        let mut sums = self.collect_values(|role| role.is_total() || role == AmountRole::Unknown);
+        sums.retain(|sum| !balances.contains(sum));
+        for &sum in &sums {
+            for balance in balances
+                .iter()
+                .filter(|&balance| values.contains(&(sum + balance)))
+            {
+                self.record(sum, Relation::BeforeEarlierBalance);
+                self.record(sum + balance, Relation::AfterEarlierBalance);
+            }
+        }
+        for &total in &totals {
+            for &part in totals.range(..total) {
+                if 2 * part != total && totals.contains(&(total - part)) {
+                    self.record(part, Relation::PartialTotal);
+                    self.record(total, Relation::SumOfTotals);
+                }
+            }
         }
     }
 

@@ -6,12 +6,17 @@ use super::FeatureTable;
 use super::context::add_context;
 use crate::candidates::Candidate;
 use crate::date_order::list_payment_terms;
-use crate::layout::Layout;
+use crate::layout::{Layout, collect_concepts};
+use crate::titles::has_credit_note_title;
 use crate::values::{DateOrder, PrintedDate};
 use crate::vocabulary::Concept::{self, *};
 use crate::vocabulary::ConceptSet;
 
-const LABEL_CONCEPTS: [Concept; 21] = [
+const LABEL_CONCEPTS: [Concept; 25] = [
+    PaymentRequest,
+    DirectDebit,
+    Deadline,
+    Reference,
     Invoice,
     Receipt,
     CreditNote,
@@ -34,10 +39,20 @@ const LABEL_CONCEPTS: [Concept; 21] = [
     Discount,
     FunctionWord,
 ];
-const NEAREST_CONCEPTS: [Concept; 5] = [Date, Due, Invoice, Period, Addressee];
+/// The concepts of the words between a date and the next one.
+const CLAUSE_CONCEPTS: [Concept; 5] = [Discount, Net, Due, PaymentRequest, DirectDebit];
+const NEAREST_CONCEPTS: [Concept; 7] = [
+    Deadline,
+    PaymentRequest,
+    Date,
+    Due,
+    Invoice,
+    Period,
+    Addressee,
+];
 const ROW_CONCEPTS: [Concept; 9] = [
+    PaymentRequest,
     DirectDebit,
-    Discount,
     Invoice,
     Due,
     Terms,
@@ -66,7 +81,9 @@ const DATE_ROLES: [DateRole; 5] = [
 ];
 
 fn classify_date(concepts: ConceptSet) -> DateRole {
-    if concepts.contains_any(&[Due, AmountDue, Terms, DirectDebit]) {
+    let requests_payment = concepts.contains_any(&[PaymentRequest, Payment, PaymentMethod])
+        && concepts.contains(Deadline);
+    if requests_payment || concepts.contains_any(&[Due, AmountDue, Terms, DirectDebit]) {
         DateRole::Due
     } else if concepts.contains_any(&[Period, Previous]) {
         DateRole::Other
@@ -96,10 +113,12 @@ pub fn describe_dates(
         })
         .collect();
     let terms = list_payment_terms(layout);
+    let is_credit_note = has_credit_note_title(layout);
     FeatureTable::build(candidates.len(), |table, index| {
         add_context(table, layout, &candidates[index]);
         add_labels(table, layout, &candidates[index]);
         add_other_dates(table, &dates, index, &terms);
+        table.add_flag("is_credit_note", is_credit_note);
     })
 }
 
@@ -131,6 +150,14 @@ fn add_labels(table: &mut FeatureTable, layout: &Layout, candidate: &Candidate<P
         &NEAREST_CONCEPTS,
         labels.get_primary().nearest_concepts,
     );
+    let following = tokens[span.token_range.end..].iter();
+    let clause = following.take_while(|token| token.get_date().is_none() && token.text != ".");
+    table.add_concepts(
+        "next_line",
+        &[PaymentRequest, DirectDebit],
+        collect_next_line_concepts(layout, candidate),
+    );
+    table.add_concepts("clause", &CLAUSE_CONCEPTS, collect_concepts(clause));
     table.add_concepts("row", &ROW_CONCEPTS, row.concepts);
     table.add_concepts("above", &ROW_CONCEPTS, labels.above.concepts);
     table.add_count(
@@ -157,8 +184,22 @@ fn add_labels(table: &mut FeatureTable, layout: &Layout, candidate: &Candidate<P
             .get(span.token_range.end)
             .is_some_and(|next| next.is_attached && next.text.len() > 2),
     );
+    table.add_flag(
+        "row_has_invoice_number",
+        row.concepts.contains(Invoice) && row.concepts.contains(Number),
+    );
     table.add_flag("has_month_name", value.has_month_name);
     table.add_count("row_index", span.get_row_index());
+}
+
+/// A sentence can name the date first and the debit on its next line.
+fn collect_next_line_concepts(layout: &Layout, candidate: &Candidate<PrintedDate>) -> ConceptSet {
+    let below = layout.get_segment(candidate.span.segment_id).below;
+    below
+        .map(|id| layout.get_segment(id))
+        .filter(|line| line.text.starts_with(char::is_lowercase))
+        .map(|line| line.concepts)
+        .unwrap_or_default()
 }
 
 fn add_other_dates(

@@ -3,12 +3,14 @@
 use super::FeatureTable;
 use super::context::{add_context, compute_share};
 use crate::candidates::{Candidate, Label, Span};
-use crate::layout::Layout;
+use crate::layout::{Layout, Segment};
 use crate::titles::has_credit_note_title;
 use crate::vocabulary::Concept::{self, *};
 use crate::vocabulary::find_concepts;
 
-const LABEL_CONCEPTS: [Concept; 23] = [
+const LABEL_CONCEPTS: [Concept; 25] = [
+    Heading,
+    Terms,
     Invoice,
     Receipt,
     CreditNote,
@@ -35,6 +37,7 @@ const LABEL_CONCEPTS: [Concept; 23] = [
 ];
 /// The joined groups of an identifier precede its single groups by at most this many candidates.
 const MAX_PART_COUNT: usize = 7;
+const MAX_STREET_DISTANCE: usize = 2;
 const TITLE_CONCEPTS: [Concept; 3] = [Invoice, Receipt, CreditNote];
 const OTHER_OWNER_CONCEPTS: [Concept; 16] = [
     Order,
@@ -183,6 +186,9 @@ fn add_shape(table: &mut FeatureTable, layout: &Layout, candidate: &Candidate<St
     table.add_flag("has_decimal_mark", text.contains(['.', ',']));
     table.add_flag("starts_with_zero", text.starts_with('0'));
     table.add_flag("starts_with_letter", text.starts_with(char::is_alphabetic));
+    table.add_flag("is_year", text.len() == 4 && text.starts_with("20"));
+    table.add_flag("is_in_address", is_in_address(layout, candidate));
+    table.add_flag("has_phone_shape", has_phone_shape(text));
     table.add_flag("has_year", text.contains("201") || text.contains("202"));
     table.add_flag(
         "has_title_prefix",
@@ -194,6 +200,22 @@ fn add_shape(table: &mut FeatureTable, layout: &Layout, candidate: &Candidate<St
             token.get_date().is_none() && token.text.contains(char::is_numeric)
         }),
     );
+}
+
+/// Whether the candidate has no label and is on the line of a street or just below it.
+fn is_in_address(layout: &Layout, candidate: &Candidate<String>) -> bool {
+    let segment = layout.get_segment(candidate.span.segment_id);
+    let get_above = |lower: &&Segment| Some(layout.get_segment(lower.above?));
+    let mut lines = std::iter::successors(Some(segment), get_above).take(MAX_STREET_DISTANCE + 1);
+    !segment.concepts.contains_any(&[Number, Invoice, Receipt])
+        && lines
+            .any(|line| line.block_index == segment.block_index && line.concepts.contains(Street))
+}
+
+/// Whether `text` is a North American telephone number, such as `800-555-0164`.
+fn has_phone_shape(text: &str) -> bool {
+    let groups = text.split(['-', '.', ' ']).map(str::len);
+    !text.contains(char::is_alphabetic) && groups.collect::<Vec<_>>().ends_with(&[3, 3, 4])
 }
 
 fn contains_span(outer: &Span, inner: &Span) -> bool {

@@ -1,16 +1,16 @@
 //! Features of vendor name candidates.
 
-use std::collections::HashMap;
+use strum::VariantArray;
 
 use super::FeatureTable;
 use super::addresses::{collect_details, is_address_line, iter_lines_below};
 use super::context::{add_context, compute_share, count_amounts};
+use super::mentions::Mentions;
 use super::occurrences::{Occurrence, add_occurrences};
 use crate::candidates::{Candidate, Name, NameOrigin};
 use crate::layout::{Layout, collect_concepts};
-use crate::parties::list_domains;
 use crate::vocabulary::Concept::{self, *};
-use crate::vocabulary::{ConceptSet, Language, split_words};
+use crate::vocabulary::{ConceptSet, Language, is_common_word, split_words};
 
 const OWN_CONCEPTS: [Concept; 14] = [
     Heading,
@@ -40,17 +40,13 @@ const LABEL_CONCEPTS: [Concept; 9] = [
     Description,
 ];
 const DETAIL_CONCEPTS: [Concept; 7] = [Street, Phone, Web, TaxId, Registration, Bank, LegalForm];
-const MIN_MATCH_LENGTH: usize = 4;
+
 pub fn describe_names(layout: &Layout, candidates: &[Candidate<Name>]) -> FeatureTable {
+    let mentions = Mentions::collect(layout);
     let occurrences: Vec<Occurrence> = candidates
         .iter()
-        .map(|candidate| Occurrence::describe(layout, candidate))
+        .map(|candidate| Occurrence::describe(layout, candidate, &mentions))
         .collect();
-    let domains: Vec<String> = list_domains(layout)
-        .iter()
-        .map(|(_, domain)| split_words(domain.rsplit_once('.').unwrap_or_default().0).concat())
-        .collect();
-    let word_counts = count_words(layout);
     let first_amount_row_index = layout
         .rows
         .iter()
@@ -61,19 +57,8 @@ pub fn describe_names(layout: &Layout, candidates: &[Candidate<Name>]) -> Featur
         add_context(table, layout, candidate);
         add_shape(table, layout, candidate);
         add_surroundings(table, layout, candidate);
-        add_occurrences(table, candidates, &occurrences, index);
-        table.add(
-            "domain_match",
-            domains
-                .iter()
-                .map(|domain| compute_domain_match(&candidate.value, domain))
-                .fold(0.0, f32::max),
-        );
-        table.add_count("domain_count", domains.len());
-        table.add_count(
-            "mention_count",
-            count_mentions(layout, candidate, &word_counts),
-        );
+        add_occurrences(table, &occurrences, index);
+        add_words(table, &candidate.value, &mentions);
         table.add_flag(
             "is_above_amounts",
             candidate.span.get_row_index() < first_amount_row_index,
@@ -82,19 +67,27 @@ pub fn describe_names(layout: &Layout, candidates: &[Candidate<Name>]) -> Featur
     })
 }
 
+fn add_words(table: &mut FeatureTable, name: &Name, mentions: &Mentions) {
+    let words = split_words(&name.text);
+    let rare_word_count = words.iter().filter(|word| !is_common_word(word)).count();
+    table.add_count("rare_word_count", rare_word_count);
+    table.add(
+        "rare_word_share",
+        rare_word_count as f32 / words.len() as f32,
+    );
+    table.add("domain_match", mentions.rate_domain_match(name));
+    table.add_count("domain_count", mentions.count_addresses());
+    table.add_count("mention_count", mentions.count_name(name));
+    table.add_count("proper_noun_count", mentions.count_proper_noun(name));
+}
+
 fn add_shape(table: &mut FeatureTable, layout: &Layout, candidate: &Candidate<Name>) {
     let Name { text, origin, .. } = &candidate.value;
     let tokens = candidate.span.get_tokens(layout);
-    let origins = [
-        NameOrigin::WholeSegment,
-        NameOrigin::SegmentPart,
-        NameOrigin::LegalName,
-        NameOrigin::TwoLines,
-    ];
     let is_label = |concepts: ConceptSet| {
         !concepts.is_empty() && !concepts.contains_any(&[LegalForm, BusinessType])
     };
-    table.add_flags("origin", &origins, |other| other == *origin);
+    table.add_flags("origin", NameOrigin::VARIANTS, |other| other == *origin);
     table.add_concepts("own", &OWN_CONCEPTS, collect_concepts(tokens));
     table.add_flag(
         "ends_with_legal_form",
@@ -149,6 +142,11 @@ fn add_surroundings(table: &mut FeatureTable, layout: &Layout, candidate: &Candi
     );
     table.add_count("block_line_index", line_index);
     table.add_count("block_line_count", block.len());
+    table.add_concepts(
+        "row",
+        &[Bank, Staff, Software, Description],
+        layout.rows[span.get_row_index()].concepts,
+    );
     table.add_concepts("left", &LABEL_CONCEPTS, labels.left.concepts);
     table.add_concepts("above", &LABEL_CONCEPTS, above_concepts);
     table.add_concepts("above", &[LegalForm, Street, Invoice], above_concepts);
@@ -180,54 +178,6 @@ fn add_surroundings(table: &mut FeatureTable, layout: &Layout, candidate: &Candi
             .position(is_address_line)
             .map(|count| count as f32),
     );
-}
-
-/// Returns 1 when `domain` spells the name, 0.5 when it has the name's first word, and else 0.
-fn compute_domain_match(name: &Name, domain: &str) -> f32 {
-    let contains = |text: &str, part: &str| part.len() >= MIN_MATCH_LENGTH && text.contains(part);
-    let first_word = name
-        .text
-        .split(' ')
-        .next()
-        .unwrap_or_default()
-        .to_lowercase();
-    if name.key == domain || contains(&name.key, domain) || contains(domain, &name.key) {
-        1.0
-    } else if contains(domain, &first_word) {
-        0.5
-    } else {
-        0.0
-    }
-}
-
-fn count_words(layout: &Layout) -> HashMap<String, usize> {
-    let mut word_counts = HashMap::new();
-    for word in layout
-        .iter_tokens()
-        .filter(|token| token.is_word())
-        .flat_map(|token| split_words(&token.text))
-    {
-        *word_counts.entry(word).or_default() += 1;
-    }
-    word_counts
-}
-
-/// Returns how often the document has the first distinctive word of the name.
-fn count_mentions(
-    layout: &Layout,
-    candidate: &Candidate<Name>,
-    word_counts: &HashMap<String, usize>,
-) -> usize {
-    let tokens = candidate
-        .span
-        .get_tokens(layout)
-        .iter()
-        .filter(|token| token.concepts.is_empty());
-    let word = tokens
-        .flat_map(|token| split_words(&token.text))
-        .find(|word| word.len() > 2);
-    word.and_then(|word| word_counts.get(&word).copied())
-        .unwrap_or_default()
 }
 
 /// Whether the candidate is a part of an address line, such as its street or its city.

@@ -1,6 +1,8 @@
 //! The parts that an amount can play in the arithmetic of its document.
 
-#[derive(Debug, Clone, Copy, PartialEq, Eq)]
+use strum::VariantArray;
+
+#[derive(Debug, Clone, Copy, PartialEq, Eq, VariantArray)]
 pub enum Relation {
     /// Net, tax and gross are all printed, and their rate is too.
     NetAtPrintedRate,
@@ -37,44 +39,16 @@ pub enum Relation {
     AfterDiscount,
     BeforeSurcharge,
     AfterSurcharge,
+    /// Two totals that differ by an earlier balance.
+    BeforeEarlierBalance,
+    AfterEarlierBalance,
+    /// Two totals that differ by a third, as with one total for each tax group.
+    PartialTotal,
+    SumOfTotals,
 }
 
-pub const RELATIONS: [Relation; 28] = {
-    use Relation::*;
-    [
-        NetAtPrintedRate,
-        TaxAtPrintedRate,
-        GrossAtPrintedRate,
-        NetAtCommonRate,
-        TaxAtCommonRate,
-        GrossAtCommonRate,
-        TaxOfAmount,
-        TaxWithinAmount,
-        GrossOfTax,
-        NetOfLabelledTax,
-        GrossOfLabelledTax,
-        SummaryDifference,
-        ItemSum,
-        SummarySum,
-        FirstSummaryTerm,
-        LaterSummaryTerm,
-        PaymentMinusChange,
-        TaxRowSum,
-        TaxRowTerm,
-        CompleteTax,
-        BeforePayment,
-        AfterPayment,
-        BeforeRounding,
-        AfterRounding,
-        BeforeDiscount,
-        AfterDiscount,
-        BeforeSurcharge,
-        AfterSurcharge,
-    ]
-};
-
 /// The relations by which another value has a better claim.
-pub const RIVAL_RELATIONS: [Relation; 7] = {
+pub const RIVAL_RELATIONS: [Relation; 9] = {
     use Relation::*;
     [
         CompleteTax,
@@ -84,5 +58,7 @@ pub const RIVAL_RELATIONS: [Relation; 7] = {
         PaymentMinusChange,
         BeforePayment,
         AfterRounding,
+        BeforeEarlierBalance,
+        SumOfTotals,
     ]
 };

@@ -16,6 +16,9 @@ use crate::vocabulary::{ConceptSet, Language};
 
 pub use tokens::{Token, TokenKind, collect_concepts, join_tokens};
 
+/// In text heights. The text of a full page is about 50 wide.
+const MAX_TILL_ROLL_WIDTH: f32 = 30.0;
+
 /// The position of a segment in `Layout::rows`. Its order is the reading order.
 #[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord, Hash)]
 pub struct SegmentId {
@@ -61,6 +64,13 @@ pub struct PageLayout {
     /// The median word height.
     pub text_height: f32,
     pub source: TextSource,
+}
+
+impl PageLayout {
+    pub fn is_till_roll(&self) -> bool {
+        self.source == TextSource::Ocr
+            && self.text_bounds.width() < MAX_TILL_ROLL_WIDTH * self.text_height
+    }
 }
 
 #[derive(Debug, Clone)]

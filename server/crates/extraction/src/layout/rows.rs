@@ -113,8 +113,8 @@ fn chain_words(mut words: Vec<&Word>) -> Vec<Vec<&Word>> {
 /// The space of a double-width till font is wider than its text is high.
 fn compute_max_gap(previous: &Word, next: &Word) -> f32 {
     let max_gap = MAX_WORD_GAP * previous.bounds.height();
-    if !previous.text.ends_with(char::is_alphabetic) || !next.text.starts_with(char::is_alphabetic)
-    {
+    let is_textual = |character: char| character.is_alphabetic() || character == '&';
+    if !previous.text.ends_with(is_textual) || !next.text.starts_with(is_textual) {
         return max_gap;
     }
     let character_count = previous.text.chars().count() + next.text.chars().count();

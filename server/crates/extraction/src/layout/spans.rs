@@ -160,12 +160,16 @@ fn continues_number(preceding: &[&Word], next: &Word) -> bool {
 fn is_digit_group(previous: &Word, next: &Word) -> bool {
     let leading_group = previous
         .text
-        .trim_start_matches(['-', '−', '–', '(', '€', '$', '£']);
+        .trim_start_matches(['-', '−', '–', '(', '€', '$', '£', 'R']);
     let is_leading_group = (1..=3).contains(&leading_group.len())
         && count_leading_digits(leading_group) == leading_group.len();
     if !is_leading_group
         || count_leading_digits(&next.text) != 3
-        || next.text.contains(['-', '/', '%'])
+        || next
+            .text
+            .replace(",-", "")
+            .replace(".-", "")
+            .contains(['-', '/', '%'])
     {
         return false;
     }

@@ -167,7 +167,15 @@ fn assign_concepts(tokens: &mut [Token]) {
                 .map(move |word| (index, word))
         })
         .unzip();
-    for (index, meaning) in token_indices.into_iter().zip(match_phrases(&words)) {
+    let meanings = match_phrases(&words);
+    for (position, (&index, meaning)) in token_indices.iter().zip(&meanings).enumerate() {
+        // The letter that ends "Rent-A" is no preposition.
+        let ends_unknown_word = position > 0
+            && token_indices[position - 1] == index
+            && meanings[position - 1].concepts.is_empty();
+        if ends_unknown_word && words[position].len() == 1 && words[position] != "#" {
+            continue;
+        }
         tokens[index].concepts = tokens[index].concepts.union(meaning.concepts);
         tokens[index].language = tokens[index].language.or(meaning.language);
     }

@@ -28,6 +28,8 @@ struct Reading {
     /// Whether the parser chose another name although the page prints `name`. That other name can
     /// be the buyer's, which every vendor prints.
     was_overlooked: bool,
+    /// The other probable names on the page, such as a brand beside its company.
+    rival_keys: Vec<String>,
 }
 
 impl NameRule {
@@ -54,6 +56,9 @@ impl NameRule {
                 extracted_key,
                 name: name.to_owned(),
                 was_overlooked,
+                rival_keys: (extracted.vendor_name.alternative_values.iter())
+                    .map(|rival| build_name_key(rival))
+                    .collect(),
             },
         );
         self.readings.truncate(MAX_READING_COUNT);
@@ -64,6 +69,12 @@ impl NameRule {
             let field = &mut invoice.vendor_name;
             replace_value(field, Some(name.to_owned()));
             field.confidence = field.confidence.max(LEARNED_CONFIDENCE);
+        } else if let [reading] = &self.readings[..]
+            && invoice.vendor_name.confidence < CONFIDENCE_THRESHOLD
+            && !is_same_key(&build_extracted_key(invoice), &reading.extracted_key)
+        {
+            // Another identifier matched. The invoice still goes to review, with the likelier name.
+            replace_value(&mut invoice.vendor_name, Some(reading.name.clone()));
         }
     }
 
@@ -77,7 +88,12 @@ impl NameRule {
         };
         let is_in_doubt = invoice.vendor_name.confidence < CONFIDENCE_THRESHOLD;
         let is_overlooked = |reading: &&Reading| {
-            (is_in_doubt || reading.was_overlooked) && is_printed(invoice, &reading.name)
+            let is_rival = reading
+                .rival_keys
+                .iter()
+                .any(|rival| is_same_key(&key, rival));
+            (is_in_doubt || is_rival || reading.was_overlooked)
+                && is_printed(invoice, &reading.name)
         };
         let readings = || self.readings.iter();
         let reading = readings()

@@ -295,3 +295,54 @@ fn the_telephone_number_in_a_later_block_identifies_no_vendor() {
     let text = FIRST.replace("73301\n", "73301\n\nRobin Hale\nTel: (512) 555-0199\n");
     assert_eq!(list_phone_numbers(&text), []);
 }
+
+const RECEIPT: &str = "\
+      Noodle Corner
+  Kestrel Foods Sdn Bhd
+     14 Jalan Rimba
+
+GST No: 001234567890
+12/03/2026 12:41
+Fried noodles       9.00
+Total               9.00
+Cash               10.00
+Change              1.00";
+
+fn extract_receipt(vendor_name: &str, confidence: f32) -> ExtractedInvoice {
+    let mut document = build_document(&[RECEIPT]);
+    document.pages[0].source = TextSource::Ocr;
+    let mut invoice = extract_invoice(&document, &ExtractionOptions::default());
+    invoice.vendor_name.value = Some(vendor_name.to_owned());
+    invoice.vendor_name.confidence = confidence;
+    invoice
+}
+
+fn confirm_company_name() -> VendorProfile {
+    let mut extracted = extract_receipt("Kestrel Foods Sdn Bhd", 0.8);
+    extracted.vendor_name.alternative_values = vec!["Noodle Corner".to_owned()];
+    let mut profile = VendorProfile::default();
+    profile.learn(&extracted, &Correction::from(&extracted));
+    profile
+}
+
+#[test]
+fn the_tax_id_in_a_receipt_header_identifies_the_vendor() {
+    let identifiers = extract_receipt("Noodle Corner", 0.9).vendor_identifiers;
+    assert!(identifiers.contains(&VendorIdentifier::TaxId("001234567890".into())));
+}
+
+#[test]
+fn a_confirmed_name_replaces_its_rival_on_the_next_receipt() {
+    let mut invoice = extract_receipt("Noodle Corner", 0.9);
+    confirm_company_name().apply(&mut invoice);
+    assert_eq!(invoice.vendor_name.value.unwrap(), "Kestrel Foods Sdn Bhd");
+}
+
+#[test]
+fn an_illegible_name_is_replaced_but_still_needs_review() {
+    let mut invoice = extract_receipt("Fried noodles", 0.4);
+    invoice.printed_name_keys.clear();
+    confirm_company_name().apply(&mut invoice);
+    assert_eq!(invoice.vendor_name.value.unwrap(), "Kestrel Foods Sdn Bhd");
+    assert!(invoice.vendor_name.confidence < CONFIDENCE_THRESHOLD);
+}

@@ -1,7 +1,9 @@
 //! The tokens around each item's amount, which can be its description, quantity or unit price.
 
 use super::grid::Grid;
+use crate::candidates::AmountRole;
 use crate::layout::{Segment, Token};
+use crate::vocabulary::Concept;
 
 const MAX_ROWS_ABOVE: isize = 5;
 const MAX_ROWS_BELOW: isize = 5;
@@ -56,7 +58,7 @@ pub fn list_cells<'a>(grid: &Grid<'a>, figure_indices: &[usize]) -> Vec<Cell<'a>
         let find_free_row = |offset: isize| {
             let row_index = grid.find_nearby_row(amount_row, offset)?;
             let is_free = amount_rows.binary_search(&row_index).is_err()
-                && !(grid.profiles[row_index].is_sum() && grid.profiles[row_index].money_count > 0);
+                && can_continue_item(grid, row_index, amount_row);
             is_free.then_some(row_index)
         };
         let first_row = (1..=MAX_ROWS_ABOVE)
@@ -84,4 +86,19 @@ pub fn list_cells<'a>(grid: &Grid<'a>, figure_indices: &[usize]) -> Vec<Cell<'a>
         }
     }
     cells
+}
+
+/// A sum or a tax is no part of an item, nor is a heading such as "Details" beside an item with a name.
+fn can_continue_item(grid: &Grid, row_index: usize, amount_row: usize) -> bool {
+    let (profile, concepts) = (
+        &grid.profiles[row_index],
+        grid.layout.rows[row_index].concepts,
+    );
+    let is_tax = profile.role == AmountRole::Tax && profile.unknown_word_count == 0;
+    let is_sum = profile.money_count > 0
+        && (profile.is_sum() || is_tax || concepts.contains(Concept::CarriedForward));
+    let is_heading = concepts == Concept::Description.into()
+        && profile.unknown_word_count + profile.number_count == 0;
+    let has_name = grid.profiles[amount_row].unknown_word_count > 0;
+    !(is_sum || (is_heading && has_name))
 }

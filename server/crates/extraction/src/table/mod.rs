@@ -6,6 +6,7 @@
 mod amount_features;
 mod cell_features;
 mod cells;
+mod copies;
 mod description;
 mod grid;
 mod headers;
@@ -33,9 +34,6 @@ pub use cells::{Cell, CellRole, list_cells};
 pub use grid::{Figure, Grid};
 pub use model::TableModel;
 
-/// A less probable reading can have a printed sum by coincidence.
-const MAX_CONFIRMED_RANK: usize = 3;
-
 /// The plausible readings of a document's line items.
 pub struct Table<'a> {
     grid: Grid<'a>,
@@ -46,7 +44,8 @@ pub struct Table<'a> {
 
 pub fn read_table<'a>(layout: &'a Layout, model: &'a TableModel) -> Table<'a> {
     let grid = Grid::new(layout);
-    let probabilities = model.score_amounts(&describe_amounts(&grid));
+    let mut probabilities = model.score_amounts(&describe_amounts(&grid));
+    copies::exclude_copies(&grid, &mut probabilities);
     let readings = readings::list_readings(&grid, &probabilities);
     Table {
         grid,
@@ -81,38 +80,18 @@ impl Table<'_> {
     pub fn select_items(&self, targets: &[Decimal]) -> Vec<LineItem> {
         let matches_target =
             |reading: &&Reading| targets.iter().any(|&target| reading.has_sum(target));
-        let reading = self
-            .readings
-            .iter()
-            .find(matches_target)
-            .unwrap_or(&self.readings[0]);
-        items::build_items(&self.grid, self.model, &reading.amounts)
+        let matches = || self.readings.iter().filter(matches_target);
+        let best = matches().next().unwrap_or(&self.readings[0]);
+        let details = matches().find(|other| self.is_summary(best) && other.amounts.len() > 1);
+        items::build_items(&self.grid, self.model, &details.unwrap_or(best).amounts)
     }
 
-    /// Returns the indices in `Grid::figures` of the amounts that add up to the first subtotal or
-    /// total below them. Training takes these for the items of a document that labels none.
-    pub fn find_confirmed_amounts(&self) -> Option<Vec<usize>> {
-        let figures = &self.grid.figures;
-        let is_confirmed = |reading: &&Reading| {
-            let (Some(first), Some(last)) = (reading.amounts.first(), reading.amounts.last())
-            else {
-                return false;
-            };
-            let mut following = figures[first.figure_index..].iter();
-            let sum = following.find(|figure| {
-                figure.number.is_monetary() && self.grid.profiles[figure.row_index].is_sum()
-            });
-            sum.is_some_and(|sum| {
-                sum.row_index > figures[last.figure_index].row_index
-                    && reading.has_sum(sum.number.value)
-            })
+    /// Whether the only item is a label such as "Charges", which a later section can itemize.
+    fn is_summary(&self, reading: &Reading) -> bool {
+        let [only] = reading.amounts[..] else {
+            return false;
         };
-        let amounts = &self
-            .readings
-            .iter()
-            .take(MAX_CONFIRMED_RANK)
-            .find(is_confirmed)?
-            .amounts;
-        Some(amounts.iter().map(|amount| amount.figure_index).collect())
+        let profile = &self.grid.profiles[self.grid.figures[only.figure_index].row_index];
+        profile.word_count > 0 && profile.unknown_word_count == 0
     }
 }

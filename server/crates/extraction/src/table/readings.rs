@@ -1,4 +1,5 @@
-//! Lists the most probable sets of item amounts, one for each distinct sum.
+//! Lists the most probable sets of item amounts, for each distinct sum the best with
+//! one item and the best with several.
 
 use std::collections::HashSet;
 
@@ -56,6 +57,7 @@ struct Choice {
 struct State {
     sum: Cents,
     cost: f32,
+    item_count: usize,
     amount: Option<ItemAmount>,
     /// The index of the state for the previous row.
     parent_index: usize,
@@ -66,6 +68,7 @@ pub fn list_readings(grid: &Grid, probabilities: &[f32]) -> Vec<Reading> {
     let mut beams = vec![vec![State {
         sum: 0,
         cost: 0.0,
+        item_count: 0,
         amount: None,
         parent_index: 0,
     }]];
@@ -93,7 +96,7 @@ fn list_choices(grid: &Grid, probabilities: &[f32], row_index: usize) -> Vec<Cho
         cost: 0.0,
     }];
     for figure_index in grid.find_row_figures(row_index) {
-        let probability = probabilities[figure_index].min(MAX_PROBABILITY);
+        let probability = pool_probability(grid, probabilities, figure_index).min(MAX_PROBABILITY);
         // A subtotal or a payment equals the sum, so choosing it by arithmetic would hide a mismatch.
         if (profile.is_sum() || profile.is_settlement()) && probability < MIN_SUM_ROW_PROBABILITY {
             continue;
@@ -127,6 +130,18 @@ fn list_choices(grid: &Grid, probabilities: &[f32], row_index: usize) -> Vec<Cho
     choices
 }
 
+/// A row without tax prints its amount in two columns. The likelier figure gets both probabilities.
+fn pool_probability(grid: &Grid, probabilities: &[f32], figure_index: usize) -> f32 {
+    let figure = &grid.figures[figure_index];
+    let twins = grid
+        .find_row_figures(figure.row_index)
+        .filter(|&index| grid.figures[index].number.value == figure.number.value);
+    let unlikelier = twins
+        .map(|index| probabilities[index])
+        .filter(|&other| other <= probabilities[figure_index]);
+    unlikelier.sum()
+}
+
 fn extend_beam(beam: &[State], choices: &[Choice]) -> Vec<State> {
     let mut states = Vec::new();
     for (parent_index, parent) in beam.iter().enumerate() {
@@ -136,6 +151,7 @@ fn extend_beam(beam: &[State], choices: &[Choice]) -> Vec<State> {
                     .sum
                     .saturating_add(choice.amount.map_or(0, |amount| amount.cents)),
                 cost: parent.cost + choice.cost,
+                item_count: parent.item_count + usize::from(choice.amount.is_some()),
                 amount: choice.amount,
                 parent_index,
             }
@@ -143,7 +159,7 @@ fn extend_beam(beam: &[State], choices: &[Choice]) -> Vec<State> {
     }
     states.sort_by(|first, second| first.cost.total_cmp(&second.cost));
     let mut sums = HashSet::new();
-    states.retain(|state| state.cost <= MAX_COST && sums.insert(state.sum));
+    states.retain(|state| state.cost <= MAX_COST && sums.insert((state.sum, state.item_count > 1)));
     states.truncate(BEAM_WIDTH);
     states
 }

@@ -393,3 +393,22 @@ fn the_largest_numbers_do_not_overflow() {
     ));
     assert!(items.len() <= 300);
 }
+
+#[test]
+fn the_details_are_the_items_rather_than_their_summary() {
+    let page = format!(
+        "{LETTERHEAD}
+Summary
+Charges                                $42.50
+Tax                                     $4.25
+Total                                  $46.75
+
+Detail
+Block storage                          $30.00
+Outbound traffic                       $12.50"
+    );
+    assert_eq!(
+        read_pages(&[&page], &[Decimal::new(4250, 2)]),
+        ["Block storage|||30.00", "Outbound traffic|||12.50"]
+    );
+}

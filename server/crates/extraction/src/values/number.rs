@@ -11,6 +11,7 @@ use super::{CurrencyMark, has_three_decimals, read_currency_mark};
 /// With these limits, sums of numbers and the product of two cannot overflow `Decimal`.
 const MAX_INTEGER_DIGIT_COUNT: usize = 11;
 const MAX_DECIMAL_PLACES: usize = 6;
+const MIN_CODE_DIGIT_COUNT: usize = 7;
 const MAX_MARK_LENGTH: usize = 5;
 const MINUS_SIGNS: [char; 4] = ['-', '−', '–', '‐'];
 const GROUP_SEPARATORS: [char; 5] = ['.', ',', '\'', '’', ' '];
@@ -75,13 +76,23 @@ pub fn detect_decimal_separator<'a>(
 /// Digits within an identifier, such as `A-17` or `12/345`, are not a number.
 pub fn find_number(word: &str, separator: Option<DecimalSeparator>) -> Option<NumberMatch> {
     DIGIT_RUN.find_iter(word).find_map(|digits| {
-        let (magnitude, has_group_separator) = read_digits(digits.as_str(), separator)?;
         let prefix = read_prefix(&word[..digits.start()]);
         let suffix = read_suffix(&word[digits.end()..]);
+        // In `1.452,-` the dash stands for the decimals, whatever the other numbers use.
+        let separator = separator.filter(|_| !suffix.has_dash_cents);
+        let (magnitude, has_group_separator) = read_digits(digits.as_str(), separator)?;
         let range = digits.start() - prefix.length..digits.end() + suffix.length;
         let currency = prefix.currency.or(suffix.currency);
         let is_distinctive = magnitude.scale() >= 2 || suffix.is_percentage;
         if !is_delimited(&word[..range.start], &word[range.end..], is_distinctive) {
+            return None;
+        }
+        // `FR56539162` is an identifier, although `Fr` is a currency.
+        let is_code = word[..digits.start()].ends_with(char::is_alphabetic)
+            && magnitude.scale() == 0
+            && !has_group_separator
+            && digits.len() >= MIN_CODE_DIGIT_COUNT;
+        if is_code {
             return None;
         }
         let is_parenthesized = prefix.has_parenthesis && suffix.has_parenthesis;
@@ -166,7 +177,7 @@ struct Affix {
     currency: Option<CurrencyMark>,
     has_minus: bool,
     has_parenthesis: bool,
-    /// `45,-` is 45.00.
+    /// `45,-` and `45/=` are 45.00.
     has_dash_cents: bool,
     is_percentage: bool,
 }
@@ -215,12 +226,13 @@ fn find_trailing_mark(text: &str) -> Option<&str> {
 fn read_suffix(text: &str) -> Affix {
     let mut affix = Affix::default();
     let mut rest = text;
+    let is_dash = |character| MINUS_SIGNS.contains(&character) || character == '=';
     if let Some(cents) = rest
         .strip_prefix([',', '.', '/'])
-        .filter(|cents| cents.starts_with(MINUS_SIGNS))
+        .filter(|cents| cents.starts_with(is_dash))
     {
         affix.has_dash_cents = true;
-        rest = cents.trim_start_matches(MINUS_SIGNS);
+        rest = cents.trim_start_matches(is_dash);
     }
     if let Some(after) = rest.trim_start().strip_prefix('%') {
         affix.is_percentage = true;

@@ -16,6 +16,10 @@ pub enum Concept {
     Date,
     Issue,
     Due,
+    /// A preposition that limits a time, such as "by" or "until".
+    Deadline,
+    /// A verb with which a sentence asks for the money or announces its collection.
+    PaymentRequest,
     Order,
     Customer,
     Account,
@@ -36,6 +40,8 @@ pub enum Concept {
     Gross,
     Amount,
     Tax,
+    /// The tax as the United States names it.
+    SalesTax,
     TaxBase,
     Including,
     Contained,
@@ -68,6 +74,8 @@ pub enum Concept {
     Thanks,
     Closing,
     Salutation,
+    /// Introduces the recipient's contact person or department.
+    Attention,
     Staff,
     Software,
     LegalForm,

@@ -3,7 +3,7 @@
 mod concept;
 mod spelling;
 
-use std::collections::{BTreeSet, HashMap};
+use std::collections::{BTreeSet, HashMap, HashSet};
 use std::sync::LazyLock;
 
 use serde::Deserialize;
@@ -75,6 +75,14 @@ static VOCABULARY: LazyLock<Vocabulary> = LazyLock::new(|| {
     vocabulary
 });
 
+static COMMON_WORDS: LazyLock<HashSet<&str>> = LazyLock::new(|| {
+    let lines = include_str!("../../vocabulary/common_words.txt").lines();
+    lines
+        .filter(|line| !line.starts_with('#'))
+        .flat_map(str::split_whitespace)
+        .collect()
+});
+
 impl Vocabulary {
     fn add_language(&mut self, language: Language, file: LanguageFile) {
         for (month, names) in (1..).zip(file.months) {
@@ -118,9 +126,7 @@ impl Vocabulary {
             || (2..word.len().saturating_sub(1)).filter_map(|index| word.split_at_checked(index));
         let both_parts = splits()
             .filter(|(prefix, suffix)| prefix.len().max(suffix.len()) >= MIN_COMPOUND_PART_LENGTH)
-            .filter_map(|(prefix, suffix)| {
-                Some(find_concepts(prefix)?.union(find_concepts(suffix)?))
-            })
+            .filter_map(|(prefix, suffix)| self.join_parts(prefix, suffix))
             .rfind(|concepts| !concepts.contains_any(&[Concept::FunctionWord, Concept::LegalForm]));
         let long_suffix = || {
             splits()
@@ -129,10 +135,24 @@ impl Vocabulary {
                 })
                 .find_map(|(_, suffix)| find_concepts(suffix))
         };
+        let bank_suffix = || word.ends_with("bank").then(|| Concept::Bank.into());
         Meaning {
-            concepts: both_parts.or_else(long_suffix).unwrap_or_default(),
+            concepts: both_parts
+                .or_else(long_suffix)
+                .or_else(bank_suffix)
+                .unwrap_or_default(),
             language: None,
         }
+    }
+
+    /// Refuses parts of two languages, and a two-letter part other than "Nr", since these split
+    /// ordinary words such as "circuit" and "access".
+    fn join_parts(&self, prefix: &str, suffix: &str) -> Option<ConceptSet> {
+        let (first, second) = (self.phrases.get(prefix)?, self.phrases.get(suffix)?);
+        let concepts = first.concepts.union(second.concepts);
+        let languages = first.language.zip(second.language);
+        let is_short = prefix.len().min(suffix.len()) <= 2 && !concepts.contains(Concept::Number);
+        (!is_short && languages.is_none_or(|(first, second)| first == second)).then_some(concepts)
     }
 }
 
@@ -178,6 +198,11 @@ pub fn find_concepts(text: &str) -> ConceptSet {
         .collect()
 }
 
+/// Whether the folded `word` is frequent on invoices, and so is unlikely to identify a business.
+pub fn is_common_word(word: &str) -> bool {
+    COMMON_WORDS.contains(word) || VOCABULARY.words.contains(word)
+}
+
 /// Returns the month, from 1 to 12, that `name` spells out or abbreviates.
 pub fn find_month(name: &str) -> Option<u32> {
     VOCABULARY.months.get(&fold_text(name)).copied()
@@ -204,6 +229,13 @@ mod tests {
     fn a_compound_word_has_the_concepts_of_its_parts() {
         let expected = ConceptSet::from(Concept::Invoice).union(Concept::Date.into());
         assert_eq!(find_concepts("Rechnungsdatum"), expected);
+    }
+
+    #[test]
+    fn an_ordinary_word_is_not_split_into_labels() {
+        for word in ["access", "express", "circuit"] {
+            assert!(find_concepts(word).is_empty(), "{word}");
+        }
     }
 
     #[test]

@@ -17,18 +17,19 @@ mod sample;
 mod sheets;
 mod tax_rows;
 mod text;
+mod typesetting;
 mod writer;
-mod written;
 
 use tallyfold_document::{Page, Rect, TextSource, Word};
 
 use bill::{Bill, Medium};
 use items::{INVOICE_SECTORS, RECEIPT_SECTORS};
+use noise::Degradation;
 use random::Random;
 pub use sample::{Annotation, Role, Sample};
 use sheets::Sheets;
+pub use typesetting::{typeset_original, typeset_variation};
 use writer::Writer;
-pub use written::{count_written_documents, vary_written_document};
 
 /// Returns the same sample for the same `seed`: 64% invoices, 29% receipts and 7% other documents.
 pub fn generate_sample(seed: u64) -> Sample {
@@ -50,7 +51,7 @@ pub fn generate_sample(seed: u64) -> Sample {
     } else {
         TextSource::TextLayer
     };
-    let mut sample = read_sheets(sheets, source, random);
+    let mut sample = read_sheets(sheets, source, Degradation::draw(random), random);
     if let Some(bill) = bill {
         labels::add_labels(&mut sample, &writer, &bill);
     }
@@ -58,16 +59,19 @@ pub fn generate_sample(seed: u64) -> Sample {
 }
 
 /// Converts `sheets` into the words that `source` would yield, with their annotations.
-fn read_sheets(sheets: Sheets, source: TextSource, random: &Random) -> Sample {
+fn read_sheets(
+    sheets: Sheets,
+    source: TextSource,
+    degradation: Degradation,
+    random: &Random,
+) -> Sample {
     let is_ocr = source == TextSource::Ocr;
     let scale = if is_ocr { random.draw(1.8..3.5) } else { 1.0 };
-    let severity = random.draw(0.0..1.0);
     let mut sample = Sample::default();
-    let obscured_share = random.choose(&[0.0, 0.0, 0.04, 0.15]);
     for (page_index, mut block) in sheets.pages.into_iter().enumerate() {
-        noise::obscure_labels(&mut block.words, obscured_share, random);
+        noise::obscure_labels(&mut block.words, degradation.obscured_label_share, random);
         let placed_words = if is_ocr {
-            noise::add_ocr_noise(block.words, severity, random)
+            noise::add_ocr_noise(block.words, degradation.ocr_severity, random)
         } else {
             block.words
         };

@@ -25,7 +25,24 @@ const DIGIT_CONFUSIONS: [(char, &str); 5] =
 
 const MAX_ROLL_WIDTH: f32 = 400.0;
 
-/// Degrades the words of one page. `severity` runs from 0 (a clean scan) to 1 (a poor photo).
+/// How much a sample differs from its clean text. The default changes no word.
+#[derive(Clone, Copy, Default)]
+pub struct Degradation {
+    /// From 0 (a clean scan) to 1 (a poor photo).
+    pub ocr_severity: f64,
+    pub obscured_label_share: f64,
+}
+
+impl Degradation {
+    pub fn draw(random: &Random) -> Self {
+        Self {
+            ocr_severity: random.draw(0.0..1.0),
+            obscured_label_share: random.choose(&[0.0, 0.0, 0.04, 0.15]),
+        }
+    }
+}
+
+/// Degrades the words of one page by `Degradation::ocr_severity`.
 pub fn add_ocr_noise(words: Vec<PlacedWord>, severity: f64, random: &Random) -> Vec<PlacedWord> {
     // A curled receipt shifts its amounts by up to a line against their labels.
     let is_narrow = words.iter().all(|word| word.bounds.right < MAX_ROLL_WIDTH);

@@ -12,14 +12,14 @@ pub struct Sheets {
 }
 
 impl Sheets {
-    /// Creates one page that is as tall as its content.
-    pub fn create_roll(width: f32, content: Block) -> Self {
+    /// Creates sheets that are as tall as the tallest of `pages`.
+    pub fn fit_pages(width: f32, pages: Vec<Block>) -> Self {
         Self {
             width,
-            height: content.height,
+            height: pages.iter().map(|page| page.height).fold(0.0, f32::max),
             top_margin: 0.0,
             bottom_margin: 0.0,
-            pages: vec![content],
+            pages,
         }
     }
 

@@ -1,5 +1,6 @@
 //! Trains the two models of the line-item reader.
 
+mod labelled_cells;
 mod obscuring;
 mod targets;
 
@@ -10,7 +11,7 @@ use rayon::prelude::*;
 use tallyfold_extraction::features::FeatureTable;
 use tallyfold_extraction::layout::Layout;
 use tallyfold_extraction::table::{
-    CellRole, Grid, TableModel, describe_amounts, describe_cells, list_cells, read_table,
+    Cell, CellRole, Grid, TableModel, describe_amounts, describe_cells, list_cells,
 };
 
 use crate::corpus::LabelledDocument;
@@ -31,7 +32,7 @@ const MAX_BIN_COUNT: usize = 48;
 /// A long table contributes evenly spaced rows up to this count, so that it does not dominate.
 const MAX_SAMPLE_ROW_COUNT: usize = 40;
 /// The weight of a row of a labelled document, relative to a synthetic one.
-const LABELLED_ROW_WEIGHT: f32 = 4.0;
+const LABELLED_ROW_WEIGHT: f32 = 2.0;
 
 /// Rows of features with their class and weight.
 #[derive(Clone, Default)]
@@ -42,7 +43,8 @@ struct Dataset {
 }
 
 impl Dataset {
-    fn new(features: &FeatureTable, classes: &[usize], weight: f32) -> Self {
+    /// A row whose class is `None` is left out.
+    fn new(features: &FeatureTable, classes: &[Option<usize>], weight: f32) -> Self {
         let mut dataset = Self::default();
         let rows = features
             .get_values()
@@ -50,7 +52,9 @@ impl Dataset {
             .zip(classes);
         let kept_count = classes.len().min(MAX_SAMPLE_ROW_COUNT);
         for (index, (values, &class)) in rows.enumerate() {
-            if index * kept_count % classes.len() < kept_count {
+            if let Some(class) = class
+                && index * kept_count % classes.len() < kept_count
+            {
                 dataset.values.extend_from_slice(values);
                 dataset.classes.push(class as f32);
                 dataset.weights.push(weight);
@@ -92,99 +96,111 @@ impl Dataset {
     }
 }
 
-/// Labelled documents give no positions for descriptions, so only the amount model uses them.
+/// The rows for the amount model and for the cell model.
+#[derive(Clone, Default)]
+struct Datasets {
+    amounts: Dataset,
+    cells: Dataset,
+}
+
+impl Datasets {
+    fn append(self, other: Self) -> Self {
+        Self {
+            amounts: self.amounts.append(other.amounts),
+            cells: self.cells.append(other.cells),
+        }
+    }
+}
+
 pub struct TableTrainer {
-    synthetic_amounts: Dataset,
-    synthetic_model: TableModel,
+    synthetic: Datasets,
 }
 
 impl TableTrainer {
-    pub fn new(sample_count: u64) -> Result<Self> {
-        let (amounts, cells): (Vec<Dataset>, Vec<Dataset>) = (0..sample_count)
+    pub fn new(sample_count: u64) -> Self {
+        let samples: Vec<Datasets> = (0..sample_count)
             .into_par_iter()
             .map(describe_sample)
-            .unzip();
-        let synthetic_amounts = amounts
-            .into_iter()
-            .fold(Dataset::default(), Dataset::append);
-        let cells = cells.into_iter().fold(Dataset::default(), Dataset::append);
-        let objective = Objective::Softprob(Multiclass::new(CellRole::ALL.len())?);
-        let synthetic_model = TableModel {
-            amounts: train_amount_model(&synthetic_amounts)?,
-            cells: cells.train_model(objective, CELL_ROUND_COUNT, CELL_LEARNING_RATE)?,
-        };
-        Ok(Self {
-            synthetic_amounts,
-            synthetic_model,
-        })
+            .collect();
+        Self {
+            synthetic: samples
+                .into_iter()
+                .fold(Datasets::default(), Datasets::append),
+        }
     }
 
     pub fn train_model(&self, documents: &[&LabelledDocument]) -> Result<TableModel> {
-        let mut model = self.synthetic_model.clone();
-        if !documents.is_empty() {
-            let datasets = documents
-                .iter()
-                .filter_map(|document| self.describe_document(document));
-            model.amounts = train_amount_model(
-                &datasets.fold(self.synthetic_amounts.clone(), Dataset::append),
-            )?;
-        }
-        Ok(model)
-    }
-
-    /// Without labelled items, takes the synthetic model's reading that a printed sum confirms.
-    fn describe_document(&self, document: &LabelledDocument) -> Option<Dataset> {
-        let (layout, expected) = (&document.analysis.layout, &document.entry.expected);
-        let grid = Grid::new(layout);
-        let figure_indices = match &expected.line_items {
-            Some(items) => targets::match_amounts(&grid, items)?,
-            None => read_table(layout, &self.synthetic_model).find_confirmed_amounts()?,
-        };
-        Some(build_amount_dataset(
-            &grid,
-            &figure_indices,
-            LABELLED_ROW_WEIGHT,
-        ))
+        let labelled = documents
+            .iter()
+            .filter_map(|document| describe_document(document));
+        let Datasets { amounts, cells } = labelled.fold(self.synthetic.clone(), Datasets::append);
+        let amount_objective = Objective::BinaryLogistic(RegLoss::default());
+        let cell_objective = Objective::Softprob(Multiclass::new(CellRole::ALL.len())?);
+        Ok(TableModel {
+            amounts: amounts.train_model(
+                amount_objective,
+                AMOUNT_TREE_COUNT,
+                AMOUNT_LEARNING_RATE,
+            )?,
+            cells: cells.train_model(cell_objective, CELL_ROUND_COUNT, CELL_LEARNING_RATE)?,
+        })
     }
 }
 
-fn train_amount_model(dataset: &Dataset) -> Result<BoostedModel> {
-    let objective = Objective::BinaryLogistic(RegLoss::default());
-    dataset.train_model(objective, AMOUNT_TREE_COUNT, AMOUNT_LEARNING_RATE)
+/// Returns `None` for a document without labelled items, or with a misread amount.
+fn describe_document(document: &LabelledDocument) -> Option<Datasets> {
+    let items = document.entry.expected.line_items.as_ref()?;
+    let grid = Grid::new(&document.analysis.layout);
+    let figure_indices = targets::match_amounts(&grid, items)?;
+    let find_role = |cell: &Cell| {
+        let amount = &grid.figures[figure_indices[cell.item_index]];
+        labelled_cells::infer_cell_role(cell, amount.row_index, items)
+    };
+    Some(build_datasets(
+        &grid,
+        &figure_indices,
+        find_role,
+        LABELLED_ROW_WEIGHT,
+    ))
 }
 
-/// Returns the rows of one synthetic sample for the amount model and for the cell model.
-fn describe_sample(seed: u64) -> (Dataset, Dataset) {
+fn describe_sample(seed: u64) -> Datasets {
     let mut sample = generate_sample(seed);
     obscuring::obscure_words(&mut sample.document, seed);
     let layout = Layout::from_document(&sample.document);
     let grid = Grid::new(&layout);
     let (figure_indices, item_indices) =
         targets::find_annotated_amounts(&grid, &sample.annotations);
-    let cells = list_cells(&grid, &figure_indices);
-    let classes: Vec<usize> = (cells.iter())
-        .map(|cell| {
-            targets::find_cell_role(
-                &grid,
-                cell,
-                item_indices[cell.item_index],
-                &sample.annotations,
-            ) as usize
-        })
-        .collect();
-    (
-        build_amount_dataset(&grid, &figure_indices, 1.0),
-        Dataset::new(
-            &describe_cells(&grid, &figure_indices, &cells),
-            &classes,
-            1.0,
-        ),
-    )
+    let find_role = |cell: &Cell| {
+        Some(targets::find_cell_role(
+            &grid,
+            cell,
+            item_indices[cell.item_index],
+            &sample.annotations,
+        ))
+    };
+    build_datasets(&grid, &figure_indices, find_role, 1.0)
 }
 
-fn build_amount_dataset(grid: &Grid, figure_indices: &[usize], weight: f32) -> Dataset {
-    let classes: Vec<usize> = (0..grid.figures.len())
-        .map(|index| figure_indices.contains(&index).into())
+fn build_datasets(
+    grid: &Grid,
+    figure_indices: &[usize],
+    find_role: impl Fn(&Cell) -> Option<CellRole>,
+    weight: f32,
+) -> Datasets {
+    let amount_classes: Vec<_> = (0..grid.figures.len())
+        .map(|index| Some(figure_indices.contains(&index).into()))
         .collect();
-    Dataset::new(&describe_amounts(grid), &classes, weight)
+    let cells = list_cells(grid, figure_indices);
+    let cell_classes: Vec<_> = (cells.iter())
+        .map(|cell| Some(find_role(cell)? as usize))
+        .collect();
+    Datasets {
+        amounts: Dataset::new(&describe_amounts(grid), &amount_classes, weight),
+        cells: Dataset::new(
+            &describe_cells(grid, figure_indices, &cells),
+            &cell_classes,
+            weight,
+        ),
+    }
 }

@@ -169,3 +169,78 @@ fn a_total_that_contradicts_the_change_needs_review() {
     ]);
     assert!(list_reasons(&invoice).contains(&ReviewReason::LowConfidence));
 }
+
+#[test]
+fn the_total_is_not_the_total_of_one_tax_group() {
+    let invoice = extract_totals(&[
+        ("Total at 20% excl. VAT", "60.00"),
+        ("VAT", "12.00"),
+        ("Total at 20% incl. VAT", "72.00"),
+        ("Total at 0%", "40.00"),
+        ("Total to pay", "£112.00"),
+    ]);
+    assert_eq!(format_value(&invoice.total), "112.00");
+}
+
+#[test]
+fn the_total_excludes_arrears() {
+    let invoice = extract_totals(&[
+        ("Total", "£100.00"),
+        ("Arrears", "£35.00"),
+        ("Account balance", "£135.00"),
+    ]);
+    assert_eq!(format_value(&invoice.total), "100.00");
+}
+
+#[test]
+fn a_dash_for_the_cents_makes_a_point_a_group_separator() {
+    let page =
+        "Fernbrook Joinery Ltd\nFactuur 2026.14\nDatum 17 maart 2026\n\nTe betalen       € 1.250,-";
+    assert_eq!(format_value(&extract_pages(&[page], None).total), "1250.00");
+}
+
+#[test]
+fn a_refund_to_a_card_is_negative() {
+    let invoice = extract_totals(&[
+        ("Subtotal", "-100.00"),
+        ("VAT 20%", "-20.00"),
+        ("Total", "-£120.00"),
+        ("Refunded to Visa", "£120.00"),
+    ]);
+    assert_eq!(format_value(&invoice.total), "-120.00");
+    assert!(invoice.total.confidence >= crate::CONFIDENCE_THRESHOLD);
+}
+
+#[test]
+fn a_space_groups_the_digits_before_a_dash_for_the_cents() {
+    let page = "Fernbrook Joinery Ltd\nInvoice 14\nDate 17 March 2026\n\nTotal       2 400,- €";
+    assert_eq!(format_value(&extract_pages(&[page], None).total), "2400.00");
+}
+
+#[test]
+fn a_negative_payment_does_not_negate_the_total() {
+    let invoice = extract_totals(&[
+        ("Total", "£100.00"),
+        ("Settlement 4418", "-£100.00"),
+        ("Balance", "£0.00"),
+    ]);
+    assert_eq!(format_value(&invoice.total), "100.00");
+}
+
+#[test]
+fn a_misprinted_total_is_kept_and_needs_review() {
+    let invoice = extract_totals(&[
+        ("Subtotal", "100.00"),
+        ("VAT", "20.00"),
+        ("Total", "£126.00"),
+    ]);
+    assert_eq!(format_value(&invoice.total), "126.00");
+    assert!(list_reasons(&invoice).contains(&ReviewReason::TotalMismatch));
+}
+
+#[test]
+fn a_debit_in_the_account_summary_does_not_negate_the_total() {
+    let header =
+        format!("{HEADER}\nYour last balance      £20.00\nThis bill            -£120.00\n");
+    assert_eq!(format_value(&extract_page(&header, TOTALS).total), "120.00");
+}

@@ -82,3 +82,20 @@ fn digits_after_a_date_label_need_no_separators() {
         assert_eq!(format_value(&invoice.invoice_date), "2026-03-17", "{text}");
     }
 }
+
+fn extract_due_date(sentence: &str) -> String {
+    let header = HEADER.replace("Due date:       16 Apr 2026", "");
+    format_value(&extract_page(&header, &format!("{TOTALS}\n\n{sentence}")).due_date)
+}
+
+#[test]
+fn the_date_of_a_direct_debit_is_the_due_date() {
+    let sentence = "We will debit this amount from your bank on 2 April 2026.";
+    assert_eq!(extract_due_date(sentence), "2026-04-02");
+}
+
+#[test]
+fn the_due_date_is_not_the_end_of_a_cash_discount() {
+    let sentence = "Zahlbar bis 27.03.2026 mit 2 % Skonto, bis 16.04.2026 netto.";
+    assert_eq!(extract_due_date(sentence), "2026-04-16");
+}

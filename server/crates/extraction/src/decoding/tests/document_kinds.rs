@@ -46,3 +46,10 @@ fn a_document_without_words_is_not_an_invoice() {
     assert!(!extract_pages(&[], None).is_invoice());
     assert!(!extract_pages(&[""], None).is_invoice());
 }
+
+#[test]
+fn a_receipt_with_an_illegible_total_is_an_invoice() {
+    let receipt =
+        "Corner Pantry\n21/03/2026 09:14\nT?t?l      ?.??\nCash       5.00\nChange     1.80";
+    assert!(extract_pages(&[receipt], None).is_invoice());
+}

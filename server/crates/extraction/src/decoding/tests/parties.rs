@@ -117,3 +117,33 @@ fn a_customer_copy_heading_does_not_label_the_buyer() {
     let invoice = extract_page(&format!("Customer copy\n{HEADER}"), TOTALS);
     assert_eq!(format_value(&invoice.vendor_name), "Fernbrook Joinery Ltd");
 }
+
+#[test]
+fn the_name_below_a_closing_is_the_vendor() {
+    let header = "Harlow Interiors Ltd\nAttn: Accounts\n9 Canal Street\nYork YO1 7HH\n\nInvoice 41\nDate: 17 Mar 2026\n";
+    let invoice = extract_page(
+        header,
+        &format!("{TOTALS}\n\nKind regards,\nOdile Farrow\nodile@farrow.example"),
+    );
+    assert_eq!(format_value(&invoice.vendor_name), "Odile Farrow");
+}
+
+#[test]
+fn the_payee_within_a_sentence_is_the_vendor() {
+    let invoice =
+        extract_with_footer("Please make cheques payable to Fernbrook Joinery within 30 days.");
+    assert_eq!(format_value(&invoice.vendor_name), "Fernbrook Joinery");
+}
+
+#[test]
+fn a_greeting_is_no_part_of_the_vendor() {
+    let receipt = "Welcome to Corner Pantry\n12 Bridge Street\n21/03/2026 09:14\nRye loaf        3.20\nTotal          £3.20";
+    let invoice = extract_pages(&[receipt], None);
+    assert_eq!(format_value(&invoice.vendor_name), "Corner Pantry");
+}
+
+#[test]
+fn a_number_that_starts_like_a_currency_is_the_invoice_number() {
+    let invoice = extract_page(&HEADER.replace("   FJ-2041", "FR20410077"), TOTALS);
+    assert_eq!(format_value(&invoice.invoice_number), "FR20410077");
+}

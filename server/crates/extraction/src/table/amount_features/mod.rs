@@ -3,9 +3,8 @@
 mod column;
 mod row;
 
-use std::collections::HashMap;
-
 use crate::features::FeatureTable;
+use crate::table::copies::measure_repetition;
 use crate::table::grid::{Figure, Grid, compute_magnitude};
 use crate::table::products::{Product, find_product};
 use crate::table::sums::{SumEvidence, collect_sum_evidence};
@@ -119,22 +118,4 @@ impl<'a> Context<'a> {
         table.add_count("earlier_occurrence_count", sums.earlier_occurrence_count);
         table.add_count("later_occurrence_count", sums.later_occurrence_count);
     }
-}
-
-/// Finds the pages that are copies, such as the duplicate that follows an original.
-fn measure_repetition(grid: &Grid) -> Vec<f32> {
-    let rows = &grid.layout.rows;
-    let mut first_pages = HashMap::new();
-    let mut counts = vec![(0.0, 0.0); grid.layout.pages.len()];
-    for figure in &grid.figures {
-        let row = &rows[figure.row_index];
-        let key = (figure.number.value, row.segments[0].text.as_str());
-        let first_page = *first_pages.entry(key).or_insert(row.page_index);
-        counts[row.page_index].0 += f32::from(first_page < row.page_index);
-        counts[row.page_index].1 += 1.0;
-    }
-    counts
-        .iter()
-        .map(|(repeated_count, count)| repeated_count / count)
-        .collect()
 }

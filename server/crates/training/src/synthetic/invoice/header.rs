@@ -19,6 +19,8 @@ enum Part {
     /// The customer below the vendor's address in one small line, for a window envelope.
     Window,
     Customer,
+    /// The customer without a label, as in a letter.
+    Recipient,
     ShippingAddress,
     Title,
     Fields,
@@ -29,7 +31,13 @@ enum Part {
 use Part::*;
 
 /// Rows of parts. An arrangement without a vendor part names the vendor only in the footer.
-const ARRANGEMENTS: [&[&[Part]]; 26] = [
+const ARRANGEMENTS: [&[&[Part]]; 32] = [
+    &[&[Recipient, Empty], &[Title], &[Fields, Empty]],
+    &[&[Logo, Recipient], &[Title], &[FieldGrid]],
+    &[&[Logo, Empty], &[Recipient, Fields], &[Title]],
+    &[&[Title], &[Recipient, Fields]],
+    &[&[Title], &[Vendor, Recipient], &[Fields, Empty]],
+    &[&[Recipient, Vendor], &[Title], &[FieldGrid]],
     &[&[Window, Empty], &[Title], &[Fields, Empty]],
     &[&[Title], &[Customer], &[LabelledVendor], &[Fields, Empty]],
     &[&[Title, Logo], &[Vendor, Fields], &[Customer, Empty]],
@@ -178,6 +186,7 @@ impl<'a> Header<'a> {
                 ])
             }
             Customer => self.lay_out_customer("customer_label", 0.72, frame),
+            Recipient => Block::create_paragraph(&self.customer, frame, style.font),
             ShippingAddress if random.draw_bool(0.6) => {
                 self.lay_out_customer("shipping_address_label", 1.0, frame)
             }
@@ -215,7 +224,19 @@ impl<'a> Header<'a> {
         let text = match random.draw(0..100) {
             // A logo that is an image has no words.
             0..35 => return Block::create_gap(random.draw(20.0..60.0)),
-            35..65 => Text::join(name.split(' ').into_iter().take(random.draw(1..=2)), " "),
+            35..42 => {
+                let words = name.split(' ');
+                let initials = words
+                    .iter()
+                    .filter_map(|word| word.list_characters().next());
+                let font = self.style.font.scale(random.draw(1.5..2.8)).with_bold(true);
+                return Block::create_line(
+                    &initials.take(2).collect::<String>().into(),
+                    frame,
+                    font,
+                );
+            }
+            42..68 => Text::join(name.split(' ').into_iter().take(random.draw(1..=2)), " "),
             _ => name,
         };
         let text = if random.draw_bool(0.35) {
@@ -274,6 +295,7 @@ impl<'a> Header<'a> {
             name
         };
         lines.push(writer.write_optional("tax_id_line", 0.25));
+        lines.push(writer.write_optional("phone", 0.15));
         if random.draw_bool(0.2) {
             let address = writer.expand("{first_name}@{brand}.com").to_string();
             lines.push(address.to_lowercase().into());

@@ -31,7 +31,7 @@ pub fn lay_out_receipt(writer: &Writer, bill: &Bill) -> Sheets {
         .flat_map(|section| [section, roll.print_separator(writer)]);
     let margin = Block::create_gap(random.draw(5.0..60.0));
     let content = Block::stack([margin.clone(), Block::stack(sections), margin]);
-    Sheets::create_roll(roll.frame.right + roll.frame.left, content)
+    Sheets::fit_pages(roll.frame.right + roll.frame.left, vec![content])
 }
 
 fn print_vendor(writer: &Writer, roll: &Roll, bill: &Bill) -> Block {

@@ -104,6 +104,14 @@ fn list_total_rows(writer: &Writer, bill: &Bill) -> Vec<SummaryRow> {
             Role::Subtotal,
         ));
     }
+    if bill.is_tax_included && bill.taxes.len() > 1 && random.draw_bool(0.2) {
+        rows.extend(bill.taxes.iter().map(|tax| {
+            let label = writer
+                .write("unrounded_total_label")
+                .append(format!(" {}%", tax.rate));
+            SummaryRow::new(label, tax.net_amount + tax.amount, None)
+        }));
+    }
     let (rounding, others): (Vec<_>, Vec<_>) = bill
         .adjustments
         .iter()
