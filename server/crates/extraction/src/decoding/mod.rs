@@ -79,7 +79,7 @@ fn is_invoice(analysis: &Analysis, total_probability: f32, numbers: &Ranking) ->
         (false, false) => {
             total_probability >= MIN_UNTITLED_TOTAL_PROBABILITY || has_change(analysis)
         }
-        (false, true) => false,
+        (false, true) => has_change(analysis),
     }
 }
 
