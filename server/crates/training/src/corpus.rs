@@ -15,6 +15,8 @@ use crate::written::WrittenDocument;
 
 /// One layout in this many is held out.
 const HOLDOUT_DIVISOR: u64 = 3;
+const WRITTEN_LAYOUT_WEIGHT: f32 = 12.0;
+const REAL_LAYOUT_WEIGHT: f32 = 48.0;
 /// Each line is a repository and its licence, which permits training.
 const TRAINABLE_REPOSITORIES: &str = include_str!("../trainable_repositories.txt");
 
@@ -56,6 +58,15 @@ impl Entry {
                 .any(|line| line.split(' ').next() == Some(&source.repository))
         };
         !self.is_holdout() && self.source.as_ref().is_none_or(is_permitted)
+    }
+
+    /// Returns the weight of the layout, relative to a synthetic sample.
+    pub fn get_layout_weight(&self) -> f32 {
+        if self.is_invented {
+            WRITTEN_LAYOUT_WEIGHT
+        } else {
+            REAL_LAYOUT_WEIGHT
+        }
     }
 
     /// FNV-1a, which unlike the standard hasher is the same in every release.

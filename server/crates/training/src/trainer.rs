@@ -22,8 +22,6 @@ use crate::table::TableTrainer;
 use crate::targets::match_candidates;
 use crate::written::WrittenDocument;
 
-/// The weight of a labelled layout relative to a synthetic sample. Its documents share it.
-const LAYOUT_WEIGHT: f32 = 12.0;
 /// The line-item models take this many times as many synthetic samples.
 const TABLE_SAMPLE_FACTOR: u64 = 2;
 /// The count of variations of each written document.
@@ -142,7 +140,7 @@ impl<'a> Trainer<'a> {
             Example::new(
                 &document.analysis,
                 &document.entry.expected,
-                LAYOUT_WEIGHT / layout_size as f32,
+                document.entry.get_layout_weight() / layout_size as f32,
             )
         };
         let labelled_examples: Vec<Example> = documents.iter().map(build_example).collect();

@@ -114,6 +114,7 @@ pub fn build_tokens(words: &[&Word], separator: Option<DecimalSeparator>) -> Vec
     for run in tokens.split_mut(|token| token.kind != TokenKind::Text) {
         assign_concepts(run);
     }
+    demote_salutation(&mut tokens);
     tokens
 }
 
@@ -154,6 +155,17 @@ fn demote_legal_forms(tokens: &mut [Token]) {
         if !has_amount && find_concepts(&token.text).contains(Concept::LegalForm) {
             token.kind = TokenKind::Text;
         }
+    }
+}
+
+/// In "Mr. Fixit Ltd" the title is a part of a company's name.
+fn demote_salutation(tokens: &mut [Token]) {
+    if let [first, rest @ ..] = tokens
+        && fold_text(&first.text).starts_with("mr")
+        && collect_concepts(&*rest).contains(Concept::LegalForm)
+        && !rest.iter().any(|token| token.text.contains(','))
+    {
+        first.concepts = first.concepts.without(Concept::Salutation);
     }
 }
 

@@ -239,6 +239,19 @@ mod tests {
     }
 
     #[test]
+    fn a_common_abbreviation_is_no_party_label() {
+        let party_labels = [
+            Concept::BillTo,
+            Concept::Attention,
+            Concept::Seller,
+            Concept::Salutation,
+        ];
+        for text in ["Co.", "CA", "HI", "AT&T", "AP"] {
+            assert!(!find_concepts(text).contains_any(&party_labels), "{text}");
+        }
+    }
+
+    #[test]
     fn an_unknown_word_has_no_concept() {
         assert!(find_concepts("Zebra").is_empty());
     }

@@ -53,3 +53,11 @@ fn a_receipt_with_an_illegible_total_is_an_invoice() {
         "Corner Pantry\n21/03/2026 09:14\nT?t?l      ?.??\nCash       5.00\nChange     1.80";
     assert!(extract_pages(&[receipt], None).is_invoice());
 }
+
+#[test]
+fn a_bill_that_names_its_agreement_is_an_invoice() {
+    let header = HEADER
+        .replace("INVOICE", "Rental agreement")
+        .replace("Invoice", "       ");
+    assert!(extract_page(&header, TOTALS).is_invoice());
+}

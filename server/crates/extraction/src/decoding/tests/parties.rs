@@ -147,3 +147,12 @@ fn a_number_that_starts_like_a_currency_is_the_invoice_number() {
     let invoice = extract_page(&HEADER.replace("   FJ-2041", "FR20410077"), TOTALS);
     assert_eq!(format_value(&invoice.invoice_number), "FR20410077");
 }
+
+#[test]
+fn a_title_can_start_the_name_of_a_company() {
+    let invoice = extract_page(
+        &HEADER.replace("Fernbrook Joinery Ltd", "Mr. Fernbrook Ltd    "),
+        TOTALS,
+    );
+    assert_eq!(format_value(&invoice.vendor_name), "Mr. Fernbrook Ltd");
+}
