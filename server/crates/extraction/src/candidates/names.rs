@@ -172,6 +172,9 @@ fn list_name_ranges(tokens: &[Token]) -> Vec<(Range<usize>, NameOrigin)> {
             ranges.push((end - length..end, NameOrigin::LegalName));
         }
     }
+    if tokens.last().is_some_and(is_title) {
+        ranges.push((0..tokens.len() - 1, NameOrigin::SegmentPart));
+    }
     ranges.extend(list_ranges_after_phrases(tokens).map(|range| (range, NameOrigin::AfterPhrase)));
     let mut distinct_ranges: Vec<(Range<usize>, NameOrigin)> = Vec::new();
     for (range, origin) in ranges {
@@ -243,7 +246,7 @@ fn is_boundary(previous: &Token, next: &Token) -> bool {
                 .starts_with(|character: char| character.is_ascii_digit()));
     let ends_part = previous.text.ends_with([':', '|', ';'])
         || (previous.text.ends_with(',') && !is_legal_form(next));
-    is_separator(previous) || is_separator(next) || starts_details || is_title(next) || ends_part
+    is_separator(previous) || is_separator(next) || starts_details || ends_part
 }
 
 fn continues_name(token: &Token) -> bool {
@@ -309,11 +312,7 @@ fn find_second_line(layout: &Layout, id: SegmentId) -> Option<&Segment> {
             .concepts
             .contains_any(&[Concept::LegalForm, Concept::BusinessType]);
     let is_incomplete = segment.text.ends_with('&')
-        || (segment.tokens.iter()).all(|token| {
-            token
-                .concepts
-                .contains_any(&[Concept::BusinessType, Concept::FunctionWord])
-        });
+        || matches!(&segment.tokens[..], [word] if word.concepts.contains(Concept::BusinessType));
     let is_logo = segment.bounds.height().min(below.bounds.height())
         > 1.3 * layout.get_page(id.row_index).text_height;
     let is_wrapped = below.block_index == segment.block_index

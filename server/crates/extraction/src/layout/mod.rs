@@ -1,13 +1,12 @@
 //! Groups positioned words into rows, segments, blocks and typed tokens.
 
 mod blocks;
+mod language;
 mod rows;
 mod spans;
 #[cfg(test)]
 mod tests;
 mod tokens;
-
-use std::collections::BTreeMap;
 
 use tallyfold_document::{Document, Rect, TextSource};
 
@@ -100,7 +99,7 @@ impl Layout {
         }
         blocks::link_vertical_neighbors(&mut rows);
         let blocks = blocks::build_blocks(&mut rows);
-        let language = detect_language(&rows);
+        let language = language::resolve_language(&mut rows);
         Self {
             pages,
             rows,
@@ -155,22 +154,4 @@ pub fn unite_bounds(bounds: impl Iterator<Item = Rect>) -> Rect {
 /// Returns the width that two rectangles share; a negative result is the gap between them.
 pub fn compute_horizontal_overlap(first: &Rect, second: &Rect) -> f32 {
     first.right.min(second.right) - first.left.max(second.left)
-}
-
-fn detect_language(rows: &[Row]) -> Language {
-    let mut token_counts = BTreeMap::new();
-    let tokens = rows
-        .iter()
-        .flat_map(Row::iter_tokens)
-        .filter(|token| token.text.len() > 2);
-    for language in tokens.filter_map(|token| token.language) {
-        *token_counts.entry(language).or_insert(0) += 1;
-    }
-    let most_frequent = token_counts
-        .into_iter()
-        .rev()
-        .max_by_key(|&(_, count)| count);
-    most_frequent
-        .map(|(language, _)| language)
-        .unwrap_or_default()
 }

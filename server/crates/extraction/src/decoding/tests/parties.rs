@@ -156,3 +156,12 @@ fn a_title_can_start_the_name_of_a_company() {
     );
     assert_eq!(format_value(&invoice.vendor_name), "Mr. Fernbrook Ltd");
 }
+
+#[test]
+fn a_label_of_another_language_can_be_a_name() {
+    let invoice = extract_page(
+        &HEADER.replace("Fernbrook Joinery Ltd", "Resto Fattura Ltd    "),
+        TOTALS,
+    );
+    assert_eq!(format_value(&invoice.vendor_name), "Resto Fattura Ltd");
+}
