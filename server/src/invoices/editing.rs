@@ -18,6 +18,7 @@ pub async fn save_review(
     let was_flagged = invoice.duplicate_of_id.is_some();
     let keeps_duplicate = was_flagged && patch.confirm == Some(true);
 
+    let original_id = invoice.duplicate_of_id;
     let original = InvoiceContent::from(invoice);
     let mut content = patch.apply_to(&original)?;
     mark_as_reviewed(&mut content, &original);
@@ -27,11 +28,11 @@ pub async fn save_review(
     }
     // Only a match that this edit creates is flagged, never a pair that the user chose to keep.
     let needs_search = has_matched_field_changed(&original, &content);
-    let known_match_ids = if needs_search {
-        duplicates::list_unlinked_matches(change, invoice_id).await?
-    } else {
-        Vec::new()
-    };
+    let mut known_match_ids = Vec::new();
+    if needs_search {
+        known_match_ids = duplicates::list_unlinked_matches(change, invoice_id).await?;
+        known_match_ids.extend(original_id.filter(|_| keeps_duplicate));
+    }
     let vendor_id = vendors::learn_from_review(change, invoice_id, &original, &content).await?;
 
     let mut review_reasons = content.list_review_reasons();
@@ -46,10 +47,10 @@ pub async fn save_review(
     };
     repository::save_content(change, invoice_id, &content, &outcome).await?;
 
-    if keeps_duplicate {
-        duplicates::unlink_from_original(change, invoice_id).await
-    } else if needs_search {
+    if needs_search {
         duplicates::link_to_original(change, invoice_id, &known_match_ids).await
+    } else if keeps_duplicate {
+        duplicates::unlink_from_original(change, invoice_id).await
     } else {
         duplicates::update_flags(change, &[invoice_id]).await
     }

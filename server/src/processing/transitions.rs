@@ -31,7 +31,7 @@ impl Attempt {
 
 /// Moves the invoice to `extracting` and charges it. Returns `None` if there is nothing to parse.
 pub async fn begin_extraction(database: &PgPool, invoice_id: Uuid) -> ApiResult<Option<Attempt>> {
-    let Some(mut change) = begin_change(database, invoice_id).await? else {
+    let Some(mut change) = begin_transition(database, invoice_id).await? else {
         return Ok(None);
     };
     // An invoice that was deleted after its charge is finished, so that a restore finds a result.
@@ -60,7 +60,7 @@ pub async fn complete_parse(
     invoice_id: Uuid,
     document: ParsedDocument,
 ) -> ApiResult<()> {
-    let Some(mut change) = begin_change(database, invoice_id).await? else {
+    let Some(mut change) = begin_transition(database, invoice_id).await? else {
         return Ok(());
     };
     let extraction =
@@ -106,7 +106,7 @@ pub async fn fail_parse(
     failure: ParseFailure,
     page_count: Option<usize>,
 ) -> ApiResult<()> {
-    let Some(mut change) = begin_change(database, invoice_id).await? else {
+    let Some(mut change) = begin_transition(database, invoice_id).await? else {
         return Ok(());
     };
     let update = sqlx::query!(
@@ -130,7 +130,7 @@ pub async fn fail_parse(
 }
 
 /// Returns `None` if the invoice has been purged.
-async fn begin_change(database: &PgPool, invoice_id: Uuid) -> ApiResult<Option<InvoiceChange>> {
+async fn begin_transition(database: &PgPool, invoice_id: Uuid) -> ApiResult<Option<InvoiceChange>> {
     let mut transaction = begin_with_cached_plans(database).await?;
     let workspace_id = sqlx::query_scalar!(
         "SELECT workspace_id FROM invoices WHERE id = $1",

@@ -377,3 +377,20 @@ async fn correcting_the_date_does_not_flag_a_kept_pair_again() {
 
     assert_eq!(edited["duplicateOfId"], Value::Null);
 }
+
+#[tokio::test]
+async fn a_confirmed_correction_that_matches_another_original_goes_to_review() {
+    let app = TestApp::start().await;
+    let user = app.create_user().await;
+    let (_, copy) = create_duplicates(&user).await;
+    let other = user
+        .create_invoice(&FakeFile::new().with_number("43"))
+        .await;
+
+    let corrected = user
+        .edit_invoice(&copy, json!({ "invoiceNumber": "43", "confirm": true }))
+        .await
+        .expect_status(200);
+
+    assert_eq!(corrected["duplicateOfId"], other["id"]);
+}

@@ -13,7 +13,9 @@ use crate::vocabulary::split_words;
 /// The weight of evidence in the buyer's address, relative to evidence elsewhere.
 const BUYER_WEIGHT: f32 = 0.3;
 const WEAK_PATTERN_WEIGHT: f32 = 0.25;
-const MIN_TAX_ID_DIGIT_COUNT: usize = 8;
+/// In words.
+const MAX_KEYWORD_LENGTH: usize = 3;
+const MIN_VAT_ID_DIGIT_COUNT: usize = 8;
 
 #[derive(Debug, Deserialize)]
 pub struct Country {
@@ -100,26 +102,47 @@ pub fn weigh_countries(layout: &Layout) -> Vec<(&'static Country, f32)> {
 /// Returns the weight of the strongest evidence in `segment` for each country.
 fn find_country_codes(segment: &Segment) -> BTreeMap<&'static str, f32> {
     let words = split_words(&segment.text);
-    let pairs = words.windows(2).map(|pair| pair.join(" "));
-    let by_keyword = words
-        .iter()
-        .cloned()
-        .chain(pairs)
-        .filter_map(|keyword| COUNTRIES.codes_by_keyword.get(&keyword));
-    let by_pattern = COUNTRIES
+    let mut by_keyword = list_keyword_countries(&words);
+    let by_pattern: Vec<(&str, f32)> = COUNTRIES
         .patterns
         .iter()
         .rev()
         .filter(|(_, pattern, _)| pattern.is_match(&segment.text))
-        .map(|(code, _, weight)| (code.as_str(), *weight));
+        .map(|(code, _, weight)| (code.as_str(), *weight))
+        .collect();
+    // A postal code outranks its town, which other countries can have too: "Dublin, OH 43017".
+    if by_pattern
+        .iter()
+        .any(|&(_, weight)| weight > WEAK_PATTERN_WEIGHT)
+    {
+        by_keyword.clear();
+    }
     let by_prefix = segment
         .tokens
         .iter()
         .filter_map(|token| find_prefix_country(&token.text));
-    let certain_codes = by_keyword.map(String::as_str).chain(by_prefix);
+    let certain_codes = by_keyword.into_iter().chain(by_prefix);
     by_pattern
+        .into_iter()
         .chain(certain_codes.map(|code| (code, 1.0)))
         .collect()
+}
+
+/// A longer keyword takes precedence over its parts, so that "New Mexico" is not Mexico.
+fn list_keyword_countries(mut words: &[String]) -> Vec<&'static str> {
+    let mut codes = Vec::new();
+    while !words.is_empty() {
+        let find_keyword = |length: usize| {
+            let code = COUNTRIES
+                .codes_by_keyword
+                .get(&words.get(..length)?.join(" "))?;
+            Some((length, code.as_str()))
+        };
+        let keyword = (1..=MAX_KEYWORD_LENGTH).rev().find_map(find_keyword);
+        codes.extend(keyword.map(|(_, code)| code));
+        words = &words[keyword.map_or(1, |(length, _)| length)..];
+    }
+    codes
 }
 
 /// Reads the country of an international telephone number, a VAT id or an IBAN.
@@ -139,7 +162,7 @@ fn find_prefix_country(text: &str) -> Option<&'static str> {
     let digit_count = rest.bytes().take_while(u8::is_ascii_digit).count();
     let has_prefixed_ids = matches!(country.currency.as_str(), "EUR" | "GBP" | "CHF");
     (has_prefixed_ids
-        && (digit_count >= MIN_TAX_ID_DIGIT_COUNT || (digit_count, rest.len()) == (2, 2)))
+        && (digit_count >= MIN_VAT_ID_DIGIT_COUNT || (digit_count, rest.len()) == (2, 2)))
         .then_some(code)
 }
 

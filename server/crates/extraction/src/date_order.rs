@@ -2,7 +2,7 @@
 
 use crate::candidates::Candidate;
 use crate::countries::Country;
-use crate::layout::{Layout, Token, TokenKind};
+use crate::layout::{Layout, Token};
 use crate::values::{DateOrder, PrintedDate};
 use crate::vocabulary::{Concept, Language};
 
@@ -85,32 +85,41 @@ fn weigh_locale(
         .iter()
         .any(|date| date.value.is_ambiguous() && date.span.get_text(layout).contains('.'));
     let notation_weight = if is_dotted { DOTTED_DATE_WEIGHT } else { 0.0 };
-    let total_weight: f32 = countries.iter().map(|(_, weight)| weight).sum();
-    if total_weight > 0.0 {
-        let month_first: f32 = countries
-            .iter()
-            .map(|(country, weight)| country.month_first_probability * weight / total_weight)
-            .sum();
-        let month_first = month_first.max(MIN_COUNTRY_PROBABILITY);
-        return notation_weight + ((1.0 - month_first) / month_first).ln();
-    }
-    let has_sales_tax = || {
-        layout
-            .rows
-            .iter()
-            .any(|row| row.concepts.contains(Concept::SalesTax))
+    let mark = layout
+        .iter_tokens()
+        .find_map(|token| token.get_number()?.currency);
+    let is_dollar = mark.is_some_and(|mark| mark[0] == "USD");
+    let currency_weight = if mark.is_some() && !is_dollar {
+        CURRENCY_WEIGHT
+    } else {
+        0.0
     };
-    let mut marks = layout.iter_tokens().filter_map(|token| match token.kind {
-        TokenKind::Number(number) => number.currency,
-        _ => None,
-    });
-    notation_weight
-        + match marks.next() {
-            Some(mark) if mark[0] == "USD" && has_sales_tax() => -TAXED_DOLLAR_WEIGHT,
-            Some(mark) if mark[0] == "USD" => -DOLLAR_WEIGHT,
-            Some(_) => CURRENCY_WEIGHT,
-            None => 0.0,
-        }
+    let country_weight = match weigh_country_evidence(countries) {
+        Some(weight) => weight,
+        None if is_dollar && has_only_sales_tax(layout) => -TAXED_DOLLAR_WEIGHT,
+        None if is_dollar => -DOLLAR_WEIGHT,
+        None => 0.0,
+    };
+    notation_weight + currency_weight + country_weight
+}
+
+fn weigh_country_evidence(countries: &[(&Country, f32)]) -> Option<f32> {
+    let total_weight: f32 = countries.iter().map(|(_, weight)| weight).sum();
+    let month_first = countries
+        .iter()
+        .map(|(country, weight)| country.month_first_probability * weight / total_weight)
+        .reduce(|sum, share| sum + share)?
+        .max(MIN_COUNTRY_PROBABILITY);
+    Some(((1.0 - month_first) / month_first).ln())
+}
+
+fn has_only_sales_tax(layout: &Layout) -> bool {
+    let taxes = || {
+        layout
+            .iter_tokens()
+            .filter(|token| token.concepts.contains(Concept::Tax))
+    };
+    taxes().next().is_some() && taxes().all(|token| token.concepts.contains(Concept::SalesTax))
 }
 
 /// Prefers the order in which two dates agree, differ by a payment term, or lie close together.

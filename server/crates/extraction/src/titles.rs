@@ -1,44 +1,62 @@
 //! What the titles of a document say that it is.
 
-use crate::layout::{Layout, Segment};
-use crate::vocabulary::Concept;
+use crate::layout::{Layout, Segment, Token};
+use crate::vocabulary::{Concept, ConceptSet};
 
 const INVOICE_TITLES: [Concept; 3] = [Concept::Invoice, Concept::Receipt, Concept::CreditNote];
+/// Titles whose heights differ by less are equally large.
+const MAX_HEIGHT_RATIO: f32 = 1.05;
 const MAX_TITLE_WORD_COUNT: usize = 4;
 
 pub fn has_invoice_title(layout: &Layout) -> bool {
     iter_titles(layout).any(|title| title.concepts.contains_any(&INVOICE_TITLES))
 }
 
-/// Whether a title names a quote, a delivery note, a bank statement or the like.
+/// Whether a title names a quote, a delivery note, a bank statement or the like. A sentence or a
+/// name, such as "Please quote this number", is no title.
 pub fn has_other_title(layout: &Layout) -> bool {
-    iter_titles(layout).any(|title| title.concepts.contains(Concept::OtherDocument))
+    iter_titles(layout).any(|title| {
+        let mut words = title.tokens.iter().filter(|token| token.is_word());
+        words
+            .next()
+            .is_some_and(|first| first.concepts.contains(Concept::OtherDocument))
+            && words.all(|word| !word.concepts.is_empty())
+    })
 }
 
-/// Whether the largest title says "credit note". A row of a table that says so has an amount.
+/// Whether the main title says "credit note".
 pub fn has_credit_note_title(layout: &Layout) -> bool {
-    let titles = iter_titles(layout).filter(|title| {
-        title
-            .tokens
-            .iter()
-            .take(2)
-            .any(|token| token.concepts.contains_any(&INVOICE_TITLES))
-    });
-    let largest = titles.reduce(|largest, title| {
-        if title.bounds.height() > 1.05 * largest.bounds.height() {
-            title
-        } else {
-            largest
-        }
-    });
+    find_main_title(layout).is_some_and(|concepts| concepts.contains(Concept::CreditNote))
+}
+
+/// Whether the main title can also mean a sale on credit, as "Credit invoice" does.
+pub fn has_ambiguous_credit_title(layout: &Layout) -> bool {
+    has_credit_note_title(layout)
+        && find_main_title(layout).is_some_and(|concepts| concepts.contains(Concept::Invoice))
+}
+
+/// Returns the concepts of the largest title. Of two that are equally large, one that stands alone
+/// beats one that labels a number, and else the first wins.
+fn find_main_title(layout: &Layout) -> Option<ConceptSet> {
+    let names_kind = |token: &Token| token.concepts.contains_any(&INVOICE_TITLES);
+    let labels_value =
+        |title: &Segment| title.text.contains(':') || title.concepts.contains(Concept::Number);
+    let stands_alone =
+        |title: &Segment| title.tokens.iter().all(names_kind) && !labels_value(title);
+    let is_better = |title: &Segment, best: &Segment| {
+        let height_ratio = title.bounds.height() / best.bounds.height();
+        height_ratio > MAX_HEIGHT_RATIO
+            || (height_ratio * MAX_HEIGHT_RATIO > 1.0 && stands_alone(title) && labels_value(best))
+    };
+    let title = iter_titles(layout)
+        .filter(|title| title.tokens.iter().take(2).any(names_kind))
+        .reduce(|best, title| if is_better(title, best) { title } else { best })?;
     // "Invoice / Credit note" is the title of a form that serves both.
-    let first_word = largest.and_then(|title| {
-        title
-            .tokens
-            .iter()
-            .find(|token| token.concepts.contains_any(&INVOICE_TITLES))
-    });
-    first_word.is_some_and(|token| token.concepts.contains(Concept::CreditNote))
+    title
+        .tokens
+        .iter()
+        .find(|token| names_kind(token))
+        .map(|token| token.concepts)
 }
 
 /// Iterates over the short segments of the first page, outside rows with amounts.

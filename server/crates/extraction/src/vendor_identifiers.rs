@@ -11,8 +11,6 @@ use crate::parties::{Party, find_party, list_domains};
 use crate::vocabulary::Concept;
 
 const MIN_TAX_ID_DIGIT_COUNT: usize = 7;
-/// A fraction of the height of the page's text.
-const FOOTER_TOP: f32 = 0.85;
 /// A direct debit notice prints the buyer's account within this many rows.
 const DEBIT_NOTICE_ROW_COUNT: usize = 2;
 /// A till prints its telephone number and its tax id within this many rows.
@@ -46,11 +44,10 @@ fn find_tax_id(
     let vendor_block_index = layout.get_segment(vendor.span.segment_id).block_index;
     let is_vendor_text = |candidate: &&Candidate<String>| {
         let segment = layout.get_segment(candidate.span.segment_id);
-        let area = layout.get_page(candidate.span.get_row_index()).text_bounds;
-        let is_in_footer = segment.bounds.top > area.top + FOOTER_TOP * area.height();
         let row_index = candidate.span.get_row_index();
-        let is_in_receipt_header =
-            layout.get_page(row_index).is_till_roll() && row_index <= RECEIPT_HEADER_ROW_COUNT;
+        let page = layout.get_page(row_index);
+        let is_in_footer = page.is_in_footer(&segment.bounds);
+        let is_in_receipt_header = page.is_till_roll() && row_index <= RECEIPT_HEADER_ROW_COUNT;
         match find_party(layout, &candidate.span) {
             Some(label) => label.party == Party::Seller,
             None => {

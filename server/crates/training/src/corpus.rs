@@ -5,6 +5,7 @@ use std::path::{Path, PathBuf};
 
 use anyhow::{Context, Result};
 use serde::Deserialize;
+use sha2::{Digest, Sha256};
 use tallyfold_document::{Document, OcrEngine, OcrSettings};
 use tallyfold_extraction::{Analysis, ExtractionOptions};
 use tallyfold_parser::parse_file;
@@ -17,6 +18,8 @@ use crate::written::WrittenDocument;
 const HOLDOUT_DIVISOR: u64 = 3;
 const WRITTEN_LAYOUT_WEIGHT: f32 = 12.0;
 const REAL_LAYOUT_WEIGHT: f32 = 48.0;
+/// In hexadecimal digits. The digest tells apart two directories' files of the same name.
+const DIGEST_LENGTH: usize = 12;
 /// Each line is a repository and its licence, which permits training.
 const TRAINABLE_REPOSITORIES: &str = include_str!("../trainable_repositories.txt");
 
@@ -158,7 +161,10 @@ impl WordCache {
     }
 
     fn read_document(&mut self, directory: &Path, file: &str) -> Result<Document> {
-        let cache_path = self.directory.join(format!("{file}.json"));
+        let content = fs::read(directory.join(file))?;
+        let digest = format!("{:x}", Sha256::digest(&content));
+        let cache_name = format!("{file}.{}.json", &digest[..DIGEST_LENGTH]);
+        let cache_path = self.directory.join(cache_name);
         if cache_path.exists() {
             return Ok(serde_json::from_slice(&fs::read(cache_path)?)?);
         }
@@ -166,11 +172,7 @@ impl WordCache {
             Some(engine) => engine,
             None => self.engine.insert(OcrEngine::load(&self.ocr_settings)?),
         };
-        let parsed = parse_file(
-            &fs::read(directory.join(file))?,
-            &ExtractionOptions::default(),
-            Some(engine),
-        )?;
+        let parsed = parse_file(&content, &ExtractionOptions::default(), Some(engine))?;
         fs::create_dir_all(cache_path.parent().unwrap_or(&self.directory))?;
         fs::write(cache_path, serde_json::to_vec(&parsed.document)?)?;
         Ok(parsed.document)

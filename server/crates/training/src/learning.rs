@@ -1,6 +1,6 @@
 //! Measures what correcting each layout's first document does to the layout's other documents.
 
-use std::collections::{HashMap, HashSet};
+use std::collections::HashSet;
 
 use tallyfold_extraction::candidates::build_name_key;
 use tallyfold_extraction::learning::{Correction, VendorProfile};
@@ -26,37 +26,58 @@ struct LearningReport {
     undetected_errors_after: usize,
 }
 
-/// The vendors of one workspace, each recognized by any of its identifiers.
+#[derive(Default)]
+struct Vendor {
+    identifiers: HashSet<VendorIdentifier>,
+    name_key: Option<String>,
+    profile: VendorProfile,
+}
+
+/// The vendors of one workspace, the most recently corrected last.
 #[derive(Default)]
 struct Workspace {
-    profiles: Vec<VendorProfile>,
-    profile_indices: HashMap<VendorIdentifier, usize>,
+    vendors: Vec<Vendor>,
 }
 
 impl Workspace {
-    fn find_profile_index(&self, invoice: &ExtractedInvoice) -> Option<usize> {
-        let mut identifiers = invoice.vendor_identifiers.iter();
-        identifiers.find_map(|identifier| self.profile_indices.get(identifier).copied())
+    /// Matches as the server's `find_vendor` does in SQL: by the most shared identifiers, and a
+    /// vendor with another tax id only by its name.
+    fn find_vendor_index(&self, invoice: &ExtractedInvoice) -> Option<usize> {
+        let is_tax_id =
+            |identifier: &&VendorIdentifier| matches!(identifier, VendorIdentifier::TaxId(_));
+        let tax_id = invoice.vendor_identifiers.iter().find(is_tax_id);
+        let name_key = invoice.vendor_name.value.as_deref().map(build_name_key);
+        let count_matches = |vendor: &Vendor| {
+            let has_other_tax_id = tax_id
+                .is_some_and(|tax_id| !vendor.identifiers.contains(tax_id))
+                && vendor.identifiers.iter().any(|known| is_tax_id(&known));
+            if has_other_tax_id && vendor.name_key != name_key {
+                return 0;
+            }
+            let identifiers = invoice.vendor_identifiers.iter();
+            identifiers
+                .filter(|identifier| vendor.identifiers.contains(identifier))
+                .count()
+        };
+        let match_counts = self.vendors.iter().map(count_matches).enumerate();
+        let (index, count) = match_counts.max_by_key(|&(_, count)| count)?;
+        (count > 0).then_some(index)
     }
 
     fn learn(&mut self, invoice: &ExtractedInvoice, correction: &Correction) {
-        let index = self.find_profile_index(invoice).unwrap_or_else(|| {
-            self.profiles.push(VendorProfile::default());
-            self.profiles.len() - 1
-        });
-        self.profiles[index].learn(invoice, correction);
-        let corrected_name = correction
-            .vendor_name
-            .as_deref()
-            .map(|name| VendorIdentifier::Name(build_name_key(name)));
-        for identifier in invoice
-            .vendor_identifiers
-            .iter()
-            .cloned()
-            .chain(corrected_name)
-        {
-            self.profile_indices.entry(identifier).or_insert(index);
-        }
+        let index = self.find_vendor_index(invoice);
+        let mut vendor = index
+            .map(|index| self.vendors.remove(index))
+            .unwrap_or_default();
+        vendor.profile.learn(invoice, correction);
+        vendor.name_key = correction.vendor_name.as_deref().map(build_name_key);
+        vendor
+            .identifiers
+            .extend(invoice.vendor_identifiers.iter().cloned());
+        vendor
+            .identifiers
+            .extend(vendor.name_key.clone().map(VendorIdentifier::Name));
+        self.vendors.push(vendor);
     }
 }
 
@@ -117,9 +138,9 @@ fn measure_learning<'a>(
     for document in other_documents {
         let mut invoice = extract(document);
         let before = Outcome::compare(&document.entry.expected, &invoice);
-        let profile_index = workspace.find_profile_index(&invoice);
-        if let Some(index) = profile_index {
-            workspace.profiles[index].apply(&mut invoice);
+        let vendor_index = workspace.find_vendor_index(&invoice);
+        if let Some(index) = vendor_index {
+            workspace.vendors[index].profile.apply(&mut invoice);
             report.recognized_documents += 1;
         }
         let after = Outcome::compare(&document.entry.expected, &invoice);
@@ -132,7 +153,7 @@ fn measure_learning<'a>(
             println!(
                 "{} recognized={} {}: {}",
                 document.entry.file,
-                profile_index.is_some(),
+                vendor_index.is_some(),
                 field.get_name(),
                 field.comparison
             );
@@ -143,18 +164,11 @@ fn measure_learning<'a>(
 
 impl LearningReport {
     fn add_document(&mut self, before: &Outcome, after: &Outcome) {
-        let has_undetected_error = |outcome: &Outcome| {
-            outcome.is_parsed()
-                && outcome
-                    .fields
-                    .iter()
-                    .any(|field| field.is_critical() && !field.is_correct)
-        };
         self.other_documents += 1;
         self.parsed_before += usize::from(before.is_parsed());
         self.parsed_after += usize::from(after.is_parsed());
-        self.undetected_errors_before += usize::from(has_undetected_error(before));
-        self.undetected_errors_after += usize::from(has_undetected_error(after));
+        self.undetected_errors_before += usize::from(before.has_undetected_error());
+        self.undetected_errors_after += usize::from(after.has_undetected_error());
         for (before, after) in before.fields.iter().zip(&after.fields) {
             self.field_errors_before += usize::from(!before.is_correct);
             self.field_errors_after += usize::from(!after.is_correct);

@@ -30,7 +30,7 @@ impl FieldOutcome {
     }
 
     /// Whether a wrong value distorts the user's sums.
-    pub fn is_critical(&self) -> bool {
+    fn is_critical(&self) -> bool {
         matches!(
             self.field,
             None | Some(ScoredField::Total | ScoredField::Tax | ScoredField::InvoiceDate)
@@ -69,6 +69,11 @@ impl Outcome {
             },
             lines: lines.unwrap_or_default(),
         }
+    }
+
+    pub fn has_undetected_error(&self) -> bool {
+        self.is_parsed()
+            && (self.fields.iter()).any(|field| field.is_critical() && !field.is_correct)
     }
 
     pub fn is_parsed(&self) -> bool {

@@ -81,12 +81,8 @@ impl<'a> SubsetMetrics<'a> {
         }
         self.parsed_rate.record(outcome.is_parsed());
         if outcome.is_parsed() {
-            self.undetected_error_rate.record(
-                outcome
-                    .fields
-                    .iter()
-                    .any(|field| field.is_critical() && !field.is_correct),
-            );
+            self.undetected_error_rate
+                .record(outcome.has_undetected_error());
         }
         for is_found in ScoredField::ALL
             .into_iter()

@@ -64,6 +64,18 @@ impl Candidate<Amount> {
     }
 }
 
+/// Iterates over each payment less the change that follows it.
+pub fn iter_cash_payments(amounts: &[Candidate<Amount>]) -> impl Iterator<Item = Cents> {
+    let pairs = amounts
+        .windows(2)
+        .map(|pair| (&pair[0].value, &pair[1].value));
+    pairs
+        .filter(|(cash, change)| {
+            (cash.role, change.role) == (AmountRole::Payment, AmountRole::Change)
+        })
+        .map(|(cash, change)| cash.cents - change.cents)
+}
+
 pub fn to_cents(value: Decimal) -> Cents {
     let rounded = value.round_dp_with_strategy(2, RoundingStrategy::MidpointAwayFromZero);
     rounded

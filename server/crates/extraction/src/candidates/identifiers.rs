@@ -5,7 +5,7 @@ use std::ops::Range;
 use super::Span;
 use crate::layout::{Layout, Token, TokenKind, join_tokens};
 
-use crate::vocabulary::Concept;
+use crate::vocabulary::{Concept, Language};
 
 const MAX_LENGTH: usize = 40;
 /// An identifier with spaces, such as `RE 2026 / 14`, has at most this many groups.
@@ -44,7 +44,9 @@ pub fn find_identifiers(layout: &Layout) -> Vec<(String, Span)> {
 fn has_unrelated_tail(tokens: &[Token], groups: &[Range<usize>]) -> bool {
     groups.windows(2).any(|pair| {
         let [first, second] = [0, 1].map(|index| join_tokens(&tokens[pair[index].clone()]));
-        first.len() >= MIN_COMPLETE_LENGTH && second.contains(char::is_alphabetic)
+        first.len() >= MIN_COMPLETE_LENGTH
+            && first.bytes().all(|byte| byte.is_ascii_digit())
+            && second.contains(char::is_alphabetic)
     })
 }
 
@@ -71,6 +73,11 @@ fn split_groups(tokens: &[Token]) -> Vec<Range<usize>> {
     groups
 }
 
+/// "NOTE" and "SALE" end a label, whereas "INV" and "FACT" can start a number.
+fn is_english_word(token: &Token) -> bool {
+    token.text.len() == MAX_PREFIX_LENGTH && token.language == Some(Language::English)
+}
+
 fn is_identifier_group(tokens: &[Token]) -> bool {
     let [token] = tokens else {
         return true;
@@ -89,7 +96,7 @@ fn is_identifier_group(tokens: &[Token]) -> bool {
                     .chars()
                     .all(|character| character.is_ascii_uppercase() || "-/".contains(character))
                 && !token.concepts.contains(Concept::Number)
-                && (token.text.len() < MAX_PREFIX_LENGTH || token.concepts.is_empty());
+                && !is_english_word(token);
             (has_digit(&token.text) && !token.text.contains([':', '@'])) || is_prefix
         }
         TokenKind::Percentage(_) | TokenKind::Date(_) => false,

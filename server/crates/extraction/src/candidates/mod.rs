@@ -4,6 +4,7 @@ mod amounts;
 mod dates;
 mod identifiers;
 mod label;
+mod name_ranges;
 mod names;
 mod roles;
 mod tax_sums;
@@ -16,7 +17,7 @@ use crate::Location;
 use crate::layout::{Layout, SegmentId, Token, join_tokens, unite_bounds};
 use crate::values::PrintedDate;
 
-pub use amounts::{Amount, Cents, TOLERANCE, from_cents, to_cents};
+pub use amounts::{Amount, Cents, TOLERANCE, from_cents, iter_cash_payments, to_cents};
 pub use label::{Label, Labels};
 pub use names::{Name, NameOrigin, build_name_key};
 pub use roles::AmountRole;

@@ -125,10 +125,16 @@ fn is_partial_total(amounts: &[Candidate<Amount>], index: usize) -> bool {
         .filter(|later| later.value.role.is_total());
     later_totals.any(|later| {
         let remainder = later.value.cents - amounts[index].value.cents;
-        remainder > 0
-            && amounts
+        let equals = || {
+            let others = amounts
                 .iter()
-                .any(|other| other.is_group_total() && other.value.cents == remainder)
+                .filter(|other| other.span != amounts[index].span);
+            others.filter(|other| other.value.cents == remainder)
+        };
+        // An earlier balance of the same amount is the better explanation.
+        remainder > 0
+            && equals().any(Candidate::is_group_total)
+            && equals().all(|other| other.value.role != AmountRole::Unrelated)
     })
 }
 

@@ -3,7 +3,7 @@
 use std::collections::BTreeMap;
 
 use super::doubts::DOUBTFUL_CONFIDENCE;
-use crate::layout::{Token, TokenKind};
+use crate::layout::{Segment, Token, TokenKind};
 use crate::values::{CurrencyMark, DateOrder, is_ambiguous_code};
 use crate::vocabulary::{Concept, Language};
 use crate::{Analysis, ExtractedInvoice, ExtractionOptions, Field, Location};
@@ -114,20 +114,31 @@ fn get_mark(token: &Token) -> Option<CurrencyMark> {
     }
 }
 
+/// "Fr" and "Rm" also abbreviate other words, and "CAD drafting" or "Euro pallet" names no currency.
+fn can_be_word(token: &Token, segment: &Segment) -> bool {
+    let text = token
+        .text
+        .trim_matches(|character: char| character.is_ascii_digit() || ".,:- ".contains(character));
+    let is_in_text = segment
+        .tokens
+        .iter()
+        .any(|other| other.is_word() && other.concepts.is_empty());
+    text.chars().all(char::is_alphabetic) && (text.len() <= 2 || is_in_text)
+}
+
 fn weigh_marks(analysis: &Analysis, total_index: Option<usize>) -> BTreeMap<CurrencyMark, f32> {
     let mut weights: BTreeMap<CurrencyMark, f32> = BTreeMap::new();
-    for token in analysis.layout.iter_tokens() {
+    let segments = analysis.layout.iter_segments().map(|(_, segment)| segment);
+    for (segment, token) in
+        segments.flat_map(|segment| segment.tokens.iter().map(move |token| (segment, token)))
+    {
         let Some(mark) = get_mark(token) else {
             continue;
         };
         let has_cents = token
             .get_number()
             .is_some_and(|number| number.value.scale() == 2);
-        // "Fr", "kr" and "Rs" are also abbreviations of other words.
-        let is_abbreviation = !has_cents
-            && !token.text.starts_with('(')
-            && token.text.trim_matches(|c: char| !c.is_alphabetic()).len() == 2;
-        if is_abbreviation || is_ambiguous_code(&mark[0]) {
+        if is_ambiguous_code(&mark[0]) || (!has_cents && can_be_word(token, segment)) {
             weights.entry(mark).or_insert(UNSEEN_CURRENCY_WEIGHT);
             continue;
         }

@@ -4,8 +4,9 @@ use chrono::NaiveDate;
 use rust_decimal::Decimal;
 
 use super::amounts::Summary;
-use crate::candidates::{Amount, AmountRole, Candidate, TOLERANCE, to_cents};
+use crate::candidates::{Amount, AmountRole, Candidate, TOLERANCE, iter_cash_payments, to_cents};
 use crate::layout::Layout;
+use crate::titles::has_ambiguous_credit_title;
 use crate::values::{DateOrder, PrintedDate};
 use crate::vocabulary::Concept;
 use crate::{Analysis, ExtractedInvoice, Field};
@@ -31,7 +32,7 @@ pub fn apply_doubts(invoice: &mut ExtractedInvoice, analysis: &Analysis, summary
         .value
         .is_some_and(|total| total.is_sign_negative());
     if summary.total.get_best().index.is_some_and(|index| {
-        is_total_doubtful(amounts, index) || (is_negative && has_doubtful_sign(amounts, index))
+        is_total_doubtful(amounts, index) || (is_negative && has_doubtful_sign(analysis, index))
     }) {
         invoice.total.confidence = invoice.total.confidence.min(DOUBTFUL_CONFIDENCE);
     }
@@ -44,8 +45,13 @@ fn is_total_doubtful(amounts: &[Candidate<Amount>], index: usize) -> bool {
 }
 
 /// A dash before a total can be a dot leader or a smudge, unless another sum is negative too.
-fn has_doubtful_sign(amounts: &[Candidate<Amount>], index: usize) -> bool {
+/// Without a dash, only the title makes the total negative.
+fn has_doubtful_sign(analysis: &Analysis, index: usize) -> bool {
+    let amounts = &analysis.candidates.amounts;
     let total = &amounts[index].value;
+    if !total.is_negative() {
+        return has_ambiguous_credit_title(&analysis.layout);
+    }
     let confirms_sign = |(other_index, other): (usize, &Candidate<Amount>)| {
         let Amount { cents, role, .. } = other.value;
         let is_sum = matches!(
@@ -54,8 +60,7 @@ fn has_doubtful_sign(amounts: &[Candidate<Amount>], index: usize) -> bool {
         ) || (cents == total.cents && role != AmountRole::Payment);
         other_index != index && is_sum && other.value.is_negative()
     };
-    total.is_negative()
-        && total.role != AmountRole::Payment
+    total.role != AmountRole::Payment
         && amounts.len() > 1
         && !amounts.iter().enumerate().any(confirms_sign)
 }
@@ -88,19 +93,14 @@ fn has_larger_amount_due(amounts: &[Candidate<Amount>], index: usize) -> bool {
 
 /// Whether the cash less the change is another amount that is near `total` or is labelled a total.
 fn contradicts_change(amounts: &[Candidate<Amount>], total: &Amount) -> bool {
-    let pairs = amounts.windows(2).filter(|pair| {
-        pair[0].value.role == AmountRole::Payment && pair[1].value.role == AmountRole::Change
-    });
-    pairs
-        .map(|pair| pair[0].value.cents - pair[1].value.cents)
-        .any(|paid| {
-            let is_other_total = amounts
-                .iter()
-                .any(|other| other.value.role.is_total() && other.value.cents == paid);
-            paid > 0
-                && paid != total.cents
-                && (is_other_total || (paid - total.cents).abs() <= TOLERANCE)
-        })
+    iter_cash_payments(amounts).any(|paid| {
+        let is_other_total = amounts
+            .iter()
+            .any(|other| other.value.role.is_total() && other.value.cents == paid);
+        paid > 0
+            && paid != total.cents
+            && (is_other_total || (paid - total.cents).abs() <= TOLERANCE)
+    })
 }
 
 fn cap_if_absent<T>(field: &mut Field<T>) {

@@ -1,6 +1,6 @@
 //! Finds a name elsewhere in its document: in a sentence, in a web address or as initials.
 
-use std::collections::{HashMap, HashSet};
+use foldhash::{HashMap, HashMapExt, HashSet, HashSetExt};
 
 use crate::candidates::Name;
 use crate::layout::Layout;

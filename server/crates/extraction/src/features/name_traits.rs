@@ -10,14 +10,9 @@ use crate::parties::{Party, find_party};
 use crate::vocabulary::Concept::*;
 use crate::vocabulary::ConceptSet;
 
-/// Positions are fractions of the height of the page's text.
-const FOOTER_TOP: f32 = 0.85;
-const HEADER_BOTTOM: f32 = 0.08;
 const MAX_ADDRESS_DISTANCE: usize = 4;
 /// A signature can stand between a closing and the name.
 const MAX_CLOSING_DISTANCE: usize = 2;
-/// Relative to the page's text height.
-const MIN_LOGO_HEIGHT: f32 = 1.3;
 
 #[derive(Debug, Clone, Copy, VariantArray)]
 pub enum NameTrait {
@@ -65,7 +60,6 @@ impl NameTraits {
             span.get_bounds(layout),
             layout.get_page(span.get_row_index()),
         );
-        let top = (bounds.top - page.text_bounds.top) / page.text_bounds.height();
         let segment = layout.get_segment(span.segment_id);
         let preceding = collect_concepts(&segment.tokens[..span.token_range.start]);
         let following = &segment.tokens[span.token_range.end..];
@@ -81,9 +75,9 @@ impl NameTraits {
             NameTrait::LabelledBuyer => is_labelled(Party::Buyer),
             NameTrait::DirectlyLabelledSeller => is_labelled(Party::Seller) && is_direct,
             NameTrait::DirectlyLabelledBuyer => is_labelled(Party::Buyer) && is_direct,
-            NameTrait::InHeader => top < HEADER_BOTTOM,
-            NameTrait::InFooter => top > FOOTER_TOP,
-            NameTrait::IsLarge => bounds.height() > MIN_LOGO_HEIGHT * page.text_height,
+            NameTrait::InHeader => page.is_in_header(&bounds),
+            NameTrait::InFooter => page.is_in_footer(&bounds),
+            NameTrait::IsLarge => page.is_large(&bounds),
             NameTrait::HasLegalForm => {
                 collect_concepts(span.get_tokens(layout)).contains(LegalForm)
             }

@@ -19,6 +19,9 @@ impl FeatureTable {
         for index in 0..row_count {
             describe(&mut table, index);
             table.row_count += 1;
+            table
+                .values
+                .reserve((row_count - table.row_count) * table.names.len());
         }
         debug_assert_eq!(table.values.len(), row_count * table.names.len());
         table

@@ -17,6 +17,11 @@ pub use tokens::{Token, TokenKind, collect_concepts, join_tokens};
 
 /// In text heights. The text of a full page is about 50 wide.
 const MAX_TILL_ROLL_WIDTH: f32 = 30.0;
+/// In text heights, as for a logo or a title.
+const MIN_LARGE_HEIGHT: f32 = 1.3;
+/// Fractions of the height of the page's text.
+const HEADER_BOTTOM: f32 = 0.08;
+const FOOTER_TOP: f32 = 0.85;
 
 /// The position of a segment in `Layout::rows`. Its order is the reading order.
 #[derive(Debug, Clone, Copy, PartialEq, Eq, PartialOrd, Ord, Hash)]
@@ -66,6 +71,18 @@ pub struct PageLayout {
 }
 
 impl PageLayout {
+    pub fn is_large(&self, bounds: &Rect) -> bool {
+        bounds.height() > MIN_LARGE_HEIGHT * self.text_height
+    }
+
+    pub fn is_in_header(&self, bounds: &Rect) -> bool {
+        bounds.top < self.text_bounds.top + HEADER_BOTTOM * self.text_bounds.height()
+    }
+
+    pub fn is_in_footer(&self, bounds: &Rect) -> bool {
+        bounds.top > self.text_bounds.top + FOOTER_TOP * self.text_bounds.height()
+    }
+
     pub fn is_till_roll(&self) -> bool {
         self.source == TextSource::Ocr
             && self.text_bounds.width() < MAX_TILL_ROLL_WIDTH * self.text_height

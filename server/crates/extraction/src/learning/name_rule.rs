@@ -73,8 +73,10 @@ impl NameRule {
             && invoice.vendor_name.confidence < CONFIDENCE_THRESHOLD
             && !is_same_key(&build_extracted_key(invoice), &reading.extracted_key)
         {
-            // Another identifier matched. The invoice still goes to review, with the likelier name.
-            replace_value(&mut invoice.vendor_name, Some(reading.name.clone()));
+            // Only another identifier matched, which two vendors can share.
+            let alternatives = &mut invoice.vendor_name.alternative_values;
+            alternatives.retain(|other| *other != reading.name);
+            alternatives.insert(0, reading.name.clone());
         }
     }
 

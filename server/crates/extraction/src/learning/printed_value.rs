@@ -147,16 +147,12 @@ fn list_printed_values(analysis: &Analysis) -> Vec<PrintedValue> {
 }
 
 fn build_printed_value<T>(layout: &Layout, candidate: &Candidate<T>, value: Value) -> PrintedValue {
-    let tokens = candidate.span.get_tokens(layout);
     PrintedValue {
         value,
         text: candidate.span.get_text(layout),
         label: split_words(&candidate.labels.get_primary().text).concat(),
         location: candidate.span.get_location(layout),
         order_probability: None,
-        text_confidence: tokens
-            .iter()
-            .map(|token| token.confidence)
-            .fold(1.0, f32::min),
+        text_confidence: candidate.span.get_confidence(layout),
     }
 }

@@ -339,10 +339,12 @@ fn a_confirmed_name_replaces_its_rival_on_the_next_receipt() {
 }
 
 #[test]
-fn an_illegible_name_is_replaced_but_still_needs_review() {
+fn the_learned_name_is_offered_for_an_illegible_one() {
     let mut invoice = extract_receipt("Fried noodles", 0.4);
     invoice.printed_name_keys.clear();
     confirm_company_name().apply(&mut invoice);
-    assert_eq!(invoice.vendor_name.value.unwrap(), "Kestrel Foods Sdn Bhd");
-    assert!(invoice.vendor_name.confidence < CONFIDENCE_THRESHOLD);
+    assert_eq!(
+        invoice.vendor_name.alternative_values[0],
+        "Kestrel Foods Sdn Bhd"
+    );
 }

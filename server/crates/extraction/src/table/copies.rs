@@ -4,16 +4,19 @@ use std::collections::HashMap;
 
 use super::grid::Grid;
 
-/// Sets the probability of each figure to 0 on a page that repeats all its figures, with a sum.
+/// Sets the probability of each figure to 0 on the last pages if they only repeat earlier ones,
+/// together with a total.
 pub fn exclude_copies(grid: &Grid, probabilities: &mut [f32]) {
     let get_page_index = |row_index: usize| grid.layout.rows[row_index].page_index;
-    let repeated_shares = measure_repetition(grid);
-    let mut is_copy = vec![false; repeated_shares.len()];
-    for row_index in (0..grid.profiles.len()).filter(|&index| grid.profiles[index].is_sum()) {
-        is_copy[get_page_index(row_index)] = repeated_shares[get_page_index(row_index)] == 1.0;
-    }
+    let last_original_index = measure_repetition(grid)
+        .iter()
+        .rposition(|&share| share < 1.0);
+    let is_repeated = |row_index: usize| Some(get_page_index(row_index)) > last_original_index;
+    let repeats_total = (grid.figures.iter()).any(|figure| {
+        is_repeated(figure.row_index) && grid.profiles[figure.row_index].role.is_total()
+    });
     for (figure, probability) in grid.figures.iter().zip(probabilities) {
-        if is_copy[get_page_index(figure.row_index)] {
+        if repeats_total && is_repeated(figure.row_index) {
             *probability = 0.0;
         }
     }

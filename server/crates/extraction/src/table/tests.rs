@@ -412,3 +412,16 @@ Outbound traffic                       $12.50"
         ["Block storage|||30.00", "Outbound traffic|||12.50"]
     );
 }
+
+#[test]
+fn a_repeated_page_before_the_total_has_items() {
+    let page = format!(
+        "{LETTERHEAD}
+Description               Qty      Price      Amount
+Double room                 2      60.00      120.00
+                                Subtotal      120.00"
+    );
+    let last_page = "                                   Total      240.00";
+    let items = read_pages(&[&page, &page, last_page], &[Decimal::from(240)]);
+    assert_eq!(items.len(), 2);
+}

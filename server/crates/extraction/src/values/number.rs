@@ -88,8 +88,10 @@ pub fn find_number(word: &str, separator: Option<DecimalSeparator>) -> Option<Nu
             return None;
         }
         // `FR56539162` is an identifier, although `Fr` is a currency.
-        let is_code = word[..digits.start()].ends_with(char::is_alphabetic)
-            && magnitude.scale() == 0
+        let is_code = matches!(
+            word.as_bytes()[..digits.start()],
+            [b'A'..=b'Z', b'A'..=b'Z']
+        ) && magnitude.scale() == 0
             && !has_group_separator
             && digits.len() >= MIN_CODE_DIGIT_COUNT;
         if is_code {

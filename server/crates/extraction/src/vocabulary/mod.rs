@@ -3,9 +3,10 @@
 mod concept;
 mod spelling;
 
-use std::collections::{BTreeSet, HashMap, HashSet};
+use std::collections::BTreeSet;
 use std::sync::LazyLock;
 
+use foldhash::{HashMap, HashSet};
 use serde::Deserialize;
 use unicode_normalization::UnicodeNormalization;
 use unicode_normalization::char::is_combining_mark;
@@ -77,9 +78,11 @@ static VOCABULARY: LazyLock<Vocabulary> = LazyLock::new(|| {
 
 static COMMON_WORDS: LazyLock<HashSet<&str>> = LazyLock::new(|| {
     let lines = include_str!("../../vocabulary/common_words.txt").lines();
-    lines
+    let listed = lines
         .filter(|line| !line.starts_with('#'))
-        .flat_map(str::split_whitespace)
+        .flat_map(str::split_whitespace);
+    listed
+        .chain(VOCABULARY.words.iter().map(String::as_str))
         .collect()
 });
 
@@ -170,9 +173,11 @@ pub fn fold_text(text: &str) -> String {
 
 /// Returns the folded alphabetic runs of `text`. `#` is a word, and `°` reads as `o`.
 pub fn split_words(text: &str) -> Vec<String> {
-    fold_text(text)
-        .replace('°', "o")
-        .replace('#', " # ")
+    let mut folded = fold_text(text);
+    if folded.contains(['°', '#']) {
+        folded = folded.replace('°', "o").replace('#', " # ");
+    }
+    folded
         .split(|character: char| !character.is_alphabetic() && character != '#')
         .filter(|word| !word.is_empty())
         .map(str::to_owned)
@@ -200,7 +205,7 @@ pub fn find_concepts(text: &str) -> ConceptSet {
 
 /// Whether the folded `word` is frequent on invoices, and so is unlikely to identify a business.
 pub fn is_common_word(word: &str) -> bool {
-    COMMON_WORDS.contains(word) || VOCABULARY.words.contains(word)
+    COMMON_WORDS.contains(word)
 }
 
 /// Returns the month, from 1 to 12, that `name` spells out or abbreviates.

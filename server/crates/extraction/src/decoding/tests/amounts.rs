@@ -244,3 +244,22 @@ fn a_debit_in_the_account_summary_does_not_negate_the_total() {
         format!("{HEADER}\nYour last balance      £20.00\nThis bill            -£120.00\n");
     assert_eq!(format_value(&extract_page(&header, TOTALS).total), "120.00");
 }
+
+#[test]
+fn the_total_excludes_arrears_of_the_same_amount() {
+    let invoice = extract_totals(&[
+        ("Total (incl. 20% VAT)", "£100.00"),
+        ("Overdue amount", "£100.00"),
+        ("Total amount due", "£200.00"),
+    ]);
+    assert_eq!(format_value(&invoice.total), "100.00");
+}
+
+#[test]
+fn a_long_amount_can_be_joined_to_its_currency() {
+    let page = "Fernbrook Joinery\nInvoice 14\nDate 17 March 2026\n\nSubtotal    Rp990000\nTax         Rp108900\nTotal      Rp1098900";
+    assert_eq!(
+        format_value(&extract_pages(&[page], None).total),
+        "1098900.00"
+    );
+}

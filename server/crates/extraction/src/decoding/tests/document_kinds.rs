@@ -61,3 +61,21 @@ fn a_bill_that_names_its_agreement_is_an_invoice() {
         .replace("Invoice", "       ");
     assert!(extract_page(&header, TOTALS).is_invoice());
 }
+
+#[test]
+fn a_mention_of_a_menu_does_not_reject_a_receipt() {
+    let receipt = "Corner Pantry\nView our menu online\n21/03/2026 09:14\nSoup       4.20\nTotal     £4.20\nVisa      £4.20";
+    assert!(extract_pages(&[receipt], None).is_invoice());
+}
+
+#[test]
+fn an_applied_credit_note_does_not_negate_an_invoice() {
+    let invoice = extract_page(&format!("Credit note applied: CN-7\n{HEADER}"), TOTALS);
+    assert_eq!(format_value(&invoice.total), "120.00");
+}
+
+#[test]
+fn the_sign_of_a_credit_invoice_needs_review() {
+    let invoice = extract_page(&HEADER.replace("       INVOICE", "CREDIT INVOICE"), TOTALS);
+    assert_eq!(list_reasons(&invoice), [ReviewReason::LowConfidence]);
+}

@@ -165,3 +165,40 @@ fn a_label_of_another_language_can_be_a_name() {
     );
     assert_eq!(format_value(&invoice.vendor_name), "Resto Fattura Ltd");
 }
+
+#[test]
+fn a_currency_word_within_text_is_no_currency() {
+    let invoice = extract_currency(
+        "Leeds LS1 4AP\nCAD drafting and Euro pallets",
+        "100.00",
+        None,
+    );
+    assert_eq!(format_value(&invoice.currency), "GBP");
+}
+
+#[test]
+fn a_postal_code_outranks_the_name_of_its_town() {
+    let invoice = extract_currency("Ontario, CA 91761", "$100.00", None);
+    assert_eq!(format_value(&invoice.currency), "USD");
+}
+
+#[test]
+fn new_mexico_is_in_the_united_states() {
+    let invoice = extract_currency("Santa Fe, New Mexico", "$100.00", None);
+    assert_eq!(format_value(&invoice.currency), "USD");
+}
+
+#[test]
+fn a_label_can_start_the_name_of_a_company() {
+    let invoice = extract_page(
+        &HEADER.replace("Fernbrook Joinery Ltd", "Contractor Supply Co "),
+        TOTALS,
+    );
+    assert_eq!(format_value(&invoice.vendor_name), "Contractor Supply Co");
+}
+
+#[test]
+fn an_invoice_number_keeps_the_series_after_its_space() {
+    let invoice = extract_page(&HEADER.replace("   FJ-2041", "FJ2026 A/15"), TOTALS);
+    assert_eq!(format_value(&invoice.invoice_number), "FJ2026 A/15");
+}
