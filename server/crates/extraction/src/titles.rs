@@ -1,7 +1,7 @@
 //! What the titles of a document say that it is.
 
 use crate::layout::{Layout, Segment, Token};
-use crate::vocabulary::{Concept, ConceptSet};
+use crate::vocabulary::Concept;
 
 const INVOICE_TITLES: [Concept; 3] = [Concept::Invoice, Concept::Receipt, Concept::CreditNote];
 /// Titles whose heights differ by less are equally large.
@@ -24,21 +24,39 @@ pub fn has_other_title(layout: &Layout) -> bool {
     })
 }
 
-/// Whether the main title says "credit note".
+/// Whether the main title says "credit note". "Invoice / Credit note" is a form that serves both.
 pub fn has_credit_note_title(layout: &Layout) -> bool {
-    find_main_title(layout).is_some_and(|concepts| concepts.contains(Concept::CreditNote))
+    let first_word = find_main_title(layout)
+        .and_then(|title| title.tokens.iter().find(|token| names_kind(token)));
+    first_word.is_some_and(|word| word.concepts.contains(Concept::CreditNote))
 }
 
-/// Whether the main title can also mean a sale on credit, as "Credit invoice" does.
+/// Whether the main title can also mean a sale on credit, as "Credit invoice" does, or can be a
+/// remark in ordinary type, as "Credit note applied" is.
 pub fn has_ambiguous_credit_title(layout: &Layout) -> bool {
-    has_credit_note_title(layout)
-        && find_main_title(layout).is_some_and(|concepts| concepts.contains(Concept::Invoice))
+    let Some(title) = find_main_title(layout).filter(|_| has_credit_note_title(layout)) else {
+        return false;
+    };
+    let mut words = title.tokens.iter().filter(|token| token.is_word());
+    let is_remark = |word: &Token| {
+        word.concepts.contains(Concept::Payment)
+            || (word.concepts.is_empty() && !word.text.contains(char::is_numeric))
+    };
+    let is_large = layout.get_page(0).is_large(&title.bounds);
+    words.any(|word| {
+        let has_both_meanings =
+            word.concepts.contains(Concept::CreditNote) && word.concepts.contains(Concept::Invoice);
+        has_both_meanings || (!is_large && is_remark(word))
+    })
 }
 
-/// Returns the concepts of the largest title. Of two that are equally large, one that stands alone
+fn names_kind(token: &Token) -> bool {
+    token.concepts.contains_any(&INVOICE_TITLES)
+}
+
+/// Returns the largest title. Of two that are equally large, one that stands alone
 /// beats one that labels a number, and else the first wins.
-fn find_main_title(layout: &Layout) -> Option<ConceptSet> {
-    let names_kind = |token: &Token| token.concepts.contains_any(&INVOICE_TITLES);
+fn find_main_title(layout: &Layout) -> Option<&Segment> {
     let labels_value =
         |title: &Segment| title.text.contains(':') || title.concepts.contains(Concept::Number);
     let stands_alone =
@@ -48,15 +66,9 @@ fn find_main_title(layout: &Layout) -> Option<ConceptSet> {
         height_ratio > MAX_HEIGHT_RATIO
             || (height_ratio * MAX_HEIGHT_RATIO > 1.0 && stands_alone(title) && labels_value(best))
     };
-    let title = iter_titles(layout)
+    iter_titles(layout)
         .filter(|title| title.tokens.iter().take(2).any(names_kind))
-        .reduce(|best, title| if is_better(title, best) { title } else { best })?;
-    // "Invoice / Credit note" is the title of a form that serves both.
-    title
-        .tokens
-        .iter()
-        .find(|token| names_kind(token))
-        .map(|token| token.concepts)
+        .reduce(|best, title| if is_better(title, best) { title } else { best })
 }
 
 /// Iterates over the short segments of the first page, outside rows with amounts.

@@ -58,6 +58,17 @@ impl Amount {
 }
 
 impl Candidate<Amount> {
+    /// Whether an earlier bill left this amount unpaid.
+    pub fn is_earlier_balance(&self) -> bool {
+        self.value.cents > 0
+            && !self.value.is_negative()
+            && self
+                .labels
+                .get_primary()
+                .concepts
+                .contains(Concept::Previous)
+    }
+
     /// Whether the label names a total and a tax rate, as "Total at 0%" does.
     pub fn is_group_total(&self) -> bool {
         self.value.role.is_total() && self.labels.left.has_percentage

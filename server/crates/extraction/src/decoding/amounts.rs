@@ -1,9 +1,8 @@
 //! Chooses subtotal, tax and total together, preferring the printed values that add up.
 
 use super::adjustments::{AdjustmentRows, Explanation};
-
 use super::ranking::{Choice, Ranking};
-
+use super::rival_totals::is_rival_total;
 use crate::candidates::{Amount, AmountRole, Candidate, Cents, TOLERANCE, to_cents};
 use crate::scoring::ScoredField;
 use crate::table::Table;
@@ -23,7 +22,7 @@ const ADJUSTMENT_WEIGHT: f32 = 0.8;
 const INEXACT_WEIGHT: f32 = 0.4;
 const ITEM_SUM_WEIGHT: f32 = 3.0;
 const EXCESS_TAX_WEIGHT: f32 = 0.01;
-const PARTIAL_TOTAL_WEIGHT: f32 = 0.05;
+const RIVAL_TOTAL_WEIGHT: f32 = 0.05;
 
 /// The rankings after arithmetic. Their best choices belong to one hypothesis.
 pub struct Summary {
@@ -65,14 +64,10 @@ pub fn decode_summary(
 
     let mut hypotheses = Vec::new();
     for total in &totals {
-        let is_partial = total
+        let is_rival = total
             .index
-            .is_some_and(|index| is_partial_total(amounts, index));
-        let total_weight = if is_partial {
-            PARTIAL_TOTAL_WEIGHT
-        } else {
-            1.0
-        };
+            .is_some_and(|index| is_rival_total(amounts, index));
+        let total_weight = if is_rival { RIVAL_TOTAL_WEIGHT } else { 1.0 };
         for subtotal in &subtotals {
             let rows = total
                 .index
@@ -116,26 +111,6 @@ pub fn decode_summary(
         summary.subtotal.replace_best(index);
     }
     summary
-}
-
-/// Whether a later total is the sum of the amount at `index` and of the total of another tax group.
-fn is_partial_total(amounts: &[Candidate<Amount>], index: usize) -> bool {
-    let mut later_totals = amounts[index + 1..]
-        .iter()
-        .filter(|later| later.value.role.is_total());
-    later_totals.any(|later| {
-        let remainder = later.value.cents - amounts[index].value.cents;
-        let equals = || {
-            let others = amounts
-                .iter()
-                .filter(|other| other.span != amounts[index].span);
-            others.filter(|other| other.value.cents == remainder)
-        };
-        // An earlier balance of the same amount is the better explanation.
-        remainder > 0
-            && equals().any(Candidate::is_group_total)
-            && equals().all(|other| other.value.role != AmountRole::Unrelated)
-    })
 }
 
 /// Finds the sum of the items above a chosen subtotal that already includes adjustments.

@@ -8,6 +8,7 @@ mod doubts;
 mod line_items;
 mod ranking;
 mod rejection;
+mod rival_totals;
 mod summary_fields;
 mod tax_lines;
 #[cfg(test)]

@@ -9,7 +9,6 @@ use super::relation::{RIVAL_RELATIONS, Relation};
 use crate::candidates::{Amount, AmountRole, Candidate, Cents, TOLERANCE};
 use crate::layout::{Layout, Token};
 use crate::tax_rates::{COMMON_RATES, find_row_rate, is_plausible_rate, matches_rate};
-use crate::vocabulary::Concept;
 
 const MAX_PRINTED_RATE_COUNT: usize = 8;
 const MAX_COLUMN_TERM_COUNT: usize = 60;
@@ -180,15 +179,8 @@ impl<'a> Arithmetic<'a> {
         let values = self.collect_values(|role| role != AmountRole::Unrelated);
         let totals = self.collect_values(AmountRole::is_total);
         let balances: BTreeSet<Cents> = (self.printed.iter())
-            .filter(|other| {
-                other
-                    .labels
-                    .get_primary()
-                    .concepts
-                    .contains_any(&[Concept::Previous, Concept::CarriedForward])
-            })
+            .filter(|other| other.is_earlier_balance())
             .map(|other| other.value.cents)
-            .filter(|&cents| cents > 0)
             .collect();
         let mut sums = self.collect_values(|role| role.is_total() || role == AmountRole::Unknown);
         sums.retain(|sum| !balances.contains(sum));

@@ -88,7 +88,7 @@ pub fn list_cells<'a>(grid: &Grid<'a>, figure_indices: &[usize]) -> Vec<Cell<'a>
     cells
 }
 
-/// A sum or a tax is no part of an item, nor is a heading such as "Details" beside an item with a name.
+/// A sum, a tax or a payment is no part of an item, nor is a heading such as "Details" beside an item with a name.
 fn can_continue_item(grid: &Grid, row_index: usize, amount_row: usize) -> bool {
     let (profile, concepts) = (
         &grid.profiles[row_index],
@@ -96,7 +96,10 @@ fn can_continue_item(grid: &Grid, row_index: usize, amount_row: usize) -> bool {
     );
     let is_tax = profile.role == AmountRole::Tax && profile.unknown_word_count == 0;
     let is_sum = profile.money_count > 0
-        && (profile.is_sum() || is_tax || concepts.contains(Concept::CarriedForward));
+        && (profile.is_sum()
+            || is_tax
+            || profile.is_settlement()
+            || concepts.contains(Concept::CarriedForward));
     let is_heading = concepts == Concept::Description.into()
         && profile.unknown_word_count + profile.number_count == 0;
     let has_name = grid.profiles[amount_row].unknown_word_count > 0;

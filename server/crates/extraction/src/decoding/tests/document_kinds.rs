@@ -79,3 +79,12 @@ fn the_sign_of_a_credit_invoice_needs_review() {
     let invoice = extract_page(&HEADER.replace("       INVOICE", "CREDIT INVOICE"), TOTALS);
     assert_eq!(list_reasons(&invoice), [ReviewReason::LowConfidence]);
 }
+
+#[test]
+fn a_credit_note_that_is_only_a_remark_needs_review() {
+    let header = format!(
+        "Credit note applied: CN-7\n{}",
+        HEADER.replace("INVOICE", "")
+    );
+    assert!(list_reasons(&extract_page(&header, TOTALS)).contains(&ReviewReason::LowConfidence));
+}
