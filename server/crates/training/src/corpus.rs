@@ -7,6 +7,7 @@ use anyhow::{Context, Result};
 use serde::Deserialize;
 use sha2::{Digest, Sha256};
 use tallyfold_document::{Document, OcrEngine, OcrSettings};
+use tallyfold_extraction::candidates::{TOLERANCE, iter_cash_payments, to_cents};
 use tallyfold_extraction::{Analysis, ExtractionOptions};
 use tallyfold_parser::parse_file;
 
@@ -89,6 +90,10 @@ pub struct LabelledDocument {
 }
 
 impl LabelledDocument {
+    pub fn is_trainable(&self) -> bool {
+        self.entry.is_trainable() && !self.has_suspect_label()
+    }
+
     /// Returns the synthetic sample of `seed`.
     pub fn generate(seed: u64) -> Self {
         Self::from_sample(generate_sample(seed), "synthetic", format!("seed {seed}"))
@@ -102,6 +107,22 @@ impl LabelledDocument {
             "written_invoices"
         };
         Self::from_sample(sample, subset, written.name.clone())
+    }
+
+    /// Whether a real receipt's cash less its change is not the labelled total. Public labels have
+    /// mistakes, which the models would otherwise memorize.
+    fn has_suspect_label(&self) -> bool {
+        let total = self
+            .entry
+            .expected
+            .total
+            .get_value()
+            .map(|total| to_cents(*total));
+        let paid = iter_cash_payments(&self.analysis.candidates.amounts).next();
+        !self.entry.is_invented
+            && total
+                .zip(paid)
+                .is_some_and(|(total, paid)| (total - paid).abs() > TOLERANCE)
     }
 
     fn from_sample(sample: Sample, subset: &str, layout: String) -> Self {

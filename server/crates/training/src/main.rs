@@ -134,6 +134,10 @@ fn run_train_command(arguments: &TrainArguments) -> Result<()> {
         &written_documents,
         arguments.scope,
     );
+    let trainable_count = (documents.iter())
+        .filter(|document| document.is_trainable())
+        .count();
+    println!("Training on {trainable_count} labelled and written documents");
     let mut models = trainer.train_models(|_| true)?;
     if arguments.fold_count > 0 {
         let folds = trainer.train_folds(arguments.fold_count)?;

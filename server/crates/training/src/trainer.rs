@@ -113,7 +113,7 @@ impl<'a> Trainer<'a> {
     pub fn train_models(&self, is_included: impl Fn(&LabelledDocument) -> bool) -> Result<Models> {
         let documents: Vec<&LabelledDocument> = (self.documents.iter())
             .chain(&self.variations)
-            .filter(|document| document.entry.is_trainable() && is_included(document))
+            .filter(|document| document.is_trainable() && is_included(document))
             .collect();
         let committed = Models::get_embedded;
         Ok(Models {
@@ -173,7 +173,7 @@ impl<'a> Trainer<'a> {
         let trainable = self
             .documents
             .iter()
-            .filter(|document| document.entry.is_trainable());
+            .filter(|document| document.is_trainable());
         let outcomes: Vec<_> = trainable
             .map(|document| {
                 evaluate_document(document, &folds[document.entry.get_fold_index(fold_count)])

@@ -60,13 +60,11 @@ impl Amount {
 impl Candidate<Amount> {
     /// Whether an earlier bill left this amount unpaid.
     pub fn is_earlier_balance(&self) -> bool {
+        let concepts = self.labels.get_primary().concepts;
         self.value.cents > 0
             && !self.value.is_negative()
-            && self
-                .labels
-                .get_primary()
-                .concepts
-                .contains(Concept::Previous)
+            && concepts.contains(Concept::Previous)
+            && !concepts.contains(Concept::Payment)
     }
 
     /// Whether the label names a total and a tax rate, as "Total at 0%" does.
@@ -120,7 +118,27 @@ pub fn find_amounts(layout: &Layout) -> Vec<Candidate<Amount>> {
     for candidate in &mut candidates {
         candidate.value.role = decide_role(&candidate.labels, candidate.value.cents);
     }
+    mark_further_taxes(&mut candidates);
     candidates
+}
+
+/// "County 1%" directly below "State tax 6%" is a tax too.
+fn mark_further_taxes(amounts: &mut [Candidate<Amount>]) {
+    for index in 1..amounts.len() {
+        let (above, amount) = (&amounts[index - 1], &amounts[index]);
+        let is_below_tax = above.value.role == AmountRole::Tax
+            && above.span.get_row_index() + 1 == amount.span.get_row_index();
+        let is_rate_row = |row: &Candidate<Amount>| {
+            row.labels.left.has_percentage && row.labels.left.skipped_count == 0
+        };
+        if is_below_tax
+            && amount.value.role == AmountRole::Unknown
+            && is_rate_row(above)
+            && is_rate_row(amount)
+        {
+            amounts[index].value.role = AmountRole::Tax;
+        }
+    }
 }
 
 fn decide_role(labels: &Labels, cents: Cents) -> AmountRole {

@@ -55,7 +55,8 @@ impl AdjustmentRows {
                 let is_other_row =
                     matches!(value.role, AmountRole::Unknown | AmountRole::Unrelated)
                         && is_in_summary
-                        && labels.left.exists();
+                        && labels.left.exists()
+                        && !amounts[index].is_earlier_balance();
                 let is_group_total = is_in_summary && amounts[index].is_group_total();
                 value.is_printed()
                     && value.cents > 0

@@ -3,7 +3,7 @@
 use std::collections::BTreeMap;
 
 use super::doubts::DOUBTFUL_CONFIDENCE;
-use crate::layout::{Segment, Token, TokenKind};
+use crate::layout::{Row, Segment, Token, TokenKind};
 use crate::values::{CurrencyMark, DateOrder, is_ambiguous_code};
 use crate::vocabulary::{Concept, Language};
 use crate::{Analysis, ExtractedInvoice, ExtractionOptions, Field, Location};
@@ -11,7 +11,8 @@ use crate::{Analysis, ExtractedInvoice, ExtractionOptions, Field, Location};
 /// Each weight is the support that one piece of evidence gives to a currency.
 const TOTAL_MARK_WEIGHT: f32 = 30.0;
 const DECLARED_MARK_WEIGHT: f32 = 20.0;
-const AMOUNT_MARK_WEIGHT: f32 = 2.0;
+/// One amount alone, such as a card's converted payment, does not overrule the country.
+const AMOUNT_MARK_WEIGHT: f32 = 1.5;
 const OTHER_MARK_WEIGHT: f32 = 2.0;
 const MAX_MARK_WEIGHT: f32 = 12.0;
 const COUNTRY_WEIGHT: f32 = 1.5;
@@ -126,12 +127,21 @@ fn can_be_word(token: &Token, segment: &Segment) -> bool {
     text.chars().all(char::is_alphabetic) && (text.len() <= 2 || is_in_text)
 }
 
+fn has_marked_amount(row: &Row, mark: CurrencyMark) -> bool {
+    let mut numbers = row.iter_tokens().filter_map(Token::get_number);
+    numbers.any(|number| number.value.scale() == 2 && number.currency == Some(mark))
+}
+
 fn weigh_marks(analysis: &Analysis, total_index: Option<usize>) -> BTreeMap<CurrencyMark, f32> {
     let mut weights: BTreeMap<CurrencyMark, f32> = BTreeMap::new();
-    let segments = analysis.layout.iter_segments().map(|(_, segment)| segment);
-    for (segment, token) in
-        segments.flat_map(|segment| segment.tokens.iter().map(move |token| (segment, token)))
-    {
+    let tokens = analysis.layout.iter_segments().flat_map(|(id, segment)| {
+        let row = &analysis.layout.rows[id.row_index];
+        segment
+            .tokens
+            .iter()
+            .map(move |token| (row, segment, token))
+    });
+    for (row, segment, token) in tokens {
         let Some(mark) = get_mark(token) else {
             continue;
         };
@@ -140,6 +150,10 @@ fn weigh_marks(analysis: &Analysis, total_index: Option<usize>) -> BTreeMap<Curr
             .is_some_and(|number| number.value.scale() == 2);
         if is_ambiguous_code(&mark[0]) || (!has_cents && can_be_word(token, segment)) {
             weights.entry(mark).or_insert(UNSEEN_CURRENCY_WEIGHT);
+            continue;
+        }
+        // The amount beside this mark has it too, and is counted instead.
+        if token.get_number().is_none() && has_marked_amount(row, mark) {
             continue;
         }
         let weight = if has_cents {

@@ -6,7 +6,7 @@ use rust_decimal::Decimal;
 use super::amounts::Summary;
 use crate::candidates::{Amount, AmountRole, Candidate, TOLERANCE, iter_cash_payments, to_cents};
 use crate::layout::Layout;
-use crate::titles::has_ambiguous_credit_title;
+use crate::titles::has_ambiguous_sign;
 use crate::values::{DateOrder, PrintedDate};
 use crate::vocabulary::Concept;
 use crate::{Analysis, ExtractedInvoice, Field};
@@ -26,14 +26,14 @@ pub fn apply_doubts(invoice: &mut ExtractedInvoice, analysis: &Analysis, summary
     apply_order_doubt(&mut invoice.invoice_date, analysis);
     apply_order_doubt(&mut invoice.due_date, analysis);
     apply_reading_doubts(invoice, analysis);
-    let amounts = &analysis.candidates.amounts;
     let is_negative = invoice
         .total
         .value
         .is_some_and(|total| total.is_sign_negative());
-    if summary.total.get_best().index.is_some_and(|index| {
-        is_total_doubtful(amounts, index) || (is_negative && has_doubtful_sign(analysis, index))
-    }) {
+    if let Some(index) = summary.total.get_best().index
+        && (is_total_doubtful(&analysis.candidates.amounts, index)
+            || has_doubtful_sign(analysis, index, is_negative))
+    {
         invoice.total.confidence = invoice.total.confidence.min(DOUBTFUL_CONFIDENCE);
     }
 }
@@ -41,16 +41,19 @@ pub fn apply_doubts(invoice: &mut ExtractedInvoice, analysis: &Analysis, summary
 fn is_total_doubtful(amounts: &[Candidate<Amount>], index: usize) -> bool {
     let total = &amounts[index].value;
     let is_rounded = total.number.value.normalize().scale() > 2;
-    is_rounded || has_larger_amount_due(amounts, index) || contradicts_change(amounts, total)
+    is_rounded
+        || has_larger_amount_due(amounts, index)
+        || has_later_discount(amounts, index)
+        || contradicts_change(amounts, total)
 }
 
 /// A dash before a total can be a dot leader or a smudge, unless another sum is negative too.
-/// Without a dash, only the title makes the total negative.
-fn has_doubtful_sign(analysis: &Analysis, index: usize) -> bool {
+/// Without a dash, only the title gives the sign.
+fn has_doubtful_sign(analysis: &Analysis, index: usize, is_negative: bool) -> bool {
     let amounts = &analysis.candidates.amounts;
     let total = &amounts[index].value;
-    if !total.is_negative() {
-        return has_ambiguous_credit_title(&analysis.layout);
+    if !is_negative || !total.is_negative() {
+        return has_ambiguous_sign(&analysis.layout);
     }
     let confirms_sign = |(other_index, other): (usize, &Candidate<Amount>)| {
         let Amount { cents, role, .. } = other.value;
@@ -89,6 +92,23 @@ fn has_larger_amount_due(amounts: &[Candidate<Amount>], index: usize) -> bool {
         .iter()
         .take(MAX_RIVAL_DISTANCE)
         .any(is_rival)
+}
+
+/// Whether an unconditional discount follows the total at `index` and leads to another total.
+fn has_later_discount(amounts: &[Candidate<Amount>], index: usize) -> bool {
+    use Concept::*;
+    let [total, discount, reduced, ..] = &amounts[index..] else {
+        return false;
+    };
+    discount.value.role == AmountRole::Discount
+        && !discount
+            .labels
+            .left
+            .concepts
+            .contains_any(&[Terms, Due, Deadline, Days, Payment])
+        && reduced.value.role.is_total()
+        && reduced.value.cents < total.value.cents
+        && reduced.value.cents == total.value.cents - discount.value.cents
 }
 
 /// Whether the cash less the change is another amount that is near `total` or is labelled a total.

@@ -29,7 +29,10 @@ impl<'a> SegmentText<'a> {
         };
         for (index, &word) in words.iter().enumerate() {
             if index > 0 && !is_split_decimal(&words[index - 1].text, &word.text) {
-                if continues_number(&words[..index], word) {
+                let is_trailing_minus = index + 1 == words.len()
+                    && word.text == "-"
+                    && ends_with_cents(&words[index - 1].text);
+                if is_trailing_minus || continues_number(&words[..index], word) {
                     segment.inner_spaces.push(segment.text.len());
                 }
                 segment.text.push(' ');
@@ -118,6 +121,10 @@ fn count_leading_digits(text: &str) -> usize {
     text.bytes().take_while(u8::is_ascii_digit).count()
 }
 
+fn ends_with_cents(text: &str) -> bool {
+    matches!(text.as_bytes(), [.., b'.' | b',', b'0'..=b'9', b'0'..=b'9'])
+}
+
 /// OCR reads `12.50` as `12. 50` or `12 .50`.
 fn is_split_decimal(previous: &str, next: &str) -> bool {
     matches!(
@@ -138,7 +145,7 @@ fn continues_number(preceding: &[&Word], next: &Word) -> bool {
     }
     let is_mark = |text: &str| read_currency_mark(text).is_some();
     if ends_with_digit && next.text.ends_with(')') && previous.text.starts_with('(') {
-        return is_mark(&next.text);
+        return is_mark(&next.text) || is_digit_group(previous, next);
     }
     let unsigned = previous.text.trim_start_matches(['-', '−', '–', '(']);
     let next_mark = next
@@ -165,11 +172,7 @@ fn is_digit_group(previous: &Word, next: &Word) -> bool {
         && count_leading_digits(leading_group) == leading_group.len();
     if !is_leading_group
         || count_leading_digits(&next.text) != 3
-        || next
-            .text
-            .replace(",-", "")
-            .replace(".-", "")
-            .contains(['-', '/', '%'])
+        || next.text.trim_end_matches('-').contains(['-', '/', '%'])
     {
         return false;
     }

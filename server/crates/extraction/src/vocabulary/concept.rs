@@ -10,6 +10,10 @@ pub enum Concept {
     Invoice,
     Receipt,
     CreditNote,
+    /// A word that as a title can mean money paid back.
+    Refund,
+    /// Marks a German "Gutschrift" as an invoice that the buyer issues, and not a credit note.
+    SelfBilling,
     Document,
     OtherDocument,
     Number,

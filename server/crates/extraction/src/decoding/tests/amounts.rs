@@ -263,3 +263,45 @@ fn a_long_amount_can_be_joined_to_its_currency() {
         "1098900.00"
     );
 }
+
+#[test]
+fn an_earlier_payment_is_no_earlier_balance() {
+    let invoice = extract_totals(&[
+        ("Total", "£100.00"),
+        ("Previous payments", "£40.00"),
+        ("Balance due", "£60.00"),
+    ]);
+    assert_eq!(format_value(&invoice.total), "100.00");
+}
+
+#[test]
+fn a_total_that_is_printed_only_with_arrears_needs_review() {
+    let invoice = extract_totals(&[
+        ("Subtotal", "100.00"),
+        ("VAT 20%", "20.00"),
+        ("Previous balance", "35.00"),
+        ("Balance due", "£155.00"),
+    ]);
+    assert_ne!(list_reasons(&invoice), []);
+}
+
+#[test]
+fn a_rate_below_a_tax_is_a_tax() {
+    let invoice = extract_totals(&[
+        ("Subtotal", "100.00"),
+        ("State tax 6%", "6.00"),
+        ("Harris 2%", "2.00"),
+        ("Total", "$108.00"),
+    ]);
+    assert_eq!(format_value(&invoice.tax), "8.00");
+}
+
+#[test]
+fn a_minus_can_stand_apart_after_its_amount() {
+    let invoice = extract_totals(&[
+        ("Subtotal", "100.00 -"),
+        ("VAT 20%", "20.00 -"),
+        ("Total", "£120.00 -"),
+    ]);
+    assert_eq!(format_value(&invoice.total), "-120.00");
+}

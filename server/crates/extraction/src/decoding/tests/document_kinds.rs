@@ -81,10 +81,31 @@ fn the_sign_of_a_credit_invoice_needs_review() {
 }
 
 #[test]
-fn a_credit_note_that_is_only_a_remark_needs_review() {
-    let header = format!(
-        "Credit note applied: CN-7\n{}",
-        HEADER.replace("INVOICE", "")
-    );
+fn a_store_credit_in_ordinary_type_needs_review() {
+    let header = format!("Store credit no. 7\n{}", HEADER.replace("INVOICE", ""));
     assert!(list_reasons(&extract_page(&header, TOTALS)).contains(&ReviewReason::LowConfidence));
+}
+
+#[test]
+fn a_refund_without_signs_needs_review() {
+    let receipt = "Corner Pantry\nREFUND\n21/03/2026 09:14\nKettle    24.00\nTotal    £24.00";
+    assert_eq!(
+        list_reasons(&extract_pages(&[receipt], None)),
+        [ReviewReason::LowConfidence]
+    );
+}
+
+#[test]
+fn a_title_can_go_on_with_its_number_and_date() {
+    let header = "Fernbrook Joinery Ltd\n\nNota di credito n. 17 del 17/03/2026\n";
+    assert_eq!(format_value(&extract_page(header, TOTALS).total), "-120.00");
+}
+
+#[test]
+fn a_credit_note_has_its_own_date() {
+    let header = "Fernbrook Joinery Ltd\n\nCREDIT NOTE\nInvoice date:       14 Feb 2026\nCredit note date:   17 Mar 2026\n";
+    assert_eq!(
+        format_value(&extract_page(header, TOTALS).invoice_date),
+        "2026-03-17"
+    );
 }
