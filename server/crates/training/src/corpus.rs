@@ -203,6 +203,8 @@ impl WordCache {
 #[cfg(test)]
 mod tests {
     use super::*;
+    use crate::expected::Label;
+    use crate::synthetic::typeset_original;
 
     fn build_entry(layout: &str, repository: Option<&str>) -> Entry {
         Entry {
@@ -228,6 +230,23 @@ mod tests {
                 .all(|entry| entry.is_holdout() != entry.is_trainable())
         );
         assert!((270..330).contains(&entries.iter().filter(|entry| entry.is_holdout()).count()));
+    }
+
+    #[test]
+    fn a_total_that_contradicts_the_change_is_not_trained_on() {
+        let written = WrittenDocument {
+            name: "generator".to_owned(),
+            expected: Expected {
+                total: Label::Value(9.into()),
+                ..Expected::default()
+            },
+            lines: ["Total    3.00", "Cash     5.00", "Change   2.00"]
+                .map(str::to_owned)
+                .into(),
+        };
+        let mut document = LabelledDocument::from_written(&written, typeset_original(&written));
+        document.entry.is_invented = false;
+        assert!(document.entry.is_trainable() && !document.is_trainable());
     }
 
     #[test]
