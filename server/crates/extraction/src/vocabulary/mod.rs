@@ -148,9 +148,12 @@ impl Vocabulary {
         }
     }
 
-    /// Refuses parts of two languages, and a two-letter part other than "Nr", since these split
-    /// ordinary words such as "circuit" and "access".
+    /// Refuses parts of two languages, a two-letter part other than "Nr" and the suffix "base",
+    /// since these split ordinary words such as "circuit", "access" and "database".
     fn join_parts(&self, prefix: &str, suffix: &str) -> Option<ConceptSet> {
+        if suffix == "base" {
+            return None;
+        }
         let (first, second) = (self.phrases.get(prefix)?, self.phrases.get(suffix)?);
         let concepts = first.concepts.union(second.concepts);
         let languages = first.language.zip(second.language);
@@ -240,6 +243,13 @@ mod tests {
     fn an_ordinary_word_is_not_split_into_labels() {
         for word in ["access", "express", "circuit"] {
             assert!(find_concepts(word).is_empty(), "{word}");
+        }
+    }
+
+    #[test]
+    fn a_word_that_ends_in_base_is_no_tax_base() {
+        for word in ["Database", "Cloudbase"] {
+            assert!(!find_concepts(word).contains(Concept::TaxBase), "{word}");
         }
     }
 
