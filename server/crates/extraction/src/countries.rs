@@ -101,8 +101,6 @@ pub fn weigh_countries(layout: &Layout) -> Vec<(&'static Country, f32)> {
 
 /// Returns the weight of the strongest evidence in `segment` for each country.
 fn find_country_codes(segment: &Segment) -> BTreeMap<&'static str, f32> {
-    let words = split_words(&segment.text);
-    let mut by_keyword = list_keyword_countries(&words);
     let by_pattern: Vec<(&str, f32)> = COUNTRIES
         .patterns
         .iter()
@@ -111,12 +109,14 @@ fn find_country_codes(segment: &Segment) -> BTreeMap<&'static str, f32> {
         .map(|(code, _, weight)| (code.as_str(), *weight))
         .collect();
     // A postal code outranks its town, which other countries can have too: "Dublin, OH 43017".
-    if by_pattern
+    let has_strong_pattern = by_pattern
         .iter()
-        .any(|&(_, weight)| weight > WEAK_PATTERN_WEIGHT)
-    {
-        by_keyword.clear();
-    }
+        .any(|&(_, weight)| weight > WEAK_PATTERN_WEIGHT);
+    let by_keyword = if has_strong_pattern {
+        Vec::new()
+    } else {
+        list_keyword_countries(&split_words(&segment.text))
+    };
     let by_prefix = segment
         .tokens
         .iter()

@@ -27,12 +27,19 @@ pub fn has_other_title(layout: &Layout) -> bool {
         .any(|title| is_large(layout, title) || is_only_label(title))
 }
 
-/// Whether the main title says "credit note". "Invoice / Credit note" is a form that serves both.
 pub fn has_credit_note_title(layout: &Layout) -> bool {
+    find_credit_note_title(layout).is_some()
+}
+
+/// Returns the main title if it says "credit note". "Invoice / Credit note" is a form that serves both.
+fn find_credit_note_title(layout: &Layout) -> Option<&Segment> {
     let title =
-        find_main_title(layout).filter(|title| !title.concepts.contains(Concept::SelfBilling));
-    let first_word = title.and_then(|title| title.tokens.iter().find(|token| names_kind(token)));
-    first_word.is_some_and(|word| word.concepts.contains(Concept::CreditNote))
+        find_main_title(layout).filter(|title| !title.concepts.contains(Concept::SelfBilling))?;
+    let first_word = title.tokens.iter().find(|token| names_kind(token))?;
+    first_word
+        .concepts
+        .contains(Concept::CreditNote)
+        .then_some(title)
 }
 
 /// Whether the titles leave open if unsigned amounts are owed or paid back.
@@ -47,7 +54,7 @@ pub fn has_ambiguous_sign(layout: &Layout) -> bool {
                     .all(|token| token.concepts.contains(concept))
         })
     };
-    let Some(title) = find_main_title(layout).filter(|_| has_credit_note_title(layout)) else {
+    let Some(title) = find_credit_note_title(layout) else {
         return stands_alone(Concept::Refund);
     };
     // "Credit invoice" is also a sale on credit, and a correction can replace an invoice.
